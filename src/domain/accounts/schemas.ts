@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { firstChildSchema } from '../children/schemas';
+import { instantSchema } from '../time/schemas';
+
+// An error message of an input schema is a key under `validation` in the locale files.
+
+export const NICKNAME_MAX_LENGTH = 20;
+export const PASSWORD_MIN_LENGTH = 8;
+
+/** Two-digit JIS X 0401 codes, from '01' (Hokkaido) to '47' (Okinawa). */
+export const PREFECTURE_CODES = Array.from({ length: 47 }, (_, index) =>
+  String(index + 1).padStart(2, '0'),
+);
+
+export const nicknameSchema = z
+  .string()
+  .trim()
+  .min(1, 'nicknameRequired')
+  .max(NICKNAME_MAX_LENGTH, 'nicknameTooLong');
+
+export const prefectureSchema = z
+  .string()
+  .refine((code) => PREFECTURE_CODES.includes(code), 'prefectureRequired');
+
+/** NFKC turns the full-width letters of a Japanese keyboard into ASCII. */
+const loginIdSchema = z.string().normalize('NFKC').trim();
+
+export const emailSchema = loginIdSchema.pipe(z.email('emailInvalid'));
+
+export const newPasswordSchema = z.string().min(PASSWORD_MIN_LENGTH, 'passwordTooShort');
+
+export const credentialsSchema = z.object({
+  loginId: loginIdSchema.min(1, 'loginIdRequired'),
+  password: z.string().min(1, 'passwordRequired'),
+});
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const completeSignUpRequestSchema = z.object({
+  nickname: nicknameSchema,
+  prefecture: prefectureSchema,
+  hasAcceptedTerms: z.boolean().refine((isAccepted) => isAccepted, 'termsRequired'),
+  child: firstChildSchema.nullish(),
+});
+export type CompleteSignUpRequest = z.infer<typeof completeSignUpRequestSchema>;
+
+/** `users/{uid}` */
+export const profileSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  nickname: z.string(),
+  prefecture: z.string(),
+  pointBalance: z.int().nonnegative(),
+  mapVisible: z.boolean().default(false),
+  createdAt: instantSchema,
+});
+export type Profile = z.infer<typeof profileSchema>;

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+/** The `details.reason` of a callable's refusal. Each has text under `failure` in the locale files. */
+export const refusalReasonSchema = z.enum([
+  'signInRequired',
+  'profileMissing',
+  'invalidRequest',
+  'contention',
+  'serialMalformed',
+  'serialUnknown',
+  'serialVoid',
+  'serialUsed',
+  'dailyLimitReached',
+  'registrationLocked',
+  'prizeUnavailable',
+  'outOfStock',
+  'costChanged',
+  'insufficientPoints',
+  'requestConflict',
+  'orderNotFound',
+  'orderNotCancellable',
+]);
+export type RefusalReason = z.infer<typeof refusalReasonSchema>;

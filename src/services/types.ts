@@ -1,0 +1,84 @@
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import type { Functions } from 'firebase/functions';
+import type { ComponentType, Ref } from 'react';
+
+export interface FirebaseHandles {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+export interface Clock {
+  /** Epoch milliseconds. */
+  getNow(): number;
+  /** Calls `callback` once after `delayMs`. Returns a function that cancels the call. */
+  scheduleTimeout(callback: () => void, delayMs: number): () => void;
+}
+
+export interface Connectivity {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export type PermissionState = 'granted' | 'denied' | 'undetermined';
+
+export interface CameraHandle {
+  /** Resolves with the local URI of a still picture. */
+  takePicture(): Promise<string>;
+}
+
+export interface CameraViewProps {
+  ref?: Ref<CameraHandle>;
+  isTorchOn: boolean;
+  /** Called for every frame that holds a QR code, so several times a second. */
+  onQrCode(payload: string): void;
+  /** The camera could not start. */
+  onError(): void;
+}
+
+export interface Camera {
+  getPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
+  /** Fills its parent and holds the camera while mounted. */
+  View: ComponentType<CameraViewProps>;
+}
+
+export interface TextRecognizer {
+  recognizeLines(imageUri: string): Promise<string[]>;
+}
+
+/** The picker is open while mounted and ends with one call of `onConfirm` or `onCancel`. */
+export interface DatePickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onConfirm(value: Date): void;
+  onCancel(): void;
+}
+
+/** Everything that depends on the device or the backend. An entry point hands it to `Root`. */
+export interface Services {
+  firebase: FirebaseHandles;
+  storage: KeyValueStorage;
+  clock: Clock;
+  connectivity: Connectivity;
+  createId(): string;
+  camera: Camera;
+  /** Null where the native module is missing. */
+  textRecognizer: TextRecognizer | null;
+  DatePicker: ComponentType<DatePickerProps>;
+  openSystemSettings(): Promise<void>;
+}
