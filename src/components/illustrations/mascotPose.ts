@@ -1,0 +1,1 @@
+export type MascotPose = 'default' | 'sleeping' | 'cheering' | 'puzzled';
