@@ -1,0 +1,85 @@
+import type { Browser, Page } from 'playwright-core';
+
+import { TEST_PORTS } from '../emulatorConfig';
+import { getSettingKey, type StandInSettings } from '../standins/settings';
+import { createAuthStorageItems, type Login } from './authStorage';
+
+const ACTION_TIMEOUT_MS = 30_000;
+/** Long enough for Metro to build the bundle on the first request. */
+const NAVIGATION_TIMEOUT_MS = 180_000;
+
+export interface DeviceOptions {
+  language?: 'en' | 'ja';
+  colorScheme?: 'light' | 'dark';
+  viewport?: { width: number; height: number };
+  deviceScaleFactor?: number;
+}
+
+export interface LaunchOptions {
+  /** The route to open. Defaults to Home. */
+  path?: string;
+  /** Omit it for a guest. */
+  login?: Login;
+  standIns?: Partial<StandInSettings>;
+}
+
+export interface AppPage {
+  page: Page;
+  /** Console errors and uncaught exceptions so far. */
+  consoleErrors: string[];
+}
+
+/** Opens the app in a new phone-sized browser context. Close it with `page.context().close()`. */
+export async function openApp(
+  browser: Browser,
+  appUrl: string,
+  options: DeviceOptions & LaunchOptions = {},
+): Promise<AppPage> {
+  const localStorage = Object.entries(options.standIns ?? {})
+    .filter(([, value]) => value != null)
+    .map(([name, value]) => ({ name: getSettingKey(name), value: String(value) }));
+  if (options.login) localStorage.push(...(await createAuthStorageItems(options.login)));
+
+  const context = await browser.newContext({
+    baseURL: appUrl,
+    viewport: options.viewport ?? { width: 390, height: 844 },
+    deviceScaleFactor: options.deviceScaleFactor ?? 1,
+    colorScheme: options.colorScheme ?? 'light',
+    locale: options.language === 'ja' ? 'ja-JP' : 'en-US',
+    timezoneId: 'Asia/Tokyo',
+    isMobile: true,
+    hasTouch: true,
+    storageState: { cookies: [], origins: [{ origin: new URL(appUrl).origin, localStorage }] },
+  });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
+  // Metro's fast refresh would reset the page whenever a source file is saved.
+  await context.routeWebSocket(/\/(hot|message)$/, () => {});
+
+  const page = await context.newPage();
+  const consoleErrors: string[] = [];
+  page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.type() !== 'error') return;
+    const isRequestError = message.text().startsWith('Failed to load resource');
+    consoleErrors.push(
+      isRequestError ? `${message.text()} ${message.location().url}` : message.text(),
+    );
+  });
+  await page.goto(options.path ?? '/');
+  return { page, consoleErrors };
+}
+
+/**
+ * Makes new requests to the emulators fail (`refused`) or never complete (`stalled`), while the
+ * page still loads and the device still reports a network.
+ */
+export async function blockBackend(page: Page, mode: 'refused' | 'stalled' = 'refused') {
+  const ports = Object.values(TEST_PORTS).map(String);
+  await page.route(
+    (url) => ports.includes(url.port),
+    async (route) => {
+      if (mode === 'refused') await route.abort('connectionrefused');
+    },
+  );
+}

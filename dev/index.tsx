@@ -1,0 +1,39 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { Root } from '@/Root';
+import { createDeviceServices } from '@/services/deviceServices';
+import type { Services } from '@/services/types';
+
+import { connectEmulators } from './connectEmulators';
+import { DEV_PORTS, FIREBASE_OPTIONS, TEST_PORTS } from './emulatorConfig';
+
+const ports = process.env.EXPO_PUBLIC_EMULATOR_SET === 'test' ? TEST_PORTS : DEV_PORTS;
+
+/* eslint-disable @typescript-eslint/no-require-imports --
+   Native modules throw on import in a browser, so each platform evaluates only its own. */
+function createServices(): Services {
+  if (process.env.EXPO_OS === 'web') {
+    const standIns: typeof import('./standins') = require('./standins');
+    const services = standIns.createBrowserServices();
+    connectEmulators(services.firebase, window.location.hostname, ports);
+    return services;
+  }
+
+  const platform: typeof import('@/platform') = require('@/platform');
+  const platformFirebase: typeof import('@/platform/firebase') = require('@/platform/firebase');
+  const firebase = platformFirebase.createFirebaseHandles(FIREBASE_OPTIONS);
+  // The emulators run on the computer that serves the bundle.
+  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? '127.0.0.1';
+  connectEmulators(firebase, host, ports);
+  return { ...createDeviceServices(), ...platform.createPhoneServices(), firebase };
+}
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+const services = createServices();
+
+registerRootComponent(function DevApp() {
+  return <Root services={services} />;
+});

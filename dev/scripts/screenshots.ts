@@ -1,0 +1,105 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { parseArgs } from 'node:util';
+import type { Browser } from 'playwright-core';
+
+import { createI18n } from '@/i18n';
+
+import { launchBrowser } from '../browser/launchBrowser';
+import { openApp, type DeviceOptions } from '../browser/openApp';
+import type { Scene } from '../browser/scenes';
+import { seedEmulators } from '../seed';
+import { ensureTestEmulators } from './emulators';
+import { addCleanupTask, DEV_DIRECTORY, ROOT_DIRECTORY, runScript } from './processes';
+import { serveWebBuild } from './webBuild';
+
+const SCENES_DIRECTORY = path.join(DEV_DIRECTORY, 'screenshots');
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+/** Longer than the app's transitions and the balance's count-up. */
+const ANIMATION_DELAY_MS = 900;
+
+const VARIANTS: Record<string, DeviceOptions> = {
+  light: {},
+  dark: { colorScheme: 'dark' },
+  ja: { language: 'ja' },
+  small: { language: 'ja', viewport: { width: 320, height: 640 } },
+};
+
+/** Returns the names in the comma-separated `value`, or all of `knownNames` without one. */
+function selectNames(option: string, value: string | undefined, knownNames: string[]): string[] {
+  const names = value?.split(',') ?? knownNames;
+  const unknownName = names.find((name) => !knownNames.includes(name));
+  if (unknownName !== undefined) {
+    throw new Error(`--${option}=${unknownName} is not one of: ${knownNames.join(', ')}`);
+  }
+  return names;
+}
+
+async function listAreas(): Promise<string[]> {
+  const files = await readdir(SCENES_DIRECTORY);
+  return files.filter((file) => file.endsWith('.ts')).map((file) => path.basename(file, '.ts'));
+}
+
+async function loadScenes(area: string): Promise<Scene[]> {
+  const fileUrl = pathToFileURL(path.join(SCENES_DIRECTORY, `${area}.ts`));
+  const { scenes }: { scenes: Scene[] } = await import(fileUrl.href);
+  return scenes.map((scene) => ({ ...scene, name: `${area}-${scene.name}` }));
+}
+
+/** A failed scene is captured too, because the picture usually shows the cause. */
+async function captureScene(browser: Browser, appUrl: string, scene: Scene, variant: string) {
+  const device = { deviceScaleFactor: 2, ...VARIANTS[variant] };
+  const launch = typeof scene.launch === 'function' ? await scene.launch() : scene.launch;
+  const { page, consoleErrors } = await openApp(browser, appUrl, { ...device, ...launch });
+  const { t } = createI18n(device.language ?? 'en');
+  try {
+    await scene.prepare({ page, t });
+    if (!scene.isLoadingState) {
+      const skeleton = page.getByRole('progressbar', { name: t('common.loading') });
+      await skeleton.first().waitFor({ state: 'hidden' });
+    }
+    await page.waitForTimeout(ANIMATION_DELAY_MS);
+  } finally {
+    for (const message of new Set(consoleErrors)) {
+      console.error(`  console error: ${message.slice(0, 600)}`);
+    }
+    await page
+      .screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${scene.name}.png`) })
+      .finally(() => page.context().close());
+  }
+}
+
+runScript(async () => {
+  const { values: options } = parseArgs({
+    options: {
+      only: { type: 'string' },
+      variant: { type: 'string' },
+      'app-url': { type: 'string' },
+    },
+  });
+  const areas = selectNames('only', options.only, await listAreas());
+  const variants = selectNames('variant', options.variant, Object.keys(VARIANTS));
+
+  await ensureTestEmulators();
+  await seedEmulators();
+  const scenes = (await Promise.all(areas.map(loadScenes))).flat();
+  const appUrl = options['app-url'] ?? (await serveWebBuild('screenshots'));
+  const browser = await launchBrowser();
+  addCleanupTask(() => browser.close());
+
+  const failedNames: string[] = [];
+  for (const variant of variants) {
+    for (const scene of scenes) {
+      const name = `${variant}/${scene.name}.png`;
+      console.log(name);
+      await captureScene(browser, appUrl, scene, variant).catch((error: unknown) => {
+        failedNames.push(name);
+        console.error(`  FAILED: ${String(error)}`);
+      });
+    }
+  }
+  console.log(`Screenshots are in ${OUTPUT_DIRECTORY}`);
+  if (failedNames.length > 0) console.error(`Failed scenes: ${failedNames.join(', ')}`);
+  return failedNames.length > 0 ? 1 : 0;
+});

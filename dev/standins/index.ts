@@ -1,0 +1,50 @@
+import { initializeApp } from 'firebase/app';
+import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+import { FUNCTIONS_REGION } from '@/domain/region';
+import { createDeviceServices } from '@/services/deviceServices';
+import type { Connectivity, FirebaseHandles, Services } from '@/services/types';
+
+import { FIREBASE_OPTIONS } from '../emulatorConfig';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { camera, textRecognizer } from './camera';
+import { readSettings, writeSetting } from './settings';
+
+const connectivity: Connectivity = {
+  subscribe(listener) {
+    const reportState = () => listener(navigator.onLine);
+    const controller = new AbortController();
+    window.addEventListener('online', reportState, { signal: controller.signal });
+    window.addEventListener('offline', reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
+};
+
+function createBrowserFirebaseHandles(): FirebaseHandles {
+  const app = initializeApp(FIREBASE_OPTIONS);
+  return {
+    // getAuth() would add the popup and redirect resolver, which loads a script from Google.
+    auth: initializeAuth(app, { persistence: browserLocalPersistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+  };
+}
+
+export function createBrowserServices(): Services {
+  const deviceServices = createDeviceServices();
+  const { clockOffsetMs } = readSettings();
+  return {
+    ...deviceServices,
+    clock: { ...deviceServices.clock, getNow: () => deviceServices.clock.getNow() + clockOffsetMs },
+    firebase: createBrowserFirebaseHandles(),
+    connectivity,
+    camera,
+    textRecognizer,
+    DatePicker: BrowserDatePicker,
+    // A browser has no settings app, so this has the effect of granting the permission there.
+    openSystemSettings: async () => writeSetting('cameraPermission', 'granted'),
+  };
+}
