@@ -1,0 +1,42 @@
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { getFirestore, Timestamp, type Firestore } from 'firebase-admin/firestore';
+
+import { PROJECT_ID } from '../emulatorConfig';
+import { seedMembers } from './members';
+import { seedPrizes } from './prizes';
+import { seedProducts } from './products';
+import { seedSerials } from './serials';
+
+type AreaSeeder = (firestore: Firestore, now: number) => Promise<void>;
+
+/** In dependency order. An interrupted seeder runs again, so each must be idempotent. */
+const AREA_SEEDERS: Record<string, AreaSeeder> = {
+  products: seedProducts,
+  prizes: seedPrizes,
+  serials: seedSerials,
+  members: seedMembers,
+};
+
+/** Without these variables, firebase-admin connects to the hosted services. */
+function assertEmulatorHosts(): void {
+  const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
+  if (!FIRESTORE_EMULATOR_HOST || !FIREBASE_AUTH_EMULATOR_HOST) {
+    throw new Error(
+      `seedEmulators requires both FIRESTORE_EMULATOR_HOST=${FIRESTORE_EMULATOR_HOST} and FIREBASE_AUTH_EMULATOR_HOST=${FIREBASE_AUTH_EMULATOR_HOST} to be set`,
+    );
+  }
+}
+
+/** Seeds each area once. An area that is added later is seeded into the existing data. */
+export async function seedEmulators(): Promise<void> {
+  assertEmulatorHosts();
+  const firestore = getFirestore(getApps()[0] ?? initializeApp({ projectId: PROJECT_ID }));
+  const now = Date.now();
+
+  for (const [area, seedArea] of Object.entries(AREA_SEEDERS)) {
+    const markerRef = firestore.doc(`seededAreas/${area}`);
+    if ((await markerRef.get()).exists) continue;
+    await seedArea(firestore, now);
+    await markerRef.set({ seededAt: Timestamp.fromMillis(now) });
+  }
+}
