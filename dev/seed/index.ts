@@ -19,10 +19,11 @@ const AREA_SEEDERS: Record<string, AreaSeeder> = {
 
 /** Without these variables, firebase-admin connects to the hosted services. */
 function assertEmulatorHosts(): void {
-  const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
-  if (!FIRESTORE_EMULATOR_HOST || !FIREBASE_AUTH_EMULATOR_HOST) {
+  const firestoreHost = process.env.FIRESTORE_EMULATOR_HOST;
+  const authHost = process.env.FIREBASE_AUTH_EMULATOR_HOST;
+  if (!firestoreHost || !authHost) {
     throw new Error(
-      `seedEmulators requires both FIRESTORE_EMULATOR_HOST=${FIRESTORE_EMULATOR_HOST} and FIREBASE_AUTH_EMULATOR_HOST=${FIREBASE_AUTH_EMULATOR_HOST} to be set`,
+      `seedEmulators requires both FIRESTORE_EMULATOR_HOST=${firestoreHost} and FIREBASE_AUTH_EMULATOR_HOST=${authHost} to be set`,
     );
   }
 }
