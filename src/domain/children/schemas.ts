@@ -18,6 +18,7 @@ export const firstChildSchema = z
     sex: sexSchema.default('unset'),
   })
   .refine((child) => Boolean(child.birthDate ?? child.dueDate), 'childDateRequired');
+export type FirstChild = z.infer<typeof firstChildSchema>;
 
 /** `children/{id}` */
 export const childSchema = z.object({

@@ -29,6 +29,17 @@ export const packSchema = productSchema.pick({
 });
 export type Pack = z.infer<typeof packSchema>;
 
+/** `serials/{code}`, which only the server reads. */
+export const serialSchema = z.object({
+  productId: z.string(),
+  points: z.int().positive(),
+  state: z.enum(['unused', 'used', 'void']),
+  usedBy: z.string().nullable().default(null),
+  /** Of the call that used the serial, so that its retry can be recognized. */
+  requestId: z.string().nullable().default(null),
+});
+export type Serial = z.infer<typeof serialSchema>;
+
 /** `pointTxns/{id}`. An earning has `product`; a spending or refund has the prize's title. */
 export const pointTxnSchema = z.object({
   id: z.string(),
@@ -60,6 +71,7 @@ export const registerSerialRequestSchema = z.object({
   code: z.string().max(2048),
   requestId: idSchema,
 });
+export type RegisterSerialRequest = z.infer<typeof registerSerialRequestSchema>;
 
 export const registerSerialResponseSchema = z.object({
   points: z.int(),

@@ -71,5 +71,6 @@ export type PlaceOrderRequest = z.infer<typeof placeOrderRequestSchema>;
 export const placeOrderResponseSchema = z.object({ orderId: z.string(), pointBalance: z.int() });
 
 export const cancelOrderRequestSchema = z.object({ orderId: idSchema });
+export type CancelOrderRequest = z.infer<typeof cancelOrderRequestSchema>;
 
 export const cancelOrderResponseSchema = z.object({ pointBalance: z.int() });

@@ -8,9 +8,13 @@ import { HOUR_MS } from './durations';
 
 const JAPAN_UTC_OFFSET_MS = 9 * HOUR_MS;
 
+export function getDateAtOffset(instant: number, utcOffsetMs: number): string {
+  return new Date(instant + utcOffsetMs).toISOString().slice(0, 10);
+}
+
 /** The calendar date in Japan. Program days (serial limit, expiry, prize dates) use it. */
 export function getJapanDate(instant: number): string {
-  return new Date(instant + JAPAN_UTC_OFFSET_MS).toISOString().slice(0, 10);
+  return getDateAtOffset(instant, JAPAN_UTC_OFFSET_MS);
 }
 
 /** The calendar date in the device's time zone. */

@@ -1,0 +1,37 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import { setGlobalOptions } from 'firebase-functions/options';
+import { onSchedule } from 'firebase-functions/scheduler';
+
+import { completeSignUpRequestSchema } from '../../src/domain/accounts/schemas';
+import { registerSerialRequestSchema } from '../../src/domain/points/schemas';
+import { FUNCTIONS_REGION } from '../../src/domain/region';
+import {
+  cancelOrderRequestSchema,
+  placeOrderRequestSchema,
+} from '../../src/domain/rewards/schemas';
+import { handleCompleteSignUp } from './accounts/completeSignUp';
+import { handleExpirePoints } from './points/expirePoints';
+import { handleRegisterSerial } from './points/registerSerial';
+import { handleCancelOrder } from './rewards/cancelOrder';
+import { handlePlaceOrder } from './rewards/placeOrder';
+import { createMemberCallable } from './shared/callable';
+
+initializeApp();
+setGlobalOptions({ region: FUNCTIONS_REGION });
+
+export const completeSignUp = createMemberCallable(
+  completeSignUpRequestSchema,
+  handleCompleteSignUp,
+);
+export const registerSerial = createMemberCallable(
+  registerSerialRequestSchema,
+  handleRegisterSerial,
+);
+export const placeOrder = createMemberCallable(placeOrderRequestSchema, handlePlaceOrder);
+export const cancelOrder = createMemberCallable(cancelOrderRequestSchema, handleCancelOrder);
+
+export const expirePoints = onSchedule(
+  { schedule: '5 0 * * *', timeZone: 'Asia/Tokyo', timeoutSeconds: 1800, retryCount: 3 },
+  () => handleExpirePoints(getFirestore(), Date.now()),
+);

@@ -1,0 +1,32 @@
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import { onCall } from 'firebase-functions/https';
+import { z } from 'zod';
+
+import { Refusal } from './refusal';
+
+type MemberHandler<Request, Response> = (
+  firestore: Firestore,
+  now: number,
+  uid: string,
+  request: Request,
+  email: string,
+) => Promise<Response>;
+
+/** A callable that requires sign-in and hands the validated payload to `handleRequest`. */
+export function createMemberCallable<Request, Response>(
+  requestSchema: z.ZodType<Request>,
+  handleRequest: MemberHandler<Request, Response>,
+) {
+  return onCall<unknown>(({ auth, data }) => {
+    if (!auth) throw new Refusal('signInRequired', 'request.auth is missing');
+    const request = requestSchema.safeParse(data);
+    if (!request.success) throw new Refusal('invalidRequest', z.prettifyError(request.error));
+    return handleRequest(
+      getFirestore(),
+      Date.now(),
+      auth.uid,
+      request.data,
+      auth.token.email ?? '',
+    );
+  });
+}

@@ -1,0 +1,41 @@
+import type { DocumentSnapshot, Query, QuerySnapshot } from 'firebase-admin/firestore';
+import type { z } from 'zod';
+
+import { profileSchema, type Profile } from '../../../src/domain/accounts/schemas';
+import { Refusal } from './refusal';
+
+/** Parses the fields together with the document's `id`. Throws if the document is missing. */
+export function parseDocument<Output>(
+  schema: z.ZodType<Output>,
+  snapshot: DocumentSnapshot | undefined,
+): Output {
+  if (!snapshot?.exists) throw new Error(`document path=${snapshot?.ref.path} is missing`);
+  return schema.parse({ ...snapshot.data(), id: snapshot.id });
+}
+
+export function parseOptionalDocument<Output>(
+  schema: z.ZodType<Output>,
+  snapshot: DocumentSnapshot | undefined,
+): Output | null {
+  return snapshot?.exists ? parseDocument(schema, snapshot) : null;
+}
+
+export function requireProfile(snapshot: DocumentSnapshot | undefined): Profile {
+  const profile = parseOptionalDocument(profileSchema, snapshot);
+  if (!profile) throw new Refusal('profileMissing', `uid=${snapshot?.id} has no profile`);
+  return profile;
+}
+
+/** Yields the pages of `firstPageQuery`, whose limit is `pageSize`, as the caller consumes them. */
+export async function* readPages(
+  firstPageQuery: Query,
+  pageSize: number,
+  readPage: (query: Query) => Promise<QuerySnapshot>,
+) {
+  let pageQuery: Query | null = firstPageQuery;
+  while (pageQuery) {
+    const { docs }: QuerySnapshot = await readPage(pageQuery);
+    yield docs;
+    pageQuery = docs.length === pageSize ? firstPageQuery.startAfter(docs.at(-1)) : null;
+  }
+}
