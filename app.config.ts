@@ -1,0 +1,55 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'Dakko',
+  slug: 'dakko',
+  scheme: 'dakko',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { ja: './src/locales/native.ja.json' },
+  ios: { bundleIdentifier: 'jp.dakko.app', config: { usesNonExemptEncryption: false } },
+  android: {
+    package: 'jp.dakko.app',
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#DDEBE2' },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-image',
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: ['en', 'ja'] }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Dakko uses the camera to read the sticker inside a diaper pack.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 180,
+        backgroundColor: '#F4F5EF',
+        dark: { backgroundColor: '#0D1210' },
+      },
+    ],
+  ],
+  extra: {
+    FIREBASE_API_KEY: process.env.FIREBASE_API_KEY,
+    FIREBASE_PROJECT_ID: process.env.FIREBASE_PROJECT_ID,
+    FIREBASE_APP_ID: process.env.FIREBASE_APP_ID,
+  },
+};
+
+export default config;

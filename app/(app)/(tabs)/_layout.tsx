@@ -1,0 +1,18 @@
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+
+import { TabBar } from '@/components/navigation/TabBar';
+import { useIsProfileMissing } from '@/hooks/auth/useSession';
+
+export default function TabsLayout() {
+  const isProfileMissing = useIsProfileMissing();
+  return (
+    <>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+        <Tabs.Screen name="index" />
+        <Tabs.Screen name="rewards" />
+      </Tabs>
+      {isProfileMissing && <Redirect href="/complete-profile" />}
+    </>
+  );
+}

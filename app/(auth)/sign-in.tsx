@@ -1,0 +1,48 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AuthIntro } from '@/components/auth/AuthIntro';
+import { SignInForm } from '@/components/auth/SignInForm';
+import { goBack } from '@/components/navigation/goBack';
+import { Button, Card, FormBody, Screen, StackHeader, Text } from '@/components/ui';
+import { useUid } from '@/hooks/auth/useSession';
+
+/** A deep link can set `returnTo`, so only a path inside the app is followed. */
+const APP_PATH_PATTERN = /^\/[a-z]/;
+
+export default function SignInScreen() {
+  const { t } = useTranslation();
+  const { returnTo = '' } = useLocalSearchParams<{ returnTo?: string }>();
+  const uid = useUid();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (uid === null) return;
+      if (APP_PATH_PATTERN.test(returnTo)) router.dismissTo(returnTo);
+      else goBack();
+    }, [uid, returnTo]),
+  );
+
+  return (
+    <Screen header={<StackHeader exit="close" />}>
+      <FormBody>
+        <AuthIntro
+          title={t('auth.signInTitle')}
+          message={t(returnTo === '/scan' ? 'auth.signInToScan' : 'auth.signInMessage')}
+        />
+        <SignInForm />
+        <Card gap="3">
+          <Text color="muted" textAlign="center">
+            {t('auth.joinPrompt')}
+          </Text>
+          <Button
+            variant="secondary"
+            label={t('auth.join')}
+            onPress={() => router.navigate('/join')}
+          />
+        </Card>
+      </FormBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { useColors, useScheme } from '@/context/ThemeProvider';
+
+export { ErrorScreen as ErrorBoundary } from '@/components/navigation/ErrorScreen';
+
+/** A deep link opens above the tabs, so that Back leads Home. */
+export const unstable_settings = { anchor: '(app)/(tabs)' };
+
+const INTERRUPTING_SCREEN = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+
+export default function RootLayout() {
+  const { background } = useColors();
+  const baseTheme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(app)/(tabs)" />
+        <Stack.Screen name="(app)/scan" options={INTERRUPTING_SCREEN} />
+        <Stack.Screen name="(auth)/sign-in" options={INTERRUPTING_SCREEN} />
+        <Stack.Screen name="(auth)/complete-profile" options={INTERRUPTING_SCREEN} />
+      </Stack>
+    </ThemeProvider>
+  );
+}

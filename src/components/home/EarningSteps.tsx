@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconBadge, ListCard, ListRow, SectionHeading } from '@/components/ui';
+
+const STEPS = [
+  { name: 'find', icon: 'sticker-outline', tone: 'milk' },
+  { name: 'scan', icon: 'qrcode-scan', tone: 'primary' },
+  { name: 'exchange', icon: 'gift-outline', tone: 'breast' },
+] as const;
+
+export function EarningSteps() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeading>{t('home.stepsTitle')}</SectionHeading>
+      <ListCard>
+        {STEPS.map(({ name, icon, tone }) => (
+          <ListRow
+            key={name}
+            leading={<IconBadge name={icon} tone={tone} />}
+            title={t(`home.steps.${name}.title`)}
+            detail={t(`home.steps.${name}.detail`)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

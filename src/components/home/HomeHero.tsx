@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { GuestBanner } from '@/components/auth/GuestBanner';
+import { Starfish } from '@/components/illustrations/Starfish';
+import {
+  Column,
+  CountUpText,
+  Gradient,
+  ProgressBar,
+  Row,
+  Skeleton,
+  SkeletonBlock,
+  Tappable,
+  Text,
+} from '@/components/ui';
+import { usePointBalance, useUid } from '@/hooks/auth/useSession';
+import { useNextPrize } from '@/hooks/rewards/useNextPrize';
+
+import { MascotGreeting } from './MascotGreeting';
+
+function BalanceSummary({ pointBalance }: { pointBalance: number }) {
+  const { t } = useTranslation();
+  const nextPrize = useNextPrize(pointBalance);
+  const balanceText = t('points.amount', { count: pointBalance });
+
+  return (
+    <Tappable
+      label={nextPrize ? `${balanceText}, ${nextPrize.progressText}` : balanceText}
+      onPress={() => router.navigate('/rewards')}
+      flexDirection="row"
+      alignItems="center"
+      gap="3"
+      minHeight={44}
+    >
+      <Starfish size={30} />
+      <Column flex={1} gap="1">
+        <Row gap="1" alignItems="baseline" flexWrap="wrap">
+          <CountUpText variant="figure" value={pointBalance} />
+          <Text variant="detail" color="muted">
+            {t('points.unit', { count: pointBalance })}
+          </Text>
+        </Row>
+        {nextPrize && <ProgressBar fraction={nextPrize.fraction} label={nextPrize.progressText} />}
+      </Column>
+      {nextPrize && (
+        <Column maxWidth="42%">
+          <Text variant="detail" color="muted" textAlign="right">
+            {t('points.moreFor', { count: nextPrize.missingPoints })}
+          </Text>
+          <Text variant="detailStrong" textAlign="right" numberOfLines={2}>
+            {nextPrize.title}
+          </Text>
+        </Column>
+      )}
+    </Tappable>
+  );
+}
+
+function MemberPanel() {
+  const pointBalance = usePointBalance();
+  if (pointBalance !== null) return <BalanceSummary pointBalance={pointBalance} />;
+  return (
+    <Skeleton>
+      <SkeletonBlock width="40%" height={24} />
+      <SkeletonBlock height={8} />
+    </Skeleton>
+  );
+}
+
+export function HomeHero() {
+  return (
+    <Column padding="2" borderRadius="sheet" overflow="hidden">
+      <Gradient from="primary-tint" to="bath-tint" />
+      <MascotGreeting />
+      <Column
+        paddingHorizontal="3.5"
+        paddingVertical="3"
+        borderRadius="card"
+        backgroundColor="surface"
+      >
+        {useUid() ? <MemberPanel /> : <GuestBanner />}
+      </Column>
+    </Column>
+  );
+}

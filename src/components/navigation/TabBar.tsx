@@ -1,0 +1,108 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { CARD_STYLE, Column, Icon, type IconName, Row, Tappable, Text } from '@/components/ui';
+import { SHADOWS } from '@/theme/colors';
+
+import { useOpenMemberRoute } from './MemberGate';
+
+const ITEM_STYLE = {
+  flex: 1,
+  minHeight: 60,
+  alignItems: 'center',
+  justifyContent: 'flex-end',
+  gap: '0.5',
+  paddingBottom: '1.5',
+} as const;
+
+function TabLabel({ label, isSelected }: { label: string; isSelected?: boolean }) {
+  return (
+    <Text
+      variant={isSelected ? 'labelStrong' : 'label'}
+      color={isSelected ? 'primary' : 'muted'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.15}
+    >
+      {label}
+    </Text>
+  );
+}
+
+interface TabItemProps {
+  label: string;
+  icon: IconName;
+  selectedIcon: IconName;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function TabItem({ label, icon, selectedIcon, isSelected, onPress }: TabItemProps) {
+  return (
+    <Tappable role="tab" label={label} isSelected={isSelected} onPress={onPress} {...ITEM_STYLE}>
+      <Column
+        width={52}
+        height={30}
+        alignItems="center"
+        justifyContent="center"
+        borderRadius="small"
+        backgroundColor={isSelected ? 'primary-tint' : 'transparent'}
+      >
+        <Icon name={isSelected ? selectedIcon : icon} color={isSelected ? 'primary' : 'muted'} />
+      </Column>
+      <TabLabel label={label} isSelected={isSelected} />
+    </Tappable>
+  );
+}
+
+function ScanItem() {
+  const { t } = useTranslation();
+  const openMemberRoute = useOpenMemberRoute();
+  return (
+    <Tappable
+      role="tab"
+      label={t('common.tabs.scan')}
+      onPress={() => openMemberRoute('/scan')}
+      {...ITEM_STYLE}
+    >
+      <Column
+        width={52}
+        height={44}
+        marginTop={-14}
+        alignItems="center"
+        justifyContent="center"
+        borderRadius="control"
+        backgroundColor="primary"
+      >
+        <Icon name="qrcode-scan" color="on-primary" size={24} />
+      </Column>
+      <TabLabel label={t('common.tabs.scan')} />
+    </Tappable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+
+  function getItemProps(routeName: 'index' | 'rewards') {
+    return {
+      label: t(`common.tabs.${routeName}`),
+      isSelected: state.routes[state.index]?.name === routeName,
+      onPress: () => navigation.navigate(routeName),
+    };
+  }
+
+  return (
+    <Column
+      paddingHorizontal="3"
+      paddingTop="2"
+      paddingBottom={Math.max(insets.bottom, 12)}
+      backgroundColor="background"
+    >
+      <Row role="tablist" {...CARD_STYLE} boxShadow={SHADOWS.floating} paddingHorizontal="1">
+        <TabItem {...getItemProps('index')} icon="home-outline" selectedIcon="home" />
+        <ScanItem />
+        <TabItem {...getItemProps('rewards')} icon="gift-outline" selectedIcon="gift" />
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,44 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+import { useColors } from '@/context/ThemeProvider';
+import type { ColorName, Tone } from '@/theme/colors';
+
+import { Column } from './layout';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+/** Decorative: the control or text beside it carries the meaning. */
+export function Icon({
+  name,
+  size = 22,
+  color = 'text',
+}: {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}) {
+  return <MaterialCommunityIcons name={name} size={size} color={useColors()[color]} aria-hidden />;
+}
+
+export function IconBadge({
+  name,
+  tone,
+  size = 40,
+}: {
+  name: IconName;
+  tone: Tone;
+  size?: number;
+}) {
+  return (
+    <Column
+      width={size}
+      height={size}
+      borderRadius={size * 0.34}
+      backgroundColor={`${tone}-tint`}
+      alignItems="center"
+      justifyContent="center"
+    >
+      <Icon name={name} color={tone} size={Math.round(size * 0.55)} />
+    </Column>
+  );
+}

@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SchemeOverride, useScheme } from '@/context/ThemeProvider';
+
+import { Button, IconButton } from './Button';
+import { Column, Row } from './layout';
+import { ErrorText } from './Notice';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  /** Called for the close button, a tap outside, and Android's back button. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A short choice or question above the current screen. It is open while mounted. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <SchemeOverride scheme={useScheme()}>
+        <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+          <Column
+            flex={1}
+            justifyContent="flex-end"
+            paddingTop={insets.top + 48}
+            backgroundColor="scrim"
+          >
+            <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+            <Column
+              flexShrink={1}
+              borderTopLeftRadius="sheet"
+              borderTopRightRadius="sheet"
+              backgroundColor="surface"
+            >
+              <Row gap="2" paddingLeft="4" paddingRight="2" paddingTop="3" paddingBottom="1">
+                <Text variant="subtitle" role="heading" flex={1}>
+                  {title}
+                </Text>
+                <IconButton
+                  variant="plain"
+                  icon="close"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </Row>
+              <ScrollView keyboardShouldPersistTaps="handled">
+                <Column
+                  gap="3"
+                  paddingHorizontal="4"
+                  paddingTop="1"
+                  paddingBottom={insets.bottom + 16}
+                >
+                  {children}
+                </Column>
+              </ScrollView>
+            </Column>
+          </Column>
+        </KeyboardAvoidingView>
+      </SchemeOverride>
+    </Modal>
+  );
+}
+
+interface ConfirmSheetProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isBusy?: boolean;
+  errorMessage?: string | null;
+  onConfirm(): void;
+  onClose(): void;
+  /** Further consequences, below the message. */
+  children?: ReactNode;
+}
+
+/** Asks before an action that cannot be undone. */
+export function ConfirmSheet(props: ConfirmSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={props.title} onClose={props.onClose}>
+      <Text color="muted">{props.message}</Text>
+      {props.children}
+      <ErrorText message={props.errorMessage} />
+      <Button
+        variant="danger"
+        label={props.confirmLabel}
+        isBusy={props.isBusy}
+        onPress={props.onConfirm}
+      />
+      <Button
+        variant="secondary"
+        label={props.cancelLabel ?? t('common.cancel')}
+        onPress={props.onClose}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/context/RuntimeProvider';
+import { SchemeOverride } from '@/context/ThemeProvider';
+import { SHADOWS } from '@/theme/colors';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+/** Shows the current toast at the bottom of its parent. */
+export function ToastHost({ bottomInset }: { bottomInset: number }) {
+  const { toasts } = useRuntime();
+  const toast = useStore(toasts.store, (state) => state.toast);
+
+  useEffect(() => {
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { kind, message, action } = toast;
+  return (
+    <Column position="absolute" left="4" right="4" bottom={bottomInset + 8}>
+      <Animated.View entering={FadeInDown.duration(160)}>
+        <SchemeOverride scheme="dark">
+          <Row
+            gap="2.5"
+            minHeight={48}
+            paddingLeft="4"
+            paddingRight={action ? 0 : '4'}
+            borderRadius="control"
+            backgroundColor="border"
+            boxShadow={SHADOWS.floating}
+          >
+            <Icon
+              name={kind === 'success' ? 'check-circle' : 'alert-circle'}
+              color={kind === 'success' ? 'primary' : 'danger'}
+              size={20}
+            />
+            <Text flex={1} paddingVertical="2.5">
+              {message}
+            </Text>
+            {action && (
+              <Button
+                variant="plain"
+                label={action.label}
+                onPress={() => {
+                  toasts.dismiss();
+                  action.onPress();
+                }}
+              />
+            )}
+          </Row>
+        </SchemeOverride>
+      </Animated.View>
+    </Column>
+  );
+}

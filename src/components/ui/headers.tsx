@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { goBack } from '@/components/navigation/goBack';
+
+import { IconButton } from './Button';
+import { Column, Row, TOUCH_TARGET } from './layout';
+import { Text } from './Text';
+
+const HEADER_STYLE = { gap: '2', paddingHorizontal: '4', paddingVertical: '2' } as const;
+
+interface StackHeaderProps {
+  title?: string;
+  /** `close` for a screen that interrupts a flow, `back` for one that continues it. */
+  exit?: 'back' | 'close';
+  /** Replaces the title. */
+  center?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function StackHeader({ title, exit = 'back', center, trailing }: StackHeaderProps) {
+  const { t } = useTranslation();
+  return (
+    <Row {...HEADER_STYLE}>
+      <IconButton
+        icon={exit === 'back' ? 'chevron-left' : 'close'}
+        label={t(`common.${exit}`)}
+        onPress={goBack}
+      />
+      <Column flex={1}>
+        {title ? (
+          <Text variant="subtitle" role="heading" textAlign="center" numberOfLines={2}>
+            {title}
+          </Text>
+        ) : (
+          center
+        )}
+      </Column>
+      <Column minWidth={TOUCH_TARGET}>{trailing}</Column>
+    </Row>
+  );
+}
+
+/** The header of a tab: a large title or custom content, with actions on the right. */
+export function TabHeader({ title, children }: { title: ReactNode; children?: ReactNode }) {
+  return (
+    <Row {...HEADER_STYLE} minHeight={60}>
+      <Column flex={1}>
+        {typeof title === 'string' ? (
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+      </Column>
+      {children}
+    </Row>
+  );
+}

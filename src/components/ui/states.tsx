@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Mascot, type MascotPose } from '@/components/illustrations/Mascot';
+import { useIsOnline } from '@/hooks/common/useNetwork';
+
+import { Button } from './Button';
+import { Column } from './layout';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  pose?: MascotPose;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function MascotPortrait({
+  pose = 'default',
+  size = 148,
+}: {
+  pose?: MascotPose;
+  size?: number;
+}) {
+  return (
+    <Column
+      width={size}
+      height={size}
+      alignSelf="center"
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="pill"
+      backgroundColor="primary-tint"
+    >
+      <Mascot pose={pose} size={size * 0.8} />
+    </Column>
+  );
+}
+
+/** Rakko, one sentence and one action. Also the layout of locked, error and result states. */
+export function EmptyState({ pose, title, message, action }: EmptyStateProps) {
+  return (
+    <Column flexGrow={1} justifyContent="center" gap="2" paddingHorizontal="4" paddingVertical="8">
+      <MascotPortrait pose={pose} />
+      <Text variant="subtitle" role="heading" textAlign="center" marginTop="3">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="muted" textAlign="center">
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button {...action} alignSelf="center" minWidth={200} marginTop="4" />}
+    </Column>
+  );
+}
+
+interface QueryFallbackProps {
+  query: { isError: boolean; refetch(): unknown };
+  skeleton: ReactNode;
+}
+
+/** What to show while a query has no data: the offline state, the error state or a skeleton. */
+export function QueryFallback({ query, skeleton }: QueryFallbackProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (!isOnline) {
+    return (
+      <EmptyState
+        pose="sleeping"
+        title={t('common.offlineTitle')}
+        message={t('common.offlineMessage')}
+      />
+    );
+  }
+  if (!query.isError) return skeleton;
+  return (
+    <EmptyState
+      pose="puzzled"
+      title={t('common.loadErrorTitle')}
+      message={t('common.loadErrorMessage')}
+      action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import { z } from 'zod';
+
+import { isPrizeActive } from '@/domain/rewards/prizes';
+import { prizeSchema } from '@/domain/rewards/schemas';
+import { useCachedQuery } from '@/hooks/common/useCachedQuery';
+import { useJapanToday } from '@/hooks/common/useClock';
+import { fetchPrizes } from '@/services/rewards';
+import { DEVICE_OWNER } from '@/services/storage';
+
+export const PRIZES_KEY = 'prizes';
+
+const prizesSchema = z.array(prizeSchema);
+
+/** The prizes on offer today, cheapest first. `prizes` is undefined until they have loaded. */
+export function usePrizes() {
+  const japanToday = useJapanToday();
+  const query = useCachedQuery({
+    ownerId: DEVICE_OWNER,
+    key: [PRIZES_KEY],
+    schema: prizesSchema,
+    fetchData: (firestore) => fetchPrizes(firestore, japanToday),
+  });
+  const prizes = useMemo(
+    () =>
+      query.data
+        ?.filter((prize) => isPrizeActive(prize, japanToday))
+        .sort((first, second) => first.cost - second.cost),
+    [query.data, japanToday],
+  );
+  return { prizes, query };
+}

@@ -1,0 +1,26 @@
+import 'intl-pluralrules';
+
+import { createInstance, type i18n } from 'i18next';
+
+import { en } from '@/locales/en';
+import { ja } from '@/locales/ja';
+
+export type Language = 'en' | 'ja';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    resources: { en: { translation: en }, ja: { translation: ja } },
+    initAsync: false,
+    // React renders text, not HTML.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

@@ -1,0 +1,29 @@
+import auth from './auth.json';
+import children from './children.json';
+import common from './common.json';
+import failure from './failure.json';
+import home from './home.json';
+import legal from './legal.json';
+import orders from './orders.json';
+import points from './points.json';
+import prefectures from './prefectures.json';
+import rewards from './rewards.json';
+import scan from './scan.json';
+import settings from './settings.json';
+import validation from './validation.json';
+
+export const en = {
+  auth,
+  children,
+  common,
+  failure,
+  home,
+  legal,
+  orders,
+  points,
+  prefectures,
+  rewards,
+  scan,
+  settings,
+  validation,
+};

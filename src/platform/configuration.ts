@@ -1,0 +1,18 @@
+import Constants from 'expo-constants';
+import type { FirebaseOptions } from 'firebase/app';
+
+function readRequiredSetting(name: string): string {
+  const value: unknown = Constants.expoConfig?.extra?.[name];
+  if (typeof value !== 'string' || value === '') {
+    throw new Error(`${name} is not set. Add it to .env (see .env.example) and build again.`);
+  }
+  return value;
+}
+
+export function readFirebaseOptions(): FirebaseOptions {
+  return {
+    apiKey: readRequiredSetting('FIREBASE_API_KEY'),
+    projectId: readRequiredSetting('FIREBASE_PROJECT_ID'),
+    appId: readRequiredSetting('FIREBASE_APP_ID'),
+  };
+}

@@ -1,0 +1,74 @@
+import {
+  createUserWithEmailAndPassword,
+  sendPasswordResetEmail,
+  signInWithEmailAndPassword,
+  signOut,
+} from 'firebase/auth';
+import { z } from 'zod';
+
+import type { CompleteSignUpRequest, Credentials } from '@/domain/accounts/schemas';
+
+import { callFunction } from './callables';
+import { getFailureReason } from './failures';
+import type { Runtime } from './runtime';
+import { getStorageKey, listStorageKeys } from './storage';
+import { applyNetworkTimeout } from './timeout';
+import type { Services } from './types';
+
+export async function signIn(
+  { firebase, clock }: Services,
+  { loginId, password }: Credentials,
+): Promise<void> {
+  await applyNetworkTimeout(clock, signInWithEmailAndPassword(firebase.auth, loginId, password));
+}
+
+/** Creates the Auth user. Repeating it after a lost response signs in to that same user. */
+export async function createLogin(
+  services: Services,
+  email: string,
+  password: string,
+): Promise<void> {
+  const { firebase, clock } = services;
+  try {
+    await applyNetworkTimeout(
+      clock,
+      createUserWithEmailAndPassword(firebase.auth, email, password),
+    );
+  } catch (error) {
+    if (getFailureReason(error) !== 'emailInUse') throw error;
+    await signIn(services, { loginId: email, password }).catch(() => Promise.reject(error));
+  }
+}
+
+export async function completeSignUp(
+  { services, session }: Runtime,
+  request: CompleteSignUpRequest,
+): Promise<void> {
+  await callFunction(services, 'completeSignUp', request, z.unknown());
+  session.markProfileCreated();
+}
+
+/** Succeeds for an unknown address too, so that the screen does not reveal who is a member. */
+export async function requestPasswordReset(
+  { firebase, clock }: Services,
+  email: string,
+  languageCode: string,
+): Promise<void> {
+  firebase.auth.languageCode = languageCode;
+  try {
+    await applyNetworkTimeout(clock, sendPasswordResetEmail(firebase.auth, email));
+  } catch (error) {
+    if (getFailureReason(error) !== 'invalidCredentials') throw error;
+  }
+}
+
+/** Signs out and removes the member's data from this device. */
+export async function signOutMember(
+  { services, queryClient }: Runtime,
+  uid: string,
+): Promise<void> {
+  await signOut(services.firebase.auth);
+  queryClient.removeQueries({ queryKey: [uid] });
+  const memberKeys = await listStorageKeys(services.storage, getStorageKey(uid, ''));
+  await services.storage.multiRemove(memberKeys);
+}

@@ -1,0 +1,27 @@
+import {
+  type DocumentSnapshot,
+  getDocsFromServer,
+  type Query,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+import type { z } from 'zod';
+
+export function parseDocument<Value>(snapshot: DocumentSnapshot, schema: z.ZodType<Value>): Value {
+  return schema.parse({ ...snapshot.data(), id: snapshot.id });
+}
+
+/** Leaves out malformed documents, so that one of them cannot take down a whole list. */
+export function parseDocuments<Value>(snapshot: QuerySnapshot, schema: z.ZodType<Value>): Value[] {
+  return snapshot.docs.flatMap((document) => {
+    const result = schema.safeParse({ ...document.data(), id: document.id });
+    return result.success ? [result.data] : [];
+  });
+}
+
+/** Rejects while offline, where `getDocs` would succeed with zero documents. */
+export async function fetchDocuments<Value>(
+  documentQuery: Query,
+  schema: z.ZodType<Value>,
+): Promise<Value[]> {
+  return parseDocuments(await getDocsFromServer(documentQuery), schema);
+}

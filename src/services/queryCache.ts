@@ -1,0 +1,44 @@
+import {
+  experimental_createQueryPersister,
+  type PersistedQuery,
+} from '@tanstack/react-query-persist-client';
+import { QueryClient } from '@tanstack/react-query';
+import type { z } from 'zod';
+
+import { MINUTE_MS } from '@/domain/time/durations';
+
+import { getStorageKey, ignoreCacheFailure } from './storage';
+import type { KeyValueStorage } from './types';
+
+/** The first key of a member's queries that a change of the balance makes stale. */
+export const LEDGER_QUERY_KEY = 'ledger';
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // The first attempt also runs offline, because it is what restores the stored copy.
+      queries: { networkMode: 'offlineFirst', staleTime: MINUTE_MS, retry: 1 },
+      // An action is never queued for later.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Stores each query under a key of its own, and discards a stored copy that fails `schema`. */
+export function createQueryPersister(storage: KeyValueStorage, ownerId: string, schema: z.ZodType) {
+  return experimental_createQueryPersister({
+    storage: {
+      getItem: (key) => storage.getItem(key),
+      setItem: (key, text: string) => storage.setItem(key, text).catch(ignoreCacheFailure),
+      removeItem: (key) => storage.removeItem(key),
+    },
+    prefix: getStorageKey(ownerId, 'query'),
+    maxAge: Infinity,
+    refetchOnRestore: 'always',
+    deserialize(text: string) {
+      const persisted: PersistedQuery = JSON.parse(text);
+      const data = schema.parse(persisted.state.data);
+      return { ...persisted, state: { ...persisted.state, data } };
+    },
+  }).persisterFn;
+}

@@ -1,0 +1,43 @@
+import { createNetworkMonitor } from './network';
+import { createPreferences } from './preferences';
+import { createQueryClient, LEDGER_QUERY_KEY } from './queryCache';
+import { createSession } from './session';
+import { createToasts } from './toasts';
+import type { Services } from './types';
+
+/** The long-lived state of one running app, built on the services that the entry point provides. */
+export function createRuntime(services: Services) {
+  const network = createNetworkMonitor(services);
+  const preferences = createPreferences(services.storage);
+  const session = createSession(services);
+  const toasts = createToasts(services.clock);
+  const queryClient = createQueryClient();
+
+  /** Loads what the first screen needs from storage. An unreadable value leaves its default. */
+  async function restore(): Promise<void> {
+    await Promise.allSettled([preferences.restore(), session.restore()]);
+  }
+
+  function refreshLedgerOnBalanceChange(): () => void {
+    return session.store.subscribe(({ uid, profile }, { profile: previousProfile }) => {
+      if (profile && previousProfile && profile.pointBalance !== previousProfile.pointBalance) {
+        void queryClient.invalidateQueries({ queryKey: [uid, LEDGER_QUERY_KEY] });
+      }
+    });
+  }
+
+  /** Starts the listeners. Returns the function that stops them. */
+  function start(): () => void {
+    const stopFunctions = [
+      network.start(),
+      session.start(),
+      refreshLedgerOnBalanceChange(),
+      toasts.dismiss,
+    ];
+    return () => stopFunctions.forEach((stop) => stop());
+  }
+
+  return { services, network, preferences, session, toasts, queryClient, restore, start };
+}
+
+export type Runtime = ReturnType<typeof createRuntime>;

@@ -1,0 +1,44 @@
+import { createSystemFont, createV6Config } from '@tamagui/config/v6-base';
+import { createTamagui } from 'tamagui';
+
+import { darkColors, lightColors } from './colors';
+
+const baseConfig = createV6Config({
+  themes: { light: lightColors, dark: darkColors },
+  colorTokens: {},
+});
+
+function createBundledFont(family: string) {
+  return createSystemFont({ font: { family } });
+}
+
+export const tamaguiConfig = createTamagui({
+  ...baseConfig,
+  tokens: {
+    ...baseConfig.tokens,
+    radius: { small: 12, control: 16, card: 22, sheet: 28, pill: 999 },
+  },
+  fonts: {
+    body: createBundledFont('DMSans_400Regular'),
+    medium: createBundledFont('DMSans_500Medium'),
+    bold: createBundledFont('DMSans_700Bold'),
+    display: createBundledFont('Fraunces_600SemiBold'),
+    system: createSystemFont(),
+  },
+  settings: {
+    ...baseConfig.settings,
+    onlyAllowShorthands: false,
+    styleCompat: 'react-native',
+    defaultPosition: 'relative',
+    // Dynamic iOS colors follow the system scheme and would ignore the theme chosen in Settings.
+    fastSchemeChange: false,
+    shouldAddPrefersColorThemes: false,
+  },
+});
+
+type DakkoConfig = typeof tamaguiConfig;
+
+declare module 'tamagui' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+  interface TamaguiCustomConfig extends DakkoConfig {}
+}
