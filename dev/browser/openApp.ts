@@ -67,6 +67,11 @@ export async function openApp(
     );
   });
   await page.goto(options.path ?? '/');
+  const [startupError] = await page.pageErrors();
+  if (startupError) {
+    await context.close();
+    throw new Error(`The app threw while loading: ${startupError.message}`);
+  }
   return { page, consoleErrors };
 }
 

@@ -1,0 +1,21 @@
+import type { Browser } from 'playwright-core';
+
+import { launchBrowser } from '../../dev/browser/launchBrowser';
+import { openApp, type LaunchOptions } from '../../dev/browser/openApp';
+
+export const FLOW_TIMEOUT_MS = 180_000;
+
+/** Runs one browser for the calling test file. Returns a function that opens the app in it. */
+export function setUpBrowser() {
+  const appUrl = process.env.APP_URL;
+  if (!appUrl) throw new Error('APP_URL is not set: run the browser tests with `npm test`');
+
+  let browser: Browser;
+  beforeAll(async () => {
+    browser = await launchBrowser();
+  });
+  afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
+  afterAll(() => browser.close());
+
+  return (options?: LaunchOptions) => openApp(browser, appUrl, options);
+}
