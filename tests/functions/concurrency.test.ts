@@ -1,5 +1,8 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
 import { Refusal } from '../../functions/src/shared/refusal';
-import { connectHandlers } from '../support/backendHandlers';
+import { runTransaction } from '../../functions/src/shared/transaction';
+import { connectHandlers, describeRefusal } from '../support/backendHandlers';
 
 const backend = connectHandlers();
 const { createPrize, createProfile, createSerial, placeOrder, registerSerial } = backend;
@@ -70,4 +73,12 @@ it('refunds once for ten cancellations', async () => {
   await Promise.all(runConcurrently(() => backend.cancelOrder(uid, orderId)));
 
   expect(await backend.readPointBalance(uid)).toBe(100);
+});
+
+it('refuses with contention when every attempt of a transaction is aborted', async () => {
+  const abortedError = Object.assign(new Error('lock timeout'), { code: GrpcStatus.ABORTED });
+
+  const result = runTransaction(backend.firestore, () => Promise.reject(abortedError));
+
+  await expect(result).rejects.toMatchObject(describeRefusal('contention'));
 });
