@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+
+import type { PermissionState, Services } from '@/services/types';
+
+import { createTestCamera } from './camera';
+import { createTestClock } from './clock';
+import { TestDatePicker } from './datePicker';
+import { createTestNetwork } from './network';
+import { createTestStorage } from './storage';
+
+interface DeviceOptions {
+  cameraPermission?: PermissionState;
+  /** What the text recognizer reads in every picture. Without it, the device has no recognizer. */
+  recognizedLines?: string[];
+}
+
+/** One phone: a controllable stand-in for each of `Services` but Firebase. It outlives a restart. */
+export function createDevice({
+  cameraPermission = 'granted',
+  recognizedLines,
+}: DeviceOptions = {}) {
+  const DatePicker: Services['DatePicker'] = TestDatePicker;
+  return {
+    id: randomUUID(),
+    storage: createTestStorage(),
+    clock: createTestClock(),
+    connectivity: createTestNetwork(),
+    createId: () => randomUUID(),
+    camera: createTestCamera(cameraPermission),
+    textRecognizer: recognizedLines ? { recognizeLines: async () => recognizedLines } : null,
+    DatePicker,
+    openSystemSettings: jest.fn(async () => {}),
+  };
+}
+
+export type Device = ReturnType<typeof createDevice>;

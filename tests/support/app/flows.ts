@@ -1,0 +1,26 @@
+import { SHIPPING_ADDRESS } from '../backend';
+import { fillField, press } from './interactions';
+import type { Login } from './renderApp';
+
+export async function submitSignIn({ email, password }: Login): Promise<void> {
+  await fillField('E-mail or member ID', email);
+  await fillField('Password', password);
+  await press('Sign in');
+}
+
+export async function typeSerial(text: string): Promise<void> {
+  await press('Type number', 'tab');
+  await fillField('17-digit number', text);
+}
+
+export async function submitSerial(code: string): Promise<void> {
+  await typeSerial(code);
+  await press('Register');
+}
+
+export async function fillShippingAddress(): Promise<void> {
+  await fillField('Name', SHIPPING_ADDRESS.shipName);
+  await fillField('Postal code', SHIPPING_ADDRESS.postalCode);
+  await fillField('Address', SHIPPING_ADDRESS.address);
+  await fillField('Phone', SHIPPING_ADDRESS.phone);
+}

@@ -1,0 +1,23 @@
+import { PROJECT_ID, TEST_PORTS } from '../../../dev/emulatorConfig';
+import { createPrize, EMULATOR_HOST } from '../backend';
+
+const DOCUMENTS_URL = `http://${EMULATOR_HOST}:${TEST_PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+
+const prizeIds: string[] = [];
+
+/** A prize that is deleted after the test, because all tests share one catalog. */
+export async function createTemporaryPrize(overrides?: Parameters<typeof createPrize>[0]) {
+  const prize = await createPrize(overrides);
+  prizeIds.push(prize.id);
+  return prize;
+}
+
+async function deletePrize(prizeId: string): Promise<void> {
+  const response = await fetch(`${DOCUMENTS_URL}/prizes/${prizeId}`, {
+    method: 'DELETE',
+    headers: { Authorization: 'Bearer owner' },
+  });
+  if (!response.ok) throw new Error(`Deleting prizeId=${prizeId} gave status=${response.status}`);
+}
+
+afterEach(() => Promise.all(prizeIds.splice(0).map(deletePrize)));
