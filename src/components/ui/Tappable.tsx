@@ -36,6 +36,7 @@ export function Tappable({
       aria-selected={isSelected}
       aria-checked={isChecked}
       aria-busy={isBusy}
+      aria-disabled={isDisabled}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       {...props}
