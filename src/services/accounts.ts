@@ -41,11 +41,13 @@ export async function createLogin(
 }
 
 export async function completeSignUp(
-  { services, session }: Runtime,
+  { services, session, queryClient }: Runtime,
   request: CompleteSignUpRequest,
 ): Promise<void> {
   await callFunction(services, 'completeSignUp', request, z.unknown());
   session.markProfileCreated();
+  // Home is mounted below the form, and loaded the member's data before the first child existed.
+  void queryClient.invalidateQueries({ queryKey: [session.store.getState().uid] });
 }
 
 /** Succeeds for an unknown address too, so that the screen does not reveal who is a member. */
