@@ -19,6 +19,7 @@ export function createI18n(language: Language): i18n {
     lng: language,
     resources: { en: { translation: en }, ja: { translation: ja } },
     initAsync: false,
+    showSupportNotice: false,
     // React renders text, not HTML.
     interpolation: { escapeValue: false },
   });
