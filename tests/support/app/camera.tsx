@@ -3,7 +3,7 @@ import { useEffect, useImperativeHandle } from 'react';
 
 import type { CameraViewProps, PermissionState } from '@/services/types';
 
-export const PICTURE_URI = 'file:///picture.jpg';
+const PICTURE_URI = 'file:///picture.jpg';
 
 /** The user grants an `undetermined` permission when asked. */
 export function createTestCamera(initialPermission: PermissionState) {

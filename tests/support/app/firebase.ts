@@ -1,6 +1,6 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
-import { initializeFirestore } from 'firebase/firestore';
+import { initializeFirestore, setLogLevel } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 import { FUNCTIONS_REGION } from '@/domain/region';
@@ -10,6 +10,9 @@ import { connectEmulators } from '../../../dev/connectEmulators';
 import { FIREBASE_OPTIONS, TEST_PORTS } from '../../../dev/emulatorConfig';
 import type { Device } from './device';
 import { APP_HOST } from './network';
+
+// Firestore warns about interrupted streams, and these tests go offline and kill the app on purpose.
+setLogLevel('error');
 
 export function connectFirebase(device: Device): FirebaseHandles {
   // Auth stores its user under the app's name, so the name must be the same after a restart.

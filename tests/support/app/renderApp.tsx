@@ -1,4 +1,4 @@
-import { cleanup, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 
@@ -39,7 +39,7 @@ async function storeSignIn(services: Services, { email, password }: Login): Prom
 }
 
 async function stopApp(): Promise<void> {
-  cleanup();
+  await cleanupAsync();
   if (runningApp) await disconnectFirebase(runningApp.services.firebase);
   runningApp = null;
   globalThis.fetch = realFetch;

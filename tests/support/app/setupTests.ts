@@ -1,4 +1,3 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import 'expo-router/testing-library';
 
@@ -8,13 +7,18 @@ Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: (
 // A function's first call starts a process in the emulator, which takes seconds.
 configure({ asyncUtilTimeout: 20_000 });
 
-// The query cache's 5-minute garbage collection timers would keep Jest from exiting.
-timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout,
-  clearInterval,
+// Firestore leaves a 45-second timeout after it terminates, and the query cache leaves 5-minute
+// ones. Either would keep Jest from exiting.
+const timeouts: NodeJS.Timeout[] = [];
+const realSetTimeout = setTimeout;
+Object.assign(globalThis, {
+  setTimeout(...parameters: Parameters<typeof setTimeout>) {
+    const timeout = realSetTimeout(...parameters);
+    timeouts.push(timeout);
+    return timeout;
+  },
 });
+afterAll(() => timeouts.forEach((timeout) => clearTimeout(timeout)));
 
 beforeAll(() => {
   // The emulators update the app at times that no act() scope can enclose.

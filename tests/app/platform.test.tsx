@@ -1,0 +1,122 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { fireEvent, render } from '@testing-library/react-native';
+import { requireOptionalNativeModule } from 'expo';
+import { CameraView } from 'expo-camera';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { phoneCamera } from '@/platform/camera';
+import { readFirebaseOptions } from '@/platform/configuration';
+import { DatePicker } from '@/platform/DatePicker';
+import { createTextRecognizer } from '@/platform/textRecognizer';
+
+import { createDevice, findControl, press, renderApp, screen } from '../support/app';
+
+// These packages are the native side of the adapters under test.
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('expo-camera', () => ({
+  CameraView: () => null,
+  Camera: { requestCameraPermissionsAsync: async () => ({ status: 'denied' }) },
+}));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: {} },
+}));
+jest.mock('expo-text-extractor', () => ({
+  extractTextFromImage: async () => ['Dakko\n1234 5678', '9012'],
+}));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  requireOptionalNativeModule: jest.fn(jest.requireActual('expo').requireOptionalNativeModule),
+}));
+
+describe('camera', () => {
+  it('reports the payload of a scanned QR code', () => {
+    const onQrCode = jest.fn();
+    render(<phoneCamera.View isTorchOn={false} onQrCode={onQrCode} onError={jest.fn()} />);
+
+    fireEvent(screen.UNSAFE_getByType(CameraView), 'barcodeScanned', { data: 'payload' });
+
+    expect(onQrCode).toHaveBeenCalledWith('payload');
+  });
+
+  it('lights the torch of the back camera', () => {
+    render(<phoneCamera.View isTorchOn onQrCode={jest.fn()} onError={jest.fn()} />);
+
+    const { props } = screen.UNSAFE_getByType(CameraView);
+    expect(props).toMatchObject({ facing: 'back', enableTorch: true });
+  });
+
+  it('returns the answer to a permission request', async () => {
+    expect(await phoneCamera.requestPermission()).toBe('denied');
+  });
+});
+
+describe('text recognizer', () => {
+  it('is null without its native module', () => {
+    jest.mocked(requireOptionalNativeModule).mockReturnValueOnce(null);
+
+    expect(createTextRecognizer()).toBeNull();
+  });
+
+  it('splits text blocks into lines', async () => {
+    jest.mocked(requireOptionalNativeModule).mockReturnValueOnce({});
+
+    const lines = await createTextRecognizer()?.recognizeLines('file:///picture.jpg');
+
+    expect(lines).toEqual(['Dakko', '1234 5678', '9012']);
+  });
+});
+
+describe('date picker', () => {
+  async function openBirthDatePicker() {
+    await renderApp({ path: '/join', device: { ...createDevice(), DatePicker } });
+    await press('Born', 'tab');
+    await press('Birth date: Choose a date');
+    return screen.UNSAFE_getByType(DateTimePicker);
+  }
+
+  it('confirms the selected date', async () => {
+    const picker = await openBirthDatePicker();
+
+    fireEvent(picker, 'valueChange', {}, new Date(2026, 8, 1));
+    if (Platform.OS === 'ios') await press('Done');
+
+    expect(await findControl('Birth date: Sep 1, 2026')).toBeVisible();
+  });
+
+  it('closes without a date when dismissed', async () => {
+    const picker = await openBirthDatePicker();
+
+    if (Platform.OS === 'ios') await press('Close');
+    else fireEvent(picker, 'dismiss');
+
+    expect(screen.UNSAFE_queryByType(DateTimePicker)).toBeNull();
+    expect(await findControl('Birth date: Choose a date')).toBeVisible();
+  });
+});
+
+describe('configuration', () => {
+  const SETTINGS = {
+    FIREBASE_API_KEY: 'key',
+    FIREBASE_PROJECT_ID: 'project',
+    FIREBASE_APP_ID: 'app',
+  };
+
+  function setSettings(extra: Record<string, string>): void {
+    Object.assign(Constants, { expoConfig: { extra } });
+  }
+
+  it('reads the Firebase options', () => {
+    setSettings(SETTINGS);
+
+    expect(readFirebaseOptions()).toEqual({ apiKey: 'key', projectId: 'project', appId: 'app' });
+  });
+
+  it('names a missing setting', () => {
+    setSettings({ ...SETTINGS, FIREBASE_PROJECT_ID: '' });
+
+    expect(readFirebaseOptions).toThrow('FIREBASE_PROJECT_ID is not set');
+  });
+});
