@@ -18,6 +18,7 @@ const SCENES_DIRECTORY = path.join(DEV_DIRECTORY, 'screenshots');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 /** Longer than the app's transitions and the balance's count-up. */
 const ANIMATION_DELAY_MS = 900;
+const WORKER_COUNT = 3;
 
 const VARIANTS: Record<string, DeviceOptions> = {
   light: {},
@@ -62,7 +63,7 @@ async function captureScene(browser: Browser, appUrl: string, scene: Scene, vari
     await page.waitForTimeout(ANIMATION_DELAY_MS);
   } finally {
     for (const message of new Set(consoleErrors)) {
-      console.error(`  console error: ${message.slice(0, 600)}`);
+      console.error(`${variant}/${scene.name} console error: ${message.slice(0, 600)}`);
     }
     await page
       .screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${scene.name}.png`) })
@@ -89,16 +90,21 @@ runScript(async () => {
   addCleanupTask(() => browser.close());
 
   const failedNames: string[] = [];
-  for (const variant of variants) {
-    for (const scene of scenes) {
-      const name = `${variant}/${scene.name}.png`;
-      console.log(name);
-      await captureScene(browser, appUrl, scene, variant).catch((error: unknown) => {
-        failedNames.push(name);
-        console.error(`  FAILED: ${String(error)}`);
-      });
+  const pendingCaptures = variants.flatMap((variant) =>
+    scenes.map((scene) => ({ variant, scene })),
+  );
+  async function runWorker(): Promise<void> {
+    for (let capture; (capture = pendingCaptures.shift());) {
+      const name = `${capture.variant}/${capture.scene.name}.png`;
+      await captureScene(browser, appUrl, capture.scene, capture.variant).catch(
+        (error: unknown) => {
+          failedNames.push(name);
+          console.error(`${name} failed: ${String(error)}`);
+        },
+      );
     }
   }
+  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
   console.log(`Screenshots are in ${OUTPUT_DIRECTORY}`);
   if (failedNames.length > 0) console.error(`Failed scenes: ${failedNames.join(', ')}`);
   return failedNames.length > 0 ? 1 : 0;

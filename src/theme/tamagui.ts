@@ -8,6 +8,8 @@ const baseConfig = createV6Config({
   colorTokens: {},
 });
 
+const RADII = { small: 12, control: 16, card: 22, sheet: 28, pill: 999 };
+
 function createBundledFont(family: string) {
   return createSystemFont({ font: { family } });
 }
@@ -16,7 +18,9 @@ export const tamaguiConfig = createTamagui({
   ...baseConfig,
   tokens: {
     ...baseConfig.tokens,
-    radius: { small: 12, control: 16, card: 22, sheet: 28, pill: 999 },
+    radius: RADII,
+    // Tamagui requires every radius name to be a size name too.
+    size: { ...baseConfig.tokens.size, ...RADII },
   },
   fonts: {
     body: createBundledFont('DMSans_400Regular'),

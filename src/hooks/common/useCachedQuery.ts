@@ -1,5 +1,6 @@
 import {
   type InfiniteData,
+  type QueryPersister,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -83,17 +84,15 @@ export function usePagedQuery<Item>({
     () => createQueryPersister(storage, ownerId, createStoredPagesSchema(itemSchema)),
     [storage, ownerId, itemSchema],
   );
-  return useInfiniteQuery<Page<Item>, Error, Item[], unknown[], unknown>({
+  return useInfiniteQuery<Page<Item>, Error, Item[], unknown[], PageCursor | null>({
     queryKey: [ownerId, ...key],
     queryFn: ({ pageParam }) =>
-      applyNetworkTimeout(
-        clock,
-        fetchPage(firebase.firestore, pageCursorSchema.nullable().parse(pageParam)),
-      ),
+      applyNetworkTimeout(clock, fetchPage(firebase.firestore, pageParam)),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: selectItems,
-    persister,
+    // The persister handles infinite queries, but its type describes only plain ones.
+    persister: persister as QueryPersister<Page<Item>, unknown[], PageCursor | null>,
     ...options,
   });
 }
