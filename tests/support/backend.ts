@@ -173,7 +173,7 @@ export function connectBackend(projectId: string) {
     const { id, ...fields } = prizeSchema.parse({
       id: randomUUID(),
       title: `Prize ${randomUUID().slice(0, 8)}`,
-      imageUrl: `http://${EMULATOR_HOST}/prize.png`,
+      imageUrl: 'data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg"/>',
       cost: 80,
       stock: 10,
       activeFrom: '2020-01-01',

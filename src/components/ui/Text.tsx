@@ -8,7 +8,7 @@ export type TextProps = TamaguiTextProps & { variant?: TextVariant };
 export function Text({ variant = 'body', ...props }: TextProps) {
   const { face, ...metrics } = TEXT_STYLES[variant];
   const font = FONT_FACES[useLanguage()][face];
-  return <TamaguiText color="text" {...font} {...metrics} {...props} />;
+  return <TamaguiText color="text" position="relative" {...font} {...metrics} {...props} />;
 }
 
 /** A small capitalized caption above a figure or a group. */
