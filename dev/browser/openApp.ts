@@ -3,6 +3,7 @@ import type { Browser, Page } from 'playwright-core';
 import { TEST_PORTS } from '../emulatorConfig';
 import { getSettingKey, type StandInSettings } from '../standins/settings';
 import { createAuthStorageItems, type Login } from './authStorage';
+import { getProcessTimeZone } from './timeZone';
 
 const ACTION_TIMEOUT_MS = 30_000;
 /** Long enough for Metro to build the bundle on the first request. */
@@ -29,7 +30,10 @@ export interface AppPage {
   consoleErrors: string[];
 }
 
-/** Opens the app in a new phone-sized browser context. Close it with `page.context().close()`. */
+/**
+ * Opens the app in a new phone-sized browser context, in this process's time zone. Close it with
+ * `page.context().close()`.
+ */
 export async function openApp(
   browser: Browser,
   appUrl: string,
@@ -46,7 +50,7 @@ export async function openApp(
     deviceScaleFactor: options.deviceScaleFactor ?? 1,
     colorScheme: options.colorScheme ?? 'light',
     locale: options.language === 'ja' ? 'ja-JP' : 'en-US',
-    timezoneId: 'Asia/Tokyo',
+    timezoneId: getProcessTimeZone(),
     isMobile: true,
     hasTouch: true,
     storageState: { cookies: [], origins: [{ origin: new URL(appUrl).origin, localStorage }] },

@@ -9,7 +9,8 @@ import { createI18n } from '@/i18n';
 import { launchBrowser } from '../browser/launchBrowser';
 import { openApp, type DeviceOptions } from '../browser/openApp';
 import type { Scene } from '../browser/scenes';
-import { seedEmulators } from '../seed';
+import { getAfternoonTimeZone } from '../browser/timeZone';
+import { readLogTimeZone, seedEmulators } from '../seed';
 import { ensureTestEmulators } from './emulators';
 import { addCleanupTask, DEV_DIRECTORY, ROOT_DIRECTORY, runScript } from './processes';
 import { serveWebBuild } from './webBuild';
@@ -83,7 +84,10 @@ runScript(async () => {
   const variants = selectNames('variant', options.variant, Object.keys(VARIANTS));
 
   await ensureTestEmulators();
+  // At any hour, the screens show an afternoon. Reused emulators keep the time zone of their seed.
+  process.env.TZ = getAfternoonTimeZone(Date.now());
   await seedEmulators();
+  process.env.TZ = await readLogTimeZone();
   const scenes = (await Promise.all(areas.map(loadScenes))).flat();
   const appUrl = options['app-url'] ?? (await serveWebBuild('screenshots'));
   const browser = await launchBrowser();

@@ -1,8 +1,11 @@
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getFirestore, Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
+import { getProcessTimeZone } from '../browser/timeZone';
 import { PROJECT_ID } from '../emulatorConfig';
-import { seedMembers } from './members';
+import { seedLogs } from './logs';
+import { createMemberSeeder } from './members';
 import { seedPrizes } from './prizes';
 import { seedProducts } from './products';
 import { seedSerials } from './serials';
@@ -14,7 +17,9 @@ const AREA_SEEDERS: Record<string, AreaSeeder> = {
   products: seedProducts,
   prizes: seedPrizes,
   serials: seedSerials,
-  members: seedMembers,
+  members: createMemberSeeder(['hana', 'zero', 'fifty', 'hundred']),
+  twins: createMemberSeeder(['twins']),
+  logs: seedLogs,
 };
 
 /** Without these variables, firebase-admin connects to the hosted services. */
@@ -38,6 +43,12 @@ export async function seedEmulators(): Promise<void> {
     const markerRef = firestore.doc(`seededAreas/${area}`);
     if ((await markerRef.get()).exists) continue;
     await seedArea(firestore, now);
-    await markerRef.set({ seededAt: Timestamp.fromMillis(now) });
+    await markerRef.set({ seededAt: Timestamp.fromMillis(now), timeZone: getProcessTimeZone() });
   }
+}
+
+/** The time zone whose days the sample logs follow. Call it after `seedEmulators`. */
+export async function readLogTimeZone(): Promise<string> {
+  const marker = await getFirestore().doc('seededAreas/logs').get();
+  return z.string().parse(marker.get('timeZone'));
 }

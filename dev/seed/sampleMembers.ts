@@ -1,4 +1,5 @@
 import type { CompleteSignUpRequest } from '../../src/domain/accounts/schemas';
+import type { Child } from '../../src/domain/children/schemas';
 import type { Order } from '../../src/domain/rewards/schemas';
 import { addCalendarDays, addCalendarMonths } from '../../src/domain/time/calendar';
 import type { HistoryEvent, PackEvent } from './memberHistory';
@@ -6,6 +7,8 @@ import { SAMPLE_SERIALS, type TestLoginKey } from './samples';
 
 export interface SampleMember {
   signUp: Omit<CompleteSignUpRequest, 'hasAcceptedTerms'>;
+  /** The name and sex of a second child with the first one's dates. */
+  twin?: Pick<Child, 'name' | 'sex'>;
   history: HistoryEvent[];
 }
 
@@ -93,6 +96,15 @@ export function createSampleMembers(today: string): Record<TestLoginKey, SampleM
         ...createPacks('tape-nb', 40, [92]),
         ...createPacks('tape-s', 10, [54, 45, 35, 26, 16, 6]),
       ],
+    },
+    twins: {
+      signUp: {
+        nickname: 'futago mama',
+        prefecture: '14',
+        child: { name: 'Aoi', sex: 'f', birthDate: getBirthDate(7, 3) },
+      },
+      twin: { name: 'Haru', sex: 'm' },
+      history: createPacks('tape-m', 10, [26, 21, 17, 12, 8, 3]),
     },
   };
 }

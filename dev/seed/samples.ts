@@ -2,7 +2,7 @@
 
 export const TEST_PASSWORD = 'dakko-test-1234';
 
-export type TestLoginKey = 'hana' | 'zero' | 'fifty' | 'hundred';
+export type TestLoginKey = 'hana' | 'zero' | 'fifty' | 'hundred' | 'twins';
 
 export interface TestLogin {
   key: TestLoginKey;
@@ -14,11 +14,12 @@ export const TEST_LOGINS: TestLogin[] = [
   {
     key: 'hana',
     email: 'hana@example.com',
-    description: '340 points, a 4-month-old, pack history and orders in every state',
+    description: '340 points, a 4-month-old with logs, pack history and orders in every state',
   },
   { key: 'zero', email: 'zero@example.com', description: '0 points, expecting a baby' },
   { key: 'fifty', email: 'fifty@example.com', description: '50 points, a 3-month-old' },
   { key: 'hundred', email: 'hundred@example.com', description: '100 points, a 3-month-old' },
+  { key: 'twins', email: 'twins@example.com', description: '60 points, twins with logs' },
 ];
 
 export interface SampleSerial {
