@@ -1,7 +1,9 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+import { onDocumentWritten } from 'firebase-functions/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { z } from 'zod';
 
 import { completeSignUpRequestSchema } from '../../src/domain/accounts/schemas';
 import { registerSerialRequestSchema } from '../../src/domain/points/schemas';
@@ -11,6 +13,7 @@ import {
   placeOrderRequestSchema,
 } from '../../src/domain/rewards/schemas';
 import { handleCompleteSignUp } from './accounts/completeSignUp';
+import { handlePurgeChild } from './children/purgeChild';
 import { handleExpirePoints } from './points/expirePoints';
 import { handleRegisterSerial } from './points/registerSerial';
 import { handleCancelOrder } from './rewards/cancelOrder';
@@ -30,6 +33,17 @@ export const registerSerial = createMemberCallable(
 );
 export const placeOrder = createMemberCallable(placeOrderRequestSchema, handlePlaceOrder);
 export const cancelOrder = createMemberCallable(cancelOrderRequestSchema, handleCancelOrder);
+export const getServerTime = createMemberCallable(z.object({}), async (_firestore, now) => ({
+  now,
+}));
+
+export const purgeChild = onDocumentWritten(
+  { document: 'children/{childId}', retry: true, timeoutSeconds: 540 },
+  async ({ data, params }) => {
+    const isNewlyDeleted = data?.after.get('deleted') === true && !data.before.get('deleted');
+    if (isNewlyDeleted) await handlePurgeChild(getFirestore(), params.childId);
+  },
+);
 
 export const expirePoints = onSchedule(
   { schedule: '5 0 * * *', timeZone: 'Asia/Tokyo', timeoutSeconds: 1800, retryCount: 3 },

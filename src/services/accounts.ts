@@ -9,6 +9,7 @@ import { z } from 'zod';
 import type { CompleteSignUpRequest, Credentials } from '@/domain/accounts/schemas';
 
 import { callFunction } from './callables';
+import { getOutboxKeyPrefix } from './care/context';
 import { getFailureReason } from './failures';
 import type { Runtime } from './runtime';
 import { getStorageKey, listStorageKeys } from './storage';
@@ -41,12 +42,13 @@ export async function createLogin(
 }
 
 export async function completeSignUp(
-  { services, session, queryClient }: Runtime,
+  { services, session, care, queryClient }: Runtime,
   request: CompleteSignUpRequest,
 ): Promise<void> {
   await callFunction(services, 'completeSignUp', request, z.unknown());
+  await care.pullChildren();
   session.markProfileCreated();
-  // Home is mounted below the form, and loaded the member's data before the first child existed.
+  // Home is mounted below the form, and loaded the member's data before the profile existed.
   void queryClient.invalidateQueries({ queryKey: [session.store.getState().uid] });
 }
 
@@ -64,13 +66,15 @@ export async function requestPasswordReset(
   }
 }
 
-/** Signs out and removes the member's data from this device. */
+/** Signs out and removes the member's data from this device, except for the unsent changes. */
 export async function signOutMember(
-  { services, queryClient }: Runtime,
+  { services, care, queryClient }: Runtime,
   uid: string,
 ): Promise<void> {
   await signOut(services.firebase.auth);
+  care.close();
   queryClient.removeQueries({ queryKey: [uid] });
   const memberKeys = await listStorageKeys(services.storage, getStorageKey(uid, ''));
-  await services.storage.multiRemove(memberKeys);
+  const outboxKeyPrefix = getOutboxKeyPrefix(uid);
+  await services.storage.multiRemove(memberKeys.filter((key) => !key.startsWith(outboxKeyPrefix)));
 }

@@ -1,3 +1,5 @@
+import { createCare } from './care';
+import { createFeedingTimers } from './feedingTimers';
 import { createNetworkMonitor } from './network';
 import { createPreferences } from './preferences';
 import { createQueryClient, LEDGER_QUERY_KEY } from './queryCache';
@@ -10,12 +12,15 @@ export function createRuntime(services: Services) {
   const network = createNetworkMonitor(services);
   const preferences = createPreferences(services.storage);
   const session = createSession(services);
+  const care = createCare(services, session, network);
+  const feedingTimers = createFeedingTimers(services, session, care);
   const toasts = createToasts(services.clock);
   const queryClient = createQueryClient();
 
   /** Loads what the first screen needs from storage. An unreadable value leaves its default. */
   async function restore(): Promise<void> {
     await Promise.allSettled([preferences.restore(), session.restore()]);
+    await Promise.allSettled([care.restore(), feedingTimers.restore()]);
   }
 
   function refreshLedgerOnBalanceChange(): () => void {
@@ -31,13 +36,26 @@ export function createRuntime(services: Services) {
     const stopFunctions = [
       network.start(),
       session.start(),
+      care.start(),
+      feedingTimers.start(),
       refreshLedgerOnBalanceChange(),
       toasts.dismiss,
     ];
     return () => stopFunctions.forEach((stop) => stop());
   }
 
-  return { services, network, preferences, session, toasts, queryClient, restore, start };
+  return {
+    services,
+    network,
+    preferences,
+    session,
+    care,
+    feedingTimers,
+    toasts,
+    queryClient,
+    restore,
+    start,
+  };
 }
 
 export type Runtime = ReturnType<typeof createRuntime>;

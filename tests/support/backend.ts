@@ -12,6 +12,7 @@ import {
   setDoc,
   updateDoc,
   where,
+  writeBatch,
   type DocumentData,
 } from 'firebase/firestore/lite';
 import { z } from 'zod';
@@ -83,6 +84,12 @@ export function connectBackend(projectId: string) {
   const writeDocument = (path: string, fields: DocumentData) =>
     setDoc(doc(firestore, path), fields);
 
+  async function writeDocuments(documents: { path: string; fields: DocumentData }[]) {
+    const batch = writeBatch(firestore);
+    for (const { path, fields } of documents) batch.set(doc(firestore, path), fields);
+    await batch.commit();
+  }
+
   const updateDocument = (path: string, fields: DocumentData) =>
     updateDoc(doc(firestore, path), fields);
 
@@ -92,12 +99,15 @@ export function connectBackend(projectId: string) {
     return snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : undefined;
   }
 
-  async function readOwnedDocuments(collectionName: string, uid: string) {
+  async function readMatchingDocuments(collectionName: string, field: string, value: string) {
     const { docs } = await getDocs(
-      query(collection(firestore, collectionName), where('userId', '==', uid)),
+      query(collection(firestore, collectionName), where(field, '==', value)),
     );
     return docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
   }
+
+  const readOwnedDocuments = (collectionName: string, uid: string) =>
+    readMatchingDocuments(collectionName, 'userId', uid);
 
   /** Writes `users/{uid}`, with one lot and one transaction that account for its balance. */
   async function createProfile(options: ProfileOptions & { uid?: string; email?: string } = {}) {
@@ -189,6 +199,8 @@ export function connectBackend(projectId: string) {
 
   return {
     writeDocument,
+    writeDocuments,
+    readMatchingDocuments,
     updateDocument,
     readDocument,
     createProfile,
@@ -215,6 +227,8 @@ export function connectBackend(projectId: string) {
 
 export const {
   writeDocument,
+  writeDocuments,
+  readMatchingDocuments,
   updateDocument,
   readDocument,
   createProfile,

@@ -1,18 +1,16 @@
-import { z } from 'zod';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import { type Child, childSchema } from '@/domain/children/schemas';
-import { useCachedQuery } from '@/hooks/common/useCachedQuery';
-import { fetchChildren } from '@/services/children';
+import { useRuntime } from '@/context/RuntimeProvider';
 
-const childrenSchema = z.array(childSchema);
+/** Empty for a guest. `isLoaded` is false only until the first pull on a new device. */
+export function useChildren() {
+  return useStore(
+    useRuntime().care.store,
+    useShallow(({ children, activeChild, isLoaded }) => ({ children, activeChild, isLoaded })),
+  );
+}
 
-export function useActiveChild(uid: string): Child | null {
-  const { data: children } = useCachedQuery({
-    ownerId: uid,
-    key: ['children'],
-    schema: childrenSchema,
-    fetchData: (firestore) => fetchChildren(firestore, uid),
-    staleTime: 0,
-  });
-  return children?.find((child) => child.isActive) ?? children?.[0] ?? null;
+export function useActiveChild(_uid: string) {
+  return useChildren().activeChild;
 }

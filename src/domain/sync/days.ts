@@ -1,0 +1,61 @@
+import type { LogEntry, TimeRange } from '../log/schemas';
+import { DAY_MS } from '../time/durations';
+
+// A "day" here is a count of UTC days since the epoch, so it does not depend on the time zone.
+
+export const STORED_DAY_COUNT = 186;
+/** The days that a cold start reads, and that a new device pulls first. */
+export const RECENT_DAY_COUNT = 4;
+const BACKFILL_PAGE_DAY_COUNT = 14;
+/** More than one, so that deleting the last weight offline reveals the one before it. */
+const PINNED_WEIGHT_COUNT = 3;
+
+/** From `firstDay`, inclusive, to `endDay`, exclusive. A null `endDay` has no upper bound. */
+export interface DayRange {
+  firstDay: number;
+  endDay: number | null;
+}
+
+export function getDay(instant: number): number {
+  return Math.floor(instant / DAY_MS);
+}
+
+export function listDays({ startAt, endAt }: TimeRange): number[] {
+  const firstDay = getDay(startAt);
+  return Array.from({ length: getDay(endAt - 1) - firstDay + 1 }, (_, index) => firstDay + index);
+}
+
+/** The next days to pull, newest first, or null once the stored months are complete. */
+export function getBackfillPage(
+  firstCompleteDay: number | null,
+  firstStoredDay: number,
+): DayRange | null {
+  if (firstCompleteDay === null) {
+    return { firstDay: firstStoredDay + STORED_DAY_COUNT - RECENT_DAY_COUNT, endDay: null };
+  }
+  if (firstCompleteDay <= firstStoredDay) return null;
+  const firstDay = Math.max(firstStoredDay, firstCompleteDay - BACKFILL_PAGE_DAY_COUNT);
+  return { firstDay, endDay: firstCompleteDay };
+}
+
+export function compareByStart(first: LogEntry, second: LogEntry): number {
+  return first.startAt - second.startAt || (first.id < second.id ? -1 : 1);
+}
+
+export function isOpenSleep(entry: LogEntry): boolean {
+  return entry.type === 'sleep' && entry.endAt === null;
+}
+
+export function isWeight(entry: LogEntry): boolean {
+  return entry.type === 'weight';
+}
+
+/** The days that a cold start needs however old they are: open sleeps and the last weights. */
+export function listPinnedDays(entries: LogEntry[], firstStoredDay: number): number[] {
+  const liveEntries = entries.filter((entry) => !entry.deleted);
+  const pinnedEntries = [
+    ...liveEntries.filter((entry) => isOpenSleep(entry) && getDay(entry.startAt) >= firstStoredDay),
+    ...liveEntries.filter(isWeight).sort(compareByStart).slice(-PINNED_WEIGHT_COUNT),
+  ];
+  return [...new Set(pinnedEntries.sort(compareByStart).map((entry) => getDay(entry.startAt)))];
+}

@@ -1,0 +1,81 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/context/RuntimeProvider';
+import type { LogEntry } from '@/domain/log/schemas';
+import { isOpenSleep, isWeight, listDays } from '@/domain/sync/days';
+import { addCalendarDays, getLocalDayStart } from '@/domain/time/calendar';
+import type { CareState } from '@/services/care';
+import { listEntries, listPinnedEntries, memoizeEntries } from '@/services/care/entryQueries';
+
+export type LogStatus = 'loading' | 'ready' | 'error';
+
+/** Loads the days that are not in memory. A failed load is repeated after a reconnect. */
+function useDayLoader(childId: string, days: number[]) {
+  const { store } = useRuntime().care;
+  const replica = useStore(store, (state) => state.replica);
+  const isConnected = useStore(store, (state) => state.isConnected);
+  const isReady = useStore(store, (state) => state.replica?.getLog(childId).hasDays(days) ?? false);
+  const [retryCount, setRetryCount] = useState(0);
+  const [failedAttempt, setFailedAttempt] = useState<object | null>(null);
+  const attempt = useMemo(
+    () => ({ childId, days, isConnected, retryCount }),
+    [childId, days, isConnected, retryCount],
+  );
+
+  useEffect(() => {
+    if (isReady || !replica) return;
+    let isCurrent = true;
+    const load = replica.getLog(attempt.childId).loadDays(attempt.days);
+    load.catch(() => isCurrent && setFailedAttempt(attempt));
+    return () => {
+      isCurrent = false;
+    };
+  }, [replica, isReady, attempt]);
+
+  const pendingStatus = failedAttempt === attempt ? 'error' : 'loading';
+  const status: LogStatus = isReady ? 'ready' : pendingStatus;
+  return { status, retry: useCallback(() => setRetryCount((count) => count + 1), []) };
+}
+
+/**
+ * The entries that start from `startDate` through `endDate` in local time, by `startAt`. `entries`
+ * holds what the device knows in every `status`, and keeps its identity while it is unchanged.
+ */
+export function useLogEntries(childId: string, startDate: string, endDate: string) {
+  const { days, selectEntries } = useMemo(() => {
+    const range = {
+      startAt: getLocalDayStart(startDate),
+      endAt: getLocalDayStart(addCalendarDays(endDate, 1)),
+    };
+    return {
+      days: listDays(range),
+      selectEntries: memoizeEntries(({ replica }: CareState) =>
+        replica ? listEntries(replica, childId, range) : [],
+      ),
+    };
+  }, [childId, startDate, endDate]);
+
+  const entries = useStore(useRuntime().care.store, selectEntries);
+  return { entries, ...useDayLoader(childId, days) };
+}
+
+function useLatestPinnedEntry(childId: string, isMatch: (entry: LogEntry) => boolean) {
+  const selectEntries = useMemo(
+    () =>
+      memoizeEntries(({ replica }: CareState) =>
+        replica ? listPinnedEntries(replica, childId).filter(isMatch).slice(-1) : [],
+      ),
+    [childId, isMatch],
+  );
+  return useStore(useRuntime().care.store, selectEntries).at(0) ?? null;
+}
+
+/** The latest sleep without an end, however old within the stored months. */
+export function useOpenSleep(childId: string): LogEntry | null {
+  return useLatestPinnedEntry(childId, isOpenSleep);
+}
+
+export function useLastWeight(childId: string): LogEntry | null {
+  return useLatestPinnedEntry(childId, isWeight);
+}

@@ -1,0 +1,105 @@
+import { type Child, childSchema } from '@/domain/children/schemas';
+import { type EntryDraft, entryFieldsSchema, type LogEntry } from '@/domain/log/schemas';
+import { type ChildChange, type ChildPatch, getChildPatch } from '@/domain/sync/changes';
+import { getNextStamp } from '@/domain/sync/conflicts';
+
+import type { CareContext } from './context';
+import { findEntry } from './entryQueries';
+import type { Replica } from './replica';
+import type { ServerClock } from './serverClock';
+import type { CareActions } from './types';
+
+export type EditActions = Omit<CareActions, 'retrySync'>;
+
+/** Turns each action into one outbox record. The caller runs them one at a time. */
+export function createEditActions(
+  { uid, createId }: CareContext,
+  replica: Replica,
+  serverClock: ServerClock,
+): EditActions {
+  /** Empty when `fields` changes nothing. */
+  function createChildChanges(child: Child, fields: ChildPatch): ChildChange[] {
+    const patch = getChildPatch(child, fields);
+    if (Object.keys(patch).length === 0) return [];
+    const pending = replica.outbox.findChange(child.id);
+    const pendingPatch = pending?.kind === 'child' ? pending.patch : {};
+    return [
+      { kind: 'child', document: { ...child, ...patch }, patch: { ...pendingPatch, ...patch } },
+    ];
+  }
+
+  function createActivationChanges(activeChildId: string): ChildChange[] {
+    return replica
+      .getChildren()
+      .flatMap((child) => createChildChanges(child, { isActive: child.id === activeChildId }));
+  }
+
+  /** Does nothing for a child that was deleted meanwhile. */
+  async function patchChild(childId: string, fields: ChildPatch): Promise<void> {
+    const child = replica.getChildren().find(({ id }) => id === childId);
+    const changes = child ? createChildChanges(child, fields) : [];
+    if (changes.length > 0) await replica.commit(changes);
+  }
+
+  /** A caller can hold an entry that was changed since, here or on another device. */
+  const getCurrentEntry = (entry: LogEntry) => findEntry(replica, entry.childId, entry.id) ?? entry;
+
+  function createVersion(
+    id: string,
+    draft: EntryDraft,
+    previous: LogEntry | null,
+    deleted = false,
+  ): LogEntry {
+    const updatedAt = getNextStamp(serverClock.getNow(), previous);
+    return { ...entryFieldsSchema.parse(draft), id, userId: uid, updatedAt, deleted };
+  }
+
+  function commitEntries(...entries: LogEntry[]): Promise<void> {
+    return replica.commit(entries.map((document) => ({ kind: 'entry', document })));
+  }
+
+  function setEntryDeleted(entry: LogEntry, deleted: boolean): Promise<void> {
+    const current = getCurrentEntry(entry);
+    return commitEntries(createVersion(entry.id, current, current, deleted));
+  }
+
+  return {
+    async addChild(fields) {
+      const child = childSchema.parse({ ...fields, id: createId(), userId: uid, isActive: true });
+      await replica.getLog(child.id).markEmpty();
+      await replica.commit([
+        { kind: 'child', document: child, patch: {} },
+        ...createActivationChanges(child.id),
+      ]);
+      await replica.selectChild(child.id);
+      return child;
+    },
+    updateChild: patchChild,
+    deleteChild: (childId) => patchChild(childId, { deleted: true }),
+    async selectChild(childId) {
+      const changes = createActivationChanges(childId);
+      if (changes.length > 0) await replica.commit(changes);
+      await replica.selectChild(childId);
+    },
+    async addEntry(draft, entryId = createId()) {
+      const previous = findEntry(replica, draft.childId, entryId) ?? null;
+      const entry = createVersion(entryId, draft, previous);
+      await commitEntries(entry);
+      return entry;
+    },
+    async updateEntry(entry, changes) {
+      const current = getCurrentEntry(entry);
+      const fields = { ...current, ...changes };
+      if (fields.childId === current.childId) {
+        const updated = createVersion(current.id, fields, current);
+        await commitEntries(updated);
+        return updated;
+      }
+      const moved = createVersion(createId(), fields, null);
+      await commitEntries(moved, createVersion(current.id, current, current, true));
+      return moved;
+    },
+    deleteEntry: (entry) => setEntryDeleted(entry, true),
+    restoreEntry: (entry) => setEntryDeleted(entry, false),
+  };
+}

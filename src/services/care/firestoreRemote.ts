@@ -1,0 +1,210 @@
+import { FirebaseError } from 'firebase/app';
+import {
+  collection,
+  doc,
+  type DocumentData,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  type Query,
+  query,
+  type QuerySnapshot,
+  runTransaction,
+  serverTimestamp,
+  startAfter,
+  Timestamp,
+  where,
+} from 'firebase/firestore';
+import { z } from 'zod';
+
+import { type Child, childSchema } from '@/domain/children/schemas';
+import { type LogEntry, logEntrySchema } from '@/domain/log/schemas';
+import type { DayRange } from '@/domain/sync/days';
+import { DAY_MS } from '@/domain/time/durations';
+import { instantSchema } from '@/domain/time/schemas';
+
+import { callFunction } from '../callables';
+import { parseDocument, parseDocuments } from '../documents';
+import { applyNetworkTimeout } from '../timeout';
+import type { Services } from '../types';
+import {
+  type CareRemote,
+  type DecidePush,
+  type EntryBatch,
+  type Observer,
+  PushDeniedError,
+} from './remote';
+
+const CHILD_LIMIT = 100;
+const ENTRY_PAGE_SIZE = 250;
+const MAX_INSTANT = Date.UTC(9999, 0);
+
+const syncedAtSchema = z.object({ syncedAt: instantSchema });
+const serverTimeSchema = z.object({ now: z.number() });
+
+function encodeChild({ id, ...child }: Child): DocumentData {
+  return { ...child, updatedAt: Timestamp.fromMillis(child.updatedAt) };
+}
+
+function encodeEntry({ id, ...entry }: LogEntry): DocumentData {
+  return {
+    ...entry,
+    startAt: Timestamp.fromMillis(entry.startAt),
+    endAt: entry.endAt === null ? null : Timestamp.fromMillis(entry.endAt),
+    updatedAt: Timestamp.fromMillis(entry.updatedAt),
+  };
+}
+
+function getCursor(snapshot: QuerySnapshot): number {
+  return Math.max(0, ...parseDocuments(snapshot, syncedAtSchema).map(({ syncedAt }) => syncedAt));
+}
+
+/** Null when `snapshot` is the last page of `firstPageQuery`. */
+function getNextPageQuery(firstPageQuery: Query, snapshot: QuerySnapshot): Query | null {
+  if (snapshot.size < ENTRY_PAGE_SIZE) return null;
+  return query(firstPageQuery, startAfter(snapshot.docs.at(-1)));
+}
+
+/** Skips snapshots from the SDK's cache, which can lack documents. */
+function watchServer(watchedQuery: Query, { onValue, onError }: Observer<QuerySnapshot>) {
+  return onSnapshot(
+    watchedQuery,
+    { includeMetadataChanges: true },
+    (snapshot) => {
+      if (!snapshot.metadata.fromCache) onValue(snapshot);
+    },
+    onError,
+  );
+}
+
+export function createFirestoreRemote(
+  services: Pick<Services, 'firebase' | 'clock'>,
+  uid: string,
+): CareRemote {
+  const { firestore } = services.firebase;
+  const childrenQuery = query(
+    collection(firestore, 'children'),
+    where('userId', '==', uid),
+    limit(CHILD_LIMIT),
+  );
+
+  function fetchSnapshot(fetchedQuery: Query): Promise<QuerySnapshot> {
+    return applyNetworkTimeout(services.clock, getDocsFromServer(fetchedQuery));
+  }
+
+  async function pushDocument<Document>(
+    path: string,
+    schema: z.ZodType<Document>,
+    encode: (document: Document) => DocumentData,
+    decide: DecidePush<Document>,
+  ): Promise<Document> {
+    const reference = doc(firestore, path);
+    const commit = runTransaction(firestore, async (transaction) => {
+      const snapshot = await transaction.get(reference);
+      const { action, document } = decide(
+        snapshot.exists() ? parseDocument(snapshot, schema) : null,
+      );
+      if (action === 'write') {
+        transaction.set(reference, { ...encode(document), syncedAt: serverTimestamp() });
+      }
+      return document;
+    });
+    try {
+      return await applyNetworkTimeout(services.clock, commit);
+    } catch (cause) {
+      const isDenied = cause instanceof FirebaseError && cause.code === 'permission-denied';
+      if (!isDenied && !(cause instanceof z.ZodError)) throw cause;
+      throw new PushDeniedError(`Could not write path=${path}`, { cause });
+    }
+  }
+
+  async function fetchEntries(childId: string, { firstDay, endDay }: DayRange) {
+    const endAt = endDay === null ? MAX_INSTANT : endDay * DAY_MS;
+    const firstPageQuery = query(
+      collection(firestore, 'logEntries'),
+      where('userId', '==', uid),
+      where('childId', '==', childId),
+      where('startAt', '>=', Timestamp.fromMillis(firstDay * DAY_MS)),
+      where('startAt', '<', Timestamp.fromMillis(endAt)),
+      orderBy('startAt'),
+      limit(ENTRY_PAGE_SIZE),
+    );
+    const entries: LogEntry[] = [];
+    let pageQuery: Query | null = firstPageQuery;
+    while (pageQuery) {
+      const snapshot = await fetchSnapshot(pageQuery);
+      entries.push(...parseDocuments(snapshot, logEntrySchema));
+      pageQuery = getNextPageQuery(firstPageQuery, snapshot);
+    }
+    return entries;
+  }
+
+  async function fetchLastWeight(childId: string) {
+    const lastWeightQuery = query(
+      collection(firestore, 'logEntries'),
+      where('userId', '==', uid),
+      where('childId', '==', childId),
+      where('type', '==', 'weight'),
+      where('deleted', '==', false),
+      orderBy('startAt', 'desc'),
+      limit(1),
+    );
+    return parseDocuments(await fetchSnapshot(lastWeightQuery), logEntrySchema);
+  }
+
+  async function fetchCursor(childId: string) {
+    const lastSyncedQuery = query(
+      collection(firestore, 'logEntries'),
+      where('userId', '==', uid),
+      where('childId', '==', childId),
+      orderBy('syncedAt', 'desc'),
+      limit(1),
+    );
+    return getCursor(await fetchSnapshot(lastSyncedQuery));
+  }
+
+  /** Listens to one page at a time, and moves to the next page once it is full. */
+  function watchEntries(childId: string, since: number, observer: Observer<EntryBatch>) {
+    const firstPageQuery = query(
+      collection(firestore, 'logEntries'),
+      where('userId', '==', uid),
+      where('childId', '==', childId),
+      where('syncedAt', '>=', Timestamp.fromMillis(Math.max(0, since))),
+      orderBy('syncedAt'),
+      limit(ENTRY_PAGE_SIZE),
+    );
+    const pageObserver = { onValue: handlePage, onError: observer.onError };
+    let unsubscribe = watchServer(firstPageQuery, pageObserver);
+
+    function handlePage(snapshot: QuerySnapshot): void {
+      const nextPageQuery = getNextPageQuery(firstPageQuery, snapshot);
+      if (nextPageQuery) {
+        unsubscribe();
+        unsubscribe = watchServer(nextPageQuery, pageObserver);
+      }
+      const entries = parseDocuments(snapshot, logEntrySchema);
+      observer.onValue({ entries, cursor: getCursor(snapshot) });
+    }
+    return () => unsubscribe();
+  }
+
+  return {
+    fetchServerTime: async () =>
+      (await callFunction(services, 'getServerTime', {}, serverTimeSchema)).now,
+    pushChild: (childId, decide) =>
+      pushDocument(`children/${childId}`, childSchema, encodeChild, decide),
+    pushEntry: (entryId, decide) =>
+      pushDocument(`logEntries/${entryId}`, logEntrySchema, encodeEntry, decide),
+    fetchChildren: async () => parseDocuments(await fetchSnapshot(childrenQuery), childSchema),
+    fetchEntries,
+    fetchLastWeight,
+    fetchCursor,
+    watchChildren: ({ onValue, onError }) =>
+      watchServer(childrenQuery, {
+        onValue: (snapshot) => onValue(parseDocuments(snapshot, childSchema)),
+        onError,
+      }),
+    watchEntries,
+  };
+}

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import { type LogEntry, logEntrySchema } from '@/domain/log/schemas';
+
+import { listStorageKeys, parseStoredText, readStoredValue, writeStoredValue } from '../storage';
+import { type CareContext, getLogKeyPrefix } from './context';
+
+const progressSchema = z.object({
+  /** The latest `syncedAt` whose entries are stored. Null before the first pull. */
+  cursor: z.number().nullable(),
+  /** Every day from this one on has been pulled. Null before the first pull. */
+  firstCompleteDay: z.number().nullable(),
+  pinnedDays: z.array(z.number()),
+});
+export type LogProgress = z.infer<typeof progressSchema>;
+
+export const INITIAL_PROGRESS: LogProgress = {
+  cursor: null,
+  firstCompleteDay: null,
+  pinnedDays: [],
+};
+
+const storedDaySchema = logEntrySchema.omit({ userId: true, childId: true }).array();
+
+/** Omits null fields and the IDs that the key holds, which halves the stored size. */
+function compactEntry({ userId, childId, ...fields }: LogEntry) {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null));
+}
+
+/** The storage keys of one child's confirmed entries: one per day, and the pull's progress. */
+export function createLogStorage({ uid, storage }: CareContext, childId: string) {
+  const keyPrefix = getLogKeyPrefix(uid, childId);
+  const progressKey = `${keyPrefix}progress`;
+  const dayKeyPrefix = `${keyPrefix}day/`;
+  const getDayKey = (day: number) => `${dayKeyPrefix}${day}`;
+  const parseDayKey = (key: string) => Number(key.slice(dayKeyPrefix.length));
+
+  /** `entries` is null for a corrupt day, and empty for a day without a key. */
+  async function readDays(days: number[]) {
+    const rows = await storage.multiGet(days.map(getDayKey));
+    return rows.map(([key, text]) => {
+      const storedEntries = text === null ? [] : parseStoredText(text, storedDaySchema);
+      const entries = storedEntries?.map((entry) => ({ ...entry, userId: uid, childId })) ?? null;
+      return { day: parseDayKey(key), entries };
+    });
+  }
+
+  return {
+    readProgress: async () =>
+      (await readStoredValue(storage, progressKey, progressSchema)) ?? INITIAL_PROGRESS,
+    writeProgress: (progress: LogProgress) => writeStoredValue(storage, progressKey, progress),
+    listStoredDays: async () => (await listStorageKeys(storage, dayKeyPrefix)).map(parseDayKey),
+    readDays,
+    writeDay: (day: number, entries: LogEntry[]) =>
+      writeStoredValue(storage, getDayKey(day), entries.map(compactEntry)),
+    async removeDays(days: number[]) {
+      if (days.length > 0) await storage.multiRemove(days.map(getDayKey));
+    },
+    async removeAll() {
+      const keys = await listStorageKeys(storage, keyPrefix);
+      if (keys.length > 0) await storage.multiRemove(keys);
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { Child } from '@/domain/children/schemas';
+import type { LogEntry } from '@/domain/log/schemas';
+import type { PushDecision } from '@/domain/sync/conflicts';
+import type { DayRange } from '@/domain/sync/days';
+
+/** The server refused a write. Sending it again unchanged is unlikely to help. */
+export class PushDeniedError extends Error {}
+
+export type DecidePush<Document> = (remote: Document | null) => PushDecision<Document>;
+
+export interface Observer<Value> {
+  onValue(value: Value): void;
+  /** The subscription has ended. */
+  onError(error: unknown): void;
+}
+
+export interface EntryBatch {
+  entries: LogEntry[];
+  /** The latest `syncedAt` among `entries`. */
+  cursor: number;
+}
+
+/** One member's children and entries on the server. Reads include tombstones unless noted. */
+export interface CareRemote {
+  fetchServerTime(): Promise<number>;
+  /** Runs `decide` in a transaction, and resolves with the document that the server then holds. */
+  pushChild(childId: string, decide: DecidePush<Child>): Promise<Child>;
+  pushEntry(entryId: string, decide: DecidePush<LogEntry>): Promise<LogEntry>;
+  fetchChildren(): Promise<Child[]>;
+  fetchEntries(childId: string, range: DayRange): Promise<LogEntry[]>;
+  /** The latest weight that is not deleted, as a list of at most one entry. */
+  fetchLastWeight(childId: string): Promise<LogEntry[]>;
+  /** The latest `syncedAt` among the child's entries, or 0. */
+  fetchCursor(childId: string): Promise<number>;
+  watchChildren(observer: Observer<Child[]>): () => void;
+  /** Reports the entries with `syncedAt >= since` in that order, then each change. May repeat. */
+  watchEntries(childId: string, since: number, observer: Observer<EntryBatch>): () => void;
+}
