@@ -22,6 +22,7 @@ export default function RootLayout() {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(app)/(tabs)" />
         <Stack.Screen name="(app)/scan" options={INTERRUPTING_SCREEN} />
+        <Stack.Screen name="(app)/entry/[type]" options={INTERRUPTING_SCREEN} />
         <Stack.Screen name="(auth)/sign-in" options={INTERRUPTING_SCREEN} />
         <Stack.Screen name="(auth)/complete-profile" options={INTERRUPTING_SCREEN} />
       </Stack>

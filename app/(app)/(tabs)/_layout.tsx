@@ -10,6 +10,7 @@ export default function TabsLayout() {
     <>
       <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
         <Tabs.Screen name="index" />
+        <Tabs.Screen name="log" />
         <Tabs.Screen name="rewards" />
       </Tabs>
       {isProfileMissing && <Redirect href="/complete-profile" />}

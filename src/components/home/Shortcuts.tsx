@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenMemberRoute } from '@/components/navigation/MemberGate';
@@ -37,14 +38,14 @@ export function Shortcuts() {
         onPress={() => openMemberRoute('/scan')}
       />
       <Shortcut
-        icon="history"
-        label={t('rewards.history')}
-        onPress={() => openMemberRoute('/points')}
+        icon="notebook-outline"
+        label={t('common.tabs.log')}
+        onPress={() => openMemberRoute('/log')}
       />
       <Shortcut
-        icon="package-variant-closed"
-        label={t('orders.title')}
-        onPress={() => openMemberRoute('/orders')}
+        icon="timer-outline"
+        label={t('home.timer')}
+        onPress={() => router.navigate('/timer')}
       />
     </Row>
   );

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { RunningBars } from '@/components/timer/RunningBars';
 import { CARD_STYLE, Column, Icon, type IconName, Row, Tappable, Text } from '@/components/ui';
 import { SHADOWS } from '@/theme/colors';
 
@@ -83,7 +84,7 @@ function ScanItem() {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
 
-  function getItemProps(routeName: 'index' | 'rewards') {
+  function getItemProps(routeName: 'index' | 'log' | 'rewards') {
     return {
       label: t(`common.tabs.${routeName}`),
       isSelected: state.routes[state.index]?.name === routeName,
@@ -98,8 +99,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       paddingBottom={Math.max(insets.bottom, 12)}
       backgroundColor="background"
     >
+      <RunningBars />
       <Row role="tablist" {...CARD_STYLE} boxShadow={SHADOWS.floating} paddingHorizontal="1">
         <TabItem {...getItemProps('index')} icon="home-outline" selectedIcon="home" />
+        <TabItem {...getItemProps('log')} icon="notebook-outline" selectedIcon="notebook" />
         <ScanItem />
         <TabItem {...getItemProps('rewards')} icon="gift-outline" selectedIcon="gift" />
       </Row>

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, type ReactNode, use } from 'react';
 import { ScrollView } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useScheme } from '@/context/ThemeProvider';
@@ -16,15 +16,17 @@ const BottomInsetContext = createContext(0);
 
 interface ScreenProps {
   header: ReactNode;
-  /** Stays at the bottom while the content scrolls. */
+  /** Stays at the bottom, above the keyboard, while the content scrolls. */
   footer?: ReactNode;
+  /** An edge-to-edge bar between the content and the tab bar. */
+  toolbar?: ReactNode;
   /** The tab bar below the screen already covers the bottom safe area. */
   isTab?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every route: safe areas, status bar, offline banner and toasts. */
-export function Screen({ header, footer, isTab = false, children }: ScreenProps) {
+export function Screen({ header, footer, toolbar, isTab = false, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const scheme = useScheme();
@@ -41,10 +43,19 @@ export function Screen({ header, footer, isTab = false, children }: ScreenProps)
         {isFocused && <ToastHost bottomInset={contentInset} />}
       </Column>
       {footer && (
-        <Column gap="2" paddingHorizontal="4" paddingTop="3" paddingBottom={safeBottom + 12}>
-          {footer}
-        </Column>
+        <KeyboardStickyView offset={{ opened: safeBottom }}>
+          <Column
+            gap="2"
+            paddingHorizontal="4"
+            paddingTop="3"
+            paddingBottom={safeBottom + 12}
+            backgroundColor="background"
+          >
+            {footer}
+          </Column>
+        </KeyboardStickyView>
       )}
+      {toolbar}
     </Column>
   );
 }
@@ -66,7 +77,7 @@ export function FormBody({ children }: { children: ReactNode }) {
   const padding = usePagePadding();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={96}
+      bottomOffset={120}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ ...padding, flexGrow: 1, gap: 16 }}
     >

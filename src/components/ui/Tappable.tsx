@@ -14,6 +14,7 @@ export type TappableProps = ViewStyle & {
   /** For the roles `checkbox`, `radio` and `switch`. */
   isChecked?: boolean;
   isBusy?: boolean;
+  testID?: string;
   children: ReactNode;
 };
 

@@ -9,7 +9,15 @@ export const WEIGHT_KG_RANGE = { min: 0.3, max: 40 };
 /** The longest time from an entry's start to its end, and the longest time on one breast. */
 export const MAX_ENTRY_DURATION_MS = 24 * HOUR_MS;
 
-export const entryTypeSchema = z.enum(['sleep', 'milk', 'breast', 'diaper', 'bath', 'note', 'weight']);
+export const entryTypeSchema = z.enum([
+  'sleep',
+  'milk',
+  'breast',
+  'diaper',
+  'bath',
+  'note',
+  'weight',
+]);
 export type EntryType = z.infer<typeof entryTypeSchema>;
 
 export const diaperKindSchema = z.enum(['wet', 'dirty', 'both']);

@@ -48,3 +48,10 @@ export function useToday(): string {
 export function useJapanToday(): string {
   return useClockValue(MINUTE_MS, getJapanDate);
 }
+
+/** The current time. The component renders again at each multiple of `intervalMs`. */
+export function useNow(intervalMs: number): number {
+  const { clock } = useRuntime().services;
+  useClockValue(intervalMs, (now) => Math.floor(now / intervalMs));
+  return clock.getNow();
+}

@@ -4,12 +4,15 @@ import common from './common.json';
 import failure from './failure.json';
 import home from './home.json';
 import legal from './legal.json';
+import log from './log.json';
 import orders from './orders.json';
 import points from './points.json';
 import prefectures from './prefectures.json';
 import rewards from './rewards.json';
 import scan from './scan.json';
 import settings from './settings.json';
+import sync from './sync.json';
+import timer from './timer.json';
 import validation from './validation.json';
 
 export const ja = {
@@ -19,11 +22,14 @@ export const ja = {
   failure,
   home,
   legal,
+  log,
   orders,
   points,
   prefectures,
   rewards,
   scan,
   settings,
+  sync,
+  timer,
   validation,
 };

@@ -1,0 +1,134 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ENTRY_BADGES } from '@/components/log/entryAppearance';
+import { goBack } from '@/components/navigation/goBack';
+import {
+  Button,
+  DiscardGuard,
+  FormBody,
+  FormTextField,
+  IconBadge,
+  IconButton,
+  Notice,
+  Row,
+  Screen,
+  StackHeader,
+  Text,
+} from '@/components/ui';
+import { useServices } from '@/context/RuntimeProvider';
+import {
+  createEntryFormSchema,
+  type EntryFormValues,
+  getChangedFields,
+  getFormValues,
+} from '@/domain/log/entryForm';
+import {
+  type EntryDraft,
+  type EntryFields,
+  entryFieldsSchema,
+  type LogEntry,
+} from '@/domain/log/schemas';
+import { isSleepOverdue } from '@/domain/log/sleep';
+import { useAction } from '@/hooks/common/useAction';
+import { useLogActions } from '@/hooks/log/useLogActions';
+
+import { EntryDetailFields } from './EntryDetailFields';
+import { EntryTimeFields } from './EntryTimeFields';
+import { SiblingField } from './SiblingField';
+
+interface EntryFormProps {
+  /** Read once, when the editor opens. */
+  initial: EntryDraft;
+  /** The latest version of the entry being edited. Omitted for a new one. */
+  entry?: LogEntry;
+}
+
+export function EntryForm({ initial, entry }: EntryFormProps) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { addEntry, updateEntry, deleteEntry } = useLogActions();
+  const [original] = useState(() => entryFieldsSchema.parse(initial));
+  const [isFinished, setIsFinished] = useState(false);
+  const { type } = original;
+  const form = useForm<EntryFormValues, unknown, EntryFields>({
+    resolver: zodResolver(createEntryFormSchema(original, clock.getNow)),
+    defaultValues: getFormValues(original),
+  });
+
+  // Leaves only after a render in which the discard guard is off.
+  useEffect(() => {
+    if (isFinished) goBack();
+  }, [isFinished]);
+
+  const finish = useAction(async (applyChange: () => Promise<boolean>) => {
+    if (await applyChange()) setIsFinished(true);
+  });
+  const isBusy = finish.isBusy || isFinished;
+
+  const save = form.handleSubmit((fields) =>
+    finish.run(() =>
+      entry ? updateEntry(entry, getChangedFields(original, fields)) : addEntry(fields),
+    ),
+  );
+
+  const header = (
+    <StackHeader
+      exit="close"
+      center={
+        <Row gap="2" justifyContent="center">
+          <IconBadge {...ENTRY_BADGES[type]} size={32} />
+          <Text variant="subtitle" role="heading">
+            {t(`log.types.${type}`)}
+          </Text>
+        </Row>
+      }
+      trailing={
+        entry && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('log.editor.delete')}
+            isBusy={isBusy}
+            onPress={() => finish.run(() => deleteEntry(entry))}
+          />
+        )
+      }
+    />
+  );
+
+  const noteField = (
+    <FormTextField<EntryFormValues>
+      name="note"
+      label={t(type === 'note' ? 'log.types.note' : 'log.editor.optionalNote')}
+      autoFocus={type === 'note' && !entry}
+      multiline
+    />
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={header}
+        footer={<Button label={t('common.save')} isBusy={isBusy} onPress={save} />}
+      >
+        <FormBody>
+          {entry && isSleepOverdue(entry, clock.getNow()) && (
+            <Notice
+              tone="sleep"
+              icon="clock-alert-outline"
+              title={t('log.editor.overdueTitle')}
+              message={t('log.editor.overdueMessage')}
+            />
+          )}
+          {type === 'note' ? noteField : <EntryDetailFields type={type} isNew={!entry} />}
+          <EntryTimeFields type={type} />
+          <SiblingField />
+          {type !== 'note' && noteField}
+        </FormBody>
+        <DiscardGuard hasUnsavedInput={form.formState.isDirty && !isFinished} />
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, IconBadge, ListCardSegment, Tappable, Text } from '@/components/ui';
+import type { LogEntry } from '@/domain/log/schemas';
+import { isOpenSleep } from '@/domain/log/sleep';
+import { MINUTE_MS } from '@/domain/time/durations';
+import { useClockValue } from '@/hooks/common/useClock';
+import { useFormat } from '@/hooks/common/useFormat';
+import { useEntryText } from '@/hooks/log/useEntryText';
+import { openEntryEditor } from '@/hooks/log/useLogActions';
+
+import { ENTRY_BADGES } from './entryAppearance';
+
+interface EntryRowProps {
+  entry: LogEntry;
+  /** A sleep that began on the previous day. */
+  isFromDayBefore: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export const EntryRow = memo(function EntryRow({
+  entry,
+  isFromDayBefore,
+  ...position
+}: EntryRowProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { describeEntry } = useEntryText();
+  // Only the text of an open sleep depends on the time, so other rows do not render each minute.
+  const now = useClockValue(MINUTE_MS, (instant) =>
+    isOpenSleep(entry) ? instant - (instant % MINUTE_MS) : 0,
+  );
+  const { title, detail, value } = describeEntry(entry, now);
+  const detailText = [isFromDayBefore && t('log.fromDayBefore'), detail, entry.note]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <ListCardSegment {...position}>
+      <Tappable
+        testID="entry-row"
+        onPress={() => openEntryEditor(entry)}
+        flexDirection="row"
+        alignItems="center"
+        gap="3"
+        minHeight={58}
+        paddingVertical="2"
+      >
+        <Text variant="detail" color="muted" minWidth={36}>
+          {formatDate(entry.startAt, 'time')}
+        </Text>
+        <IconBadge {...ENTRY_BADGES[entry.type]} size={38} />
+        <Column flex={1}>
+          <Text variant="strong">{title}</Text>
+          {detailText ? (
+            <Text variant="detail" color="muted" numberOfLines={2}>
+              {detailText}
+            </Text>
+          ) : null}
+        </Column>
+        {value ? (
+          <Text variant="detailMedium" color="muted">
+            {value}
+          </Text>
+        ) : null}
+      </Tappable>
+    </ListCardSegment>
+  );
+});

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+
+import type { EntryDraft, LogEntry } from '@/domain/log/schemas';
+import { isSleepOverdue } from '@/domain/log/sleep';
+import { SECOND_MS } from '@/domain/time/durations';
+import { useDurationText } from '@/hooks/common/useDurationText';
+import { useFormat } from '@/hooks/common/useFormat';
+
+const NAP_START_HOURS = { first: 7, last: 16 };
+
+export interface EntryText {
+  title: string;
+  detail?: string;
+  /** The amount or duration. */
+  value?: string;
+}
+
+export function useEntryText() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { formatDuration, formatStopwatch } = useDurationText();
+
+  function describeSleep(entry: LogEntry, now: number): EntryText {
+    const startHour = new Date(entry.startAt).getHours();
+    const isNap = startHour >= NAP_START_HOURS.first && startHour <= NAP_START_HOURS.last;
+    const title = t(isNap ? 'log.nap' : 'log.types.sleep');
+    if (isSleepOverdue(entry, now)) return { title, detail: t('log.needsEnd') };
+    return {
+      title,
+      detail:
+        entry.endAt === null
+          ? t('log.sleepingNow')
+          : t('log.until', { time: formatDate(entry.endAt, 'time') }),
+      value: formatDuration((entry.endAt ?? now) - entry.startAt),
+    };
+  }
+
+  function describeBreastfeed({ leftSec, rightSec }: LogEntry): EntryText {
+    const totalSec = (leftSec ?? 0) + (rightSec ?? 0);
+    const sideTexts = [
+      leftSec && t('log.leftTime', { time: formatStopwatch(leftSec) }),
+      rightSec && t('log.rightTime', { time: formatStopwatch(rightSec) }),
+    ];
+    return {
+      title: t('log.types.breast'),
+      detail: sideTexts.filter(Boolean).join(' · '),
+      value: totalSec > 0 ? formatDuration(totalSec * SECOND_MS) : undefined,
+    };
+  }
+
+  function describeEntry(entry: LogEntry, now: number): EntryText {
+    const title = t(`log.types.${entry.type}`);
+    switch (entry.type) {
+      case 'sleep':
+        return describeSleep(entry, now);
+      case 'breast':
+        return describeBreastfeed(entry);
+      case 'milk':
+        return { title, value: t('log.milliliters', { amountMl: entry.amountMl }) };
+      case 'weight':
+        return { title, value: t('log.kilograms', { weightKg: entry.weightKg }) };
+      case 'diaper':
+        return { title, detail: t(`log.diaperKinds.${entry.diaperKind ?? 'wet'}`) };
+      case 'bath':
+        return {
+          title,
+          value: entry.endAt ? formatDuration(entry.endAt - entry.startAt) : undefined,
+        };
+      case 'note':
+        return { title };
+    }
+  }
+
+  function getSavedText(draft: EntryDraft): string {
+    if (draft.diaperKind) return t(`log.diaperSaved.${draft.diaperKind}`);
+    if (draft.amountMl) return t('log.milkSaved', { amountMl: draft.amountMl });
+    if (draft.type === 'sleep' && !draft.endAt) return t('log.sleepStarted');
+    return t('log.saved', { type: t(`log.types.${draft.type}`) });
+  }
+
+  return { describeEntry, getSavedText };
+}
