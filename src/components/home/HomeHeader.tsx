@@ -1,44 +1,55 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, TabHeader, Text } from '@/components/ui';
+import { ChildSwitcher } from '@/components/children/ChildSwitcher';
+import { SyncIndicator } from '@/components/sync/SyncIndicator';
+import { Icon, IconButton, Row, TabHeader, Tappable, Text } from '@/components/ui';
 import { useProfile, useUid } from '@/hooks/auth/useSession';
-import { useActiveChild } from '@/hooks/children/useChildren';
-import { useChildText } from '@/hooks/children/useChildText';
+import { useChildren } from '@/hooks/children/useChildren';
 
-function Title({ title, detail }: { title: string; detail: string }) {
-  return (
-    <>
-      <Text variant="title" role="heading" numberOfLines={1}>
-        {title}
-      </Text>
-      <Text color="muted">{detail}</Text>
-    </>
-  );
-}
-
-function MemberTitle({ uid }: { uid: string }) {
+function HomeTitle() {
   const { t } = useTranslation();
+  const uid = useUid();
   const profile = useProfile();
-  const child = useActiveChild(uid);
-  const { getChildName, getAgeText } = useChildText();
-  if (child) return <Title title={getChildName(child)} detail={getAgeText(child)} />;
-  return <Title title={profile?.nickname ?? t('common.appName')} detail={t('home.tagline')} />;
+  const { activeChild, isLoaded } = useChildren();
+  if (activeChild) return <ChildSwitcher variant="title" />;
+
+  const heading = (
+    <Text variant="title" role="heading" numberOfLines={1}>
+      {profile?.nickname ?? t('common.appName')}
+    </Text>
+  );
+  if (uid === null || !isLoaded) {
+    return (
+      <>
+        {heading}
+        <Text color="muted">{t('home.tagline')}</Text>
+      </>
+    );
+  }
+  return (
+    <Tappable
+      label={t('children.addFirst')}
+      onPress={() => router.navigate('/children/new')}
+      alignSelf="flex-start"
+      maxWidth="100%"
+    >
+      {heading}
+      <Row gap="1">
+        <Icon name="plus-circle" color="primary" size={18} />
+        <Text variant="strong" color="primary">
+          {t('children.addFirst')}
+        </Text>
+      </Row>
+    </Tappable>
+  );
 }
 
 export function HomeHeader() {
   const { t } = useTranslation();
-  const uid = useUid();
   return (
-    <TabHeader
-      title={
-        uid ? (
-          <MemberTitle uid={uid} />
-        ) : (
-          <Title title={t('common.appName')} detail={t('home.tagline')} />
-        )
-      }
-    >
+    <TabHeader title={<HomeTitle />}>
+      <SyncIndicator />
       <IconButton
         icon="cog-outline"
         label={t('settings.title')}

@@ -3,13 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { getAge, getPregnancyAge } from '@/domain/children/age';
 import type { Child } from '@/domain/children/schemas';
 import { useToday } from '@/hooks/common/useClock';
+import { useFormat } from '@/hooks/common/useFormat';
+
+import { useChildren } from './useChildren';
 
 export function useChildText() {
   const { t } = useTranslation();
   const today = useToday();
+  const { formatDate } = useFormat();
+  const { children } = useChildren();
 
+  /** Several children without a name are numbered, so that twins can be told apart. */
   function getChildName(child: Child): string {
-    return child.name || t('children.unnamed');
+    if (child.name) return child.name;
+    const unnamedIds = children.filter(({ name }) => !name).map(({ id }) => id);
+    if (unnamedIds.length < 2 || !unnamedIds.includes(child.id)) return t('children.unnamed');
+    return t('children.unnamedNumbered', { number: unnamedIds.indexOf(child.id) + 1 });
+  }
+
+  /** "Born Aug 31, 2026", or "Due Apr 20, 2027" before birth. */
+  function getDateText({ birthDate, dueDate }: Child): string {
+    const date = formatDate(birthDate ?? dueDate ?? today, 'full');
+    return t(birthDate ? 'children.bornOn' : 'children.dueOn', { date });
   }
 
   /** "4 months 12 days", or "26 weeks 0 days" before birth. */
@@ -28,5 +43,5 @@ export function useChildText() {
     });
   }
 
-  return { getChildName, getAgeText };
+  return { getChildName, getDateText, getAgeText };
 }

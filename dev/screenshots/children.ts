@@ -1,0 +1,174 @@
+import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+
+import { addCalendarDays, getLocalDate } from '@/domain/time/calendar';
+
+import { blockBackend } from '../browser/openApp';
+import { createSceneMember } from '../browser/sceneData';
+import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
+
+const CHILD_NAME = 'Haru';
+const LONG_CHILD_NAME = 'Maximiliana Sakurako';
+
+const twins = getTestLogin('twins');
+
+function createParent(name = CHILD_NAME) {
+  const birthDate = addCalendarDays(getLocalDate(Date.now()), -75);
+  return createSceneMember({ child: { name, birthDate, sex: 'unset' } });
+}
+
+function tapButton({ page }: SceneContext, name: string | RegExp) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+function openSwitcher(context: SceneContext) {
+  const labelEnd = context.t('children.switcherLabel', { name: '', age: '' }).slice(-10);
+  return tapButton(context, labelEnd);
+}
+
+async function openFirstChild({ page, t }: SceneContext) {
+  await page.getByText(t('children.edit'), { exact: true }).first().click();
+  await page.getByText(t('children.delete')).waitFor();
+}
+
+/** One tap on Home's Sleep tile, which queues one entry. */
+function startSleep(context: SceneContext) {
+  return tapButton(context, new RegExp(`^${context.t('log.types.sleep')}`));
+}
+
+async function queueEntryOffline(context: SceneContext) {
+  await context.page.getByText(CHILD_NAME, { exact: true }).waitFor();
+  await context.page.context().setOffline(true);
+  await context.page.getByText(context.t('common.offlineBanner')).waitFor();
+  await startSleep(context);
+}
+
+async function deleteChildrenOnServer(uid: string) {
+  const { docs } = await getFirestore().collection('children').where('userId', '==', uid).get();
+  const now = FieldValue.serverTimestamp();
+  await Promise.all(
+    docs.map(({ ref }) => ref.update({ deleted: true, updatedAt: now, syncedAt: now })),
+  );
+}
+
+function createDroppedScene(): Scene {
+  let uid: string;
+  return {
+    name: 'sync-dropped',
+    async launch() {
+      const login = await createParent();
+      uid = login.uid;
+      return { login };
+    },
+    async prepare(context) {
+      await queueEntryOffline(context);
+      await deleteChildrenOnServer(uid);
+      await context.page.context().setOffline(false);
+      await tapButton(context, context.t('sync.labels.dropped'));
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'list',
+    launch: { path: '/children', login: twins },
+    prepare: ({ page, t }) => page.getByText(t('children.listHint')).waitFor(),
+  },
+  {
+    name: 'list-empty',
+    launch: async () => ({ path: '/children', login: await createSceneMember() }),
+    prepare: ({ page, t }) => page.getByText(t('children.emptyTitle')).waitFor(),
+  },
+  {
+    name: 'add',
+    launch: async () => ({ path: '/children/new', login: await createParent() }),
+    prepare: ({ page, t }) => page.getByText(t('children.twinHint')).waitFor(),
+  },
+  {
+    name: 'add-errors',
+    launch: async () => ({ path: '/children/new', login: await createSceneMember() }),
+    async prepare(context) {
+      await context.page.getByLabel(context.t('children.name')).fill(`${LONG_CHILD_NAME} II`);
+      await tapButton(context, context.t('common.save'));
+      await context.page.getByText(context.t('validation.childNameTooLong')).waitFor();
+    },
+  },
+  { name: 'edit', launch: { path: '/children', login: twins }, prepare: openFirstChild },
+  {
+    name: 'delete',
+    launch: { path: '/children', login: twins },
+    async prepare(context) {
+      await openFirstChild(context);
+      await tapButton(context, context.t('children.delete'));
+    },
+  },
+  { name: 'switcher', launch: { login: twins }, prepare: openSwitcher },
+  {
+    name: 'switcher-long-name',
+    launch: async () => ({ login: await createParent(LONG_CHILD_NAME) }),
+    prepare: openSwitcher,
+  },
+  {
+    name: 'home-no-child',
+    launch: async () => ({ login: await createSceneMember() }),
+    prepare: ({ page, t }) => page.getByText(t('children.addFirst')).first().waitFor(),
+  },
+  {
+    name: 'gate-guest',
+    launch: { path: '/log' },
+    prepare: ({ page, t }) => page.getByText(t('children.features.log.title')).waitFor(),
+  },
+  {
+    name: 'gate-no-child',
+    launch: async () => ({ path: '/log', login: await createSceneMember() }),
+    prepare: ({ page, t }) => page.getByText(t('children.features.log.title')).waitFor(),
+  },
+  {
+    name: 'gate-before-birth',
+    launch: { path: '/log', login: getTestLogin('zero') },
+    prepare: ({ page, t }) => page.getByText(t('children.lockedTitle')).waitFor(),
+  },
+  {
+    name: 'sync-slow',
+    launch: async () => ({ login: await createParent() }),
+    async prepare(context) {
+      await context.page.getByText(CHILD_NAME, { exact: true }).waitFor();
+      await blockBackend(context.page, 'stalled');
+      await startSleep(context);
+      await context.page.getByLabel(context.t('sync.labels.pending')).waitFor();
+    },
+  },
+  {
+    name: 'sync-offline',
+    launch: async () => ({ login: await createParent() }),
+    async prepare(context) {
+      await queueEntryOffline(context);
+      await tapButton(context, context.t('sync.labels.pending'));
+    },
+  },
+  {
+    name: 'sync-refused',
+    launch: async () => ({ login: await createParent() }),
+    async prepare(context) {
+      await context.page.route(/documents:commit/, (route) =>
+        route.fulfill({
+          status: 403,
+          json: { error: { code: 403, status: 'PERMISSION_DENIED', message: 'Refused' } },
+        }),
+      );
+      await startSleep(context);
+      await tapButton(context, context.t('sync.labels.refused'));
+    },
+  },
+  createDroppedScene(),
+  {
+    name: 'sign-out-unsynced',
+    launch: async () => ({ login: await createParent() }),
+    async prepare(context) {
+      await queueEntryOffline(context);
+      await tapButton(context, context.t('settings.title'));
+      await tapButton(context, context.t('settings.signOut'));
+      await context.page.getByText(context.t('settings.signOutUnsynced')).waitFor();
+    },
+  },
+];
