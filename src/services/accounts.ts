@@ -9,7 +9,7 @@ import { z } from 'zod';
 import type { CompleteSignUpRequest, Credentials } from '@/domain/accounts/schemas';
 
 import { callFunction } from './callables';
-import { getOutboxKeyPrefix } from './care/context';
+import { getOutboxKeyPrefix } from './care/careContext';
 import { getFailureReason } from './failures';
 import type { Runtime } from './runtime';
 import { getStorageKey, listStorageKeys } from './storage';

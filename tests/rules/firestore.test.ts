@@ -12,7 +12,7 @@ import { loadRules } from '../support/backendRules';
 const ROLES = ['owner', 'otherMember', 'guest'] as const;
 type Role = (typeof ROLES)[number];
 
-const OWNED_COLLECTIONS = ['children', 'pointTxns', 'pointLots', 'orders'];
+const OWNED_COLLECTIONS = ['children', 'logEntries', 'pointTxns', 'pointLots', 'orders'];
 const PUBLIC_COLLECTIONS = ['prizes', 'products'];
 const SERVER_COLLECTIONS = ['serials', 'registrationCounters', 'undeclaredCollection'];
 const ALL_COLLECTIONS = [

@@ -10,7 +10,3 @@ export function useChildren() {
     useShallow(({ children, activeChild, isLoaded }) => ({ children, activeChild, isLoaded })),
   );
 }
-
-export function useActiveChild(_uid: string) {
-  return useChildren().activeChild;
-}

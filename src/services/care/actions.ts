@@ -3,7 +3,7 @@ import { type EntryDraft, entryFieldsSchema, type LogEntry } from '@/domain/log/
 import { type ChildChange, type ChildPatch, getChildPatch } from '@/domain/sync/changes';
 import { getNextStamp } from '@/domain/sync/conflicts';
 
-import type { CareContext } from './context';
+import type { CareContext } from './careContext';
 import { findEntry } from './entryQueries';
 import type { Replica } from './replica';
 import type { ServerClock } from './serverClock';
@@ -42,25 +42,24 @@ export function createEditActions(
   }
 
   /** A caller can hold an entry that was changed since, here or on another device. */
-  const getCurrentEntry = (entry: LogEntry) => findEntry(replica, entry.childId, entry.id) ?? entry;
+  function getCurrentEntry(entry: LogEntry): LogEntry {
+    const current = findEntry(replica, entry.childId, entry.id) ?? entry;
+    return current.deleted ? { ...entry, updatedAt: current.updatedAt } : current;
+  }
 
-  function createVersion(
-    id: string,
-    draft: EntryDraft,
-    previous: LogEntry | null,
-    deleted = false,
-  ): LogEntry {
+  function createVersion(id: string, draft: EntryDraft, previous: LogEntry | null): LogEntry {
     const updatedAt = getNextStamp(serverClock.getNow(), previous);
-    return { ...entryFieldsSchema.parse(draft), id, userId: uid, updatedAt, deleted };
+    return { ...entryFieldsSchema.parse(draft), id, userId: uid, updatedAt, deleted: false };
   }
 
   function commitEntries(...entries: LogEntry[]): Promise<void> {
     return replica.commit(entries.map((document) => ({ kind: 'entry', document })));
   }
 
-  function setEntryDeleted(entry: LogEntry, deleted: boolean): Promise<void> {
-    const current = getCurrentEntry(entry);
-    return commitEntries(createVersion(entry.id, current, current, deleted));
+  /** Drops the recorded values, so that the rules accept the deletion of a refused entry too. */
+  function createTombstone(current: LogEntry): LogEntry {
+    const { id, childId, type, startAt } = current;
+    return { ...createVersion(id, { childId, type, startAt }, current), deleted: true };
   }
 
   return {
@@ -96,10 +95,10 @@ export function createEditActions(
         return updated;
       }
       const moved = createVersion(createId(), fields, null);
-      await commitEntries(moved, createVersion(current.id, current, current, true));
+      await commitEntries(moved, createTombstone(current));
       return moved;
     },
-    deleteEntry: (entry) => setEntryDeleted(entry, true),
-    restoreEntry: (entry) => setEntryDeleted(entry, false),
+    deleteEntry: (entry) => commitEntries(createTombstone(getCurrentEntry(entry))),
+    restoreEntry: (entry) => commitEntries(createVersion(entry.id, entry, getCurrentEntry(entry))),
   };
 }

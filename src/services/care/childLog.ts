@@ -10,7 +10,7 @@ import {
 } from '@/domain/sync/days';
 import { DAY_MS } from '@/domain/time/durations';
 
-import type { CareContext } from './context';
+import type { CareContext } from './careContext';
 import { createLogStorage, INITIAL_PROGRESS, type LogProgress } from './logStorage';
 import { createTaskQueue } from './tasks';
 

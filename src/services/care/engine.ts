@@ -1,7 +1,7 @@
-import type { KeyValueStorage } from '../types';
 import { AppError } from '../failures';
+import type { KeyValueStorage } from '../types';
 import { createEditActions, type EditActions } from './actions';
-import type { CareContext } from './context';
+import type { CareContext } from './careContext';
 import { createPuller } from './puller';
 import { createPusher } from './pusher';
 import { createReplica } from './replica';

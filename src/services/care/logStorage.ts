@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { type LogEntry, logEntrySchema } from '@/domain/log/schemas';
 
 import { listStorageKeys, parseStoredText, readStoredValue, writeStoredValue } from '../storage';
-import { type CareContext, getLogKeyPrefix } from './context';
+import { type CareContext, getLogKeyPrefix } from './careContext';
 
 const progressSchema = z.object({
   /** The latest `syncedAt` whose entries are stored. Null before the first pull. */

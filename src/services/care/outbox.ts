@@ -1,7 +1,7 @@
 import { type Change, changeSchema } from '@/domain/sync/changes';
 
 import { listStorageKeys, parseStoredText, writeStoredValue } from '../storage';
-import { type CareContext, getOutboxKeyPrefix } from './context';
+import { type CareContext, getOutboxKeyPrefix } from './careContext';
 import { createTaskQueue } from './tasks';
 
 const recordSchema = changeSchema.array();

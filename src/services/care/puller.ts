@@ -2,7 +2,7 @@ import { CURSOR_OVERLAP_MS } from '@/domain/sync/conflicts';
 import { getBackfillPage } from '@/domain/sync/days';
 
 import type { ChildLog } from './childLog';
-import type { CareContext } from './context';
+import type { CareContext } from './careContext';
 import type { CareRemote } from './remote';
 import type { Replica } from './replica';
 import { createRetryTimer } from './tasks';

@@ -2,7 +2,7 @@ import type { Change } from '@/domain/sync/changes';
 import { decideChildPush, decideEntryPush } from '@/domain/sync/conflicts';
 
 import { getFailureReason } from '../failures';
-import type { CareContext } from './context';
+import type { CareContext } from './careContext';
 import { PushDeniedError } from './remote';
 import type { Replica } from './replica';
 import type { ServerClock } from './serverClock';

@@ -7,7 +7,7 @@ import { mergeChildren } from '@/domain/sync/conflicts';
 
 import { getStorageKey, ignoreCacheFailure, readStoredValue, writeStoredValue } from '../storage';
 import { type ChildLog, createChildLog } from './childLog';
-import type { CareContext } from './context';
+import type { CareContext } from './careContext';
 import { createOutbox } from './outbox';
 import { createTaskQueue } from './tasks';
 

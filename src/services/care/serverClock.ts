@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getClockOffsetMs } from '@/domain/sync/conflicts';
 
 import { getStorageKey, readStoredValue, writeStoredValue } from '../storage';
-import type { CareContext } from './context';
+import type { CareContext } from './careContext';
 
 /** The server's time, estimated from the device's clock and the last measured offset. */
 export function createServerClock({ uid, storage, clock, remote }: CareContext) {

@@ -1,0 +1,200 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteApp, initializeApp } from 'firebase/app';
+import { getAuth, signInWithEmailAndPassword } from 'firebase/auth';
+import { getFirestore, setLogLevel } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+import { FUNCTIONS_REGION } from '@/domain/region';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
+import { createFirestoreRemote } from '@/services/care/firestoreRemote';
+
+import { connectEmulators } from '../../dev/connectEmulators';
+import { FIREBASE_OPTIONS, TEST_PORTS } from '../../dev/emulatorConfig';
+import { createMember, EMULATOR_HOST, updateDocument } from '../support/backend';
+import { createChild, createEntries, readChildren, readEntries } from '../support/backendLog';
+import { type CareDevice, createCareDevice } from '../support/careDevice';
+import { waitUntil } from '../support/waitUntil';
+
+// The SDK logs a warning for each denied write.
+setLogLevel('error');
+
+const cleanupTasks: (() => Promise<void>)[] = [];
+afterEach(() => Promise.all(cleanupTasks.splice(0).map((cleanUp) => cleanUp())));
+
+async function createFamily() {
+  const member = await createMember();
+  return { member, childId: (await createChild(member.uid)).id };
+}
+
+/** A signed-in device that has pulled the member's children. */
+async function connectDevice({ uid, email, password }: Awaited<ReturnType<typeof createMember>>) {
+  const app = initializeApp(FIREBASE_OPTIONS, randomUUID());
+  const firebase = {
+    auth: getAuth(app),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+  };
+  connectEmulators(firebase, EMULATOR_HOST, TEST_PORTS);
+  await signInWithEmailAndPassword(firebase.auth, email, password);
+  const device = createCareDevice({
+    uid,
+    createRemote: ({ clock }) => createFirestoreRemote({ firebase, clock }, uid),
+  });
+  cleanupTasks.push(() => {
+    device.getEngine().close();
+    return deleteApp(app);
+  });
+  await device.restart();
+  device.setOnline(true);
+  await waitUntil(() => expect(device.getEngine().replica.isLoaded()).toBe(true));
+  return device;
+}
+
+const waitUntilSent = (device: CareDevice) =>
+  waitUntil(() => expect(device.getPendingCount()).toBe(0));
+
+const createBaths = (count: number) =>
+  Array.from({ length: count }, () => ({ type: 'bath' as const, startAt: Date.now() }));
+
+it("shows each device the other's entries live", async () => {
+  const { member, childId } = await createFamily();
+  const devices = [await connectDevice(member), await connectDevice(member)];
+
+  await Promise.all(devices.map((device) => device.addEntry(childId)));
+
+  await waitUntil(() =>
+    expect(devices.map((device) => device.listEntries(childId).length)).toEqual([2, 2]),
+  );
+});
+
+it('sends a child added offline ahead of its entries', async () => {
+  const device = await connectDevice(await createMember());
+  device.setOnline(false);
+  const fields = { name: 'Aki', birthDate: '2026-08-31', dueDate: null, sex: 'f' } as const;
+  const child = await device.run(({ addChild }) => addChild(fields));
+  const entry = await device.addEntry(child.id);
+
+  device.setOnline(true);
+  await waitUntilSent(device);
+
+  expect(await readEntries(child.id)).toMatchObject([{ id: entry.id }]);
+});
+
+it('keeps an entry deleted when an earlier offline edit arrives later', async () => {
+  const { member, childId } = await createFamily();
+  const device = await connectDevice(member);
+  const entry = await device.addEntry(childId);
+  await waitUntilSent(device);
+  device.setOnline(false);
+  await device.run(({ updateEntry }) => updateEntry(entry, { note: 'Edited offline' }));
+  const tombstone = { ...entry, deleted: true, updatedAt: Date.now() + MINUTE_MS };
+  await createEntries(member.uid, childId, [tombstone]);
+
+  device.setOnline(true);
+  await waitUntilSent(device);
+
+  expect(await readEntries(childId)).toEqual([tombstone]);
+  expect(device.listEntries(childId)).toEqual([]);
+});
+
+it.each([
+  ['online', true],
+  ['offline', false],
+])('syncs an entry after the clock went 1 day fast while %s', async (_name, isOnline) => {
+  const { member, childId } = await createFamily();
+  const device = await connectDevice(member);
+  await device.addEntry(childId);
+  await waitUntilSent(device);
+  device.setOnline(isOnline);
+  device.state.clockErrorMs = DAY_MS;
+
+  await device.addEntry(childId);
+  device.setOnline(true);
+  await waitUntilSent(device);
+
+  expect(await readEntries(childId)).toHaveLength(2);
+});
+
+it("drops a deleted twin's queued entries with a notice, and syncs the other twin's", async () => {
+  const { member, childId } = await createFamily();
+  const twin = await createChild(member.uid, { name: 'Aki' });
+  const device = await connectDevice(member);
+  device.setOnline(false);
+  for (const id of [twin.id, twin.id, twin.id, childId]) await device.addEntry(id);
+  await updateDocument(`children/${twin.id}`, { deleted: true, updatedAt: new Date() });
+
+  device.setOnline(true);
+  await waitUntilSent(device);
+
+  expect(device.getEngine().replica.getDroppedNotice()).toEqual({
+    childName: 'Aki',
+    entryCount: 3,
+  });
+  expect(await readEntries(childId)).toHaveLength(1);
+});
+
+describe('a refused entry', () => {
+  async function createRefusedEntry() {
+    const { member, childId } = await createFamily();
+    const device = await connectDevice(member);
+    const entry = await device.addEntry(childId, { type: 'milk', amountMl: 5000 });
+    await waitUntil(() => expect(device.getEngine().countRefused()).toBe(1));
+    return { device, childId, entry };
+  }
+
+  it('does not block a later entry', async () => {
+    const { device, childId } = await createRefusedEntry();
+
+    const { id } = await device.addEntry(childId);
+
+    await waitUntil(async () => expect(await readEntries(childId)).toMatchObject([{ id }]));
+  });
+
+  it('leaves the outbox when it is deleted', async () => {
+    const { device, entry } = await createRefusedEntry();
+
+    await device.run(({ deleteEntry }) => deleteEntry(entry));
+
+    await waitUntil(() => expect(device.getPendingCount()).toBe(0));
+  });
+});
+
+it('receives more changes than one page holds', async () => {
+  const { member, childId } = await createFamily();
+  const device = await connectDevice(member);
+  const log = device.getEngine().replica.getLog(childId);
+  await waitUntil(() => expect(log.getProgress().firstCompleteDay).toBe(log.firstStoredDay));
+
+  await createEntries(member.uid, childId, createBaths(300));
+
+  await waitUntil(() => expect(device.listEntries(childId).length).toBe(300));
+});
+
+describe('deleting a child', () => {
+  async function deleteChildWithEntries(entryCount: number) {
+    const { member, childId } = await createFamily();
+    const device = await connectDevice(member);
+    device.setOnline(false);
+    await createEntries(member.uid, childId, createBaths(entryCount));
+    await device.run(({ deleteChild }) => deleteChild(childId));
+    device.setOnline(true);
+    return { member, childId };
+  }
+
+  it('removes its entries on the server, across pages', async () => {
+    const { childId } = await deleteChildWithEntries(410);
+
+    await waitUntil(async () => expect((await readEntries(childId)).length).toBe(0));
+  });
+
+  it("blanks the tombstone's personal fields", async () => {
+    const { member } = await deleteChildWithEntries(1);
+
+    await waitUntil(async () =>
+      expect(await readChildren(member.uid)).toMatchObject([
+        { deleted: true, name: '', birthDate: null, dueDate: null, sex: 'unset' },
+      ]),
+    );
+  });
+});

@@ -1,0 +1,240 @@
+import { randomUUID } from 'node:crypto';
+
+import { assertFails, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { type DocumentData, serverTimestamp, setLogLevel } from 'firebase/firestore';
+
+import { CHILD_NAME_MAX_LENGTH } from '@/domain/children/schemas';
+import {
+  entryTypeSchema,
+  MAX_ENTRY_DURATION_MS,
+  MILK_ML_RANGE,
+  NOTE_MAX_LENGTH,
+  WEIGHT_KG_RANGE,
+} from '@/domain/log/schemas';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
+
+import { loadRules } from '../support/backendRules';
+
+type Role = 'owner' | 'otherMember' | 'userWithoutProfile' | 'guest';
+
+const START_AT = Date.UTC(2027, 0, 10);
+const MAX_SIDE_SEC = MAX_ENTRY_DURATION_MS / SECOND_MS;
+
+const getFutureDate = (minuteCount: number) => new Date(Date.now() + minuteCount * MINUTE_MS);
+const createSyncFields = () => ({
+  userId: 'owner',
+  deleted: false,
+  updatedAt: new Date(),
+  syncedAt: serverTimestamp(),
+});
+
+const createChild = (fields: DocumentData = {}) => ({
+  name: 'Haru',
+  birthDate: '2026-08-31',
+  dueDate: null,
+  sex: 'unset',
+  isActive: true,
+  ...createSyncFields(),
+  ...fields,
+});
+
+const createEntry = (fields: DocumentData = {}) => ({
+  childId: 'ownChild',
+  type: 'bath',
+  startAt: new Date(START_AT),
+  endAt: null,
+  amountMl: null,
+  weightKg: null,
+  diaperKind: null,
+  leftSec: null,
+  rightSec: null,
+  lastSide: null,
+  note: null,
+  ...createSyncFields(),
+  ...fields,
+});
+
+let environment: RulesTestEnvironment;
+let clients: Record<Role, ReturnType<typeof connectClient>>;
+
+function connectClient(uid: string | null) {
+  return (
+    uid ? environment.authenticatedContext(uid) : environment.unauthenticatedContext()
+  ).firestore();
+}
+
+const write = (role: Role, path: string, fields: DocumentData) =>
+  clients[role].doc(path).set(fields);
+
+/** Resolves with the path of a document that the owner has written. */
+async function createDocument(collectionName: string, fields: DocumentData): Promise<string> {
+  const path = `${collectionName}/${randomUUID()}`;
+  await write('owner', path, fields);
+  return path;
+}
+
+const expectAllowed = (request: Promise<unknown>) =>
+  expect(request).resolves.not.toBeInstanceOf(Error);
+
+async function expectDenied(request: Promise<unknown>) {
+  expect(await assertFails(request)).toMatchObject({ code: 'permission-denied' });
+}
+
+beforeAll(async () => {
+  // The SDK logs a warning for each denied write.
+  setLogLevel('error');
+  environment = await loadRules(`demo-rules-${randomUUID().slice(0, 8)}`);
+  clients = {
+    owner: connectClient('owner'),
+    otherMember: connectClient('otherMember'),
+    userWithoutProfile: connectClient('userWithoutProfile'),
+    guest: connectClient(null),
+  };
+  const documents = {
+    'users/owner': {},
+    'users/otherMember': {},
+    'children/ownChild': createChild(),
+    'children/sibling': createChild(),
+    'children/deletedChild': createChild({ deleted: true }),
+    'children/otherChild': createChild({ userId: 'otherMember' }),
+    'children/orphanedChild': createChild({ userId: 'userWithoutProfile' }),
+  };
+  await environment.withSecurityRulesDisabled(async (context) => {
+    const firestore = context.firestore();
+    await Promise.all(
+      Object.entries(documents).map(([path, data]) => firestore.doc(path).set(data)),
+    );
+  });
+});
+
+afterAll(() => environment.cleanup());
+
+describe.each([
+  ['children', createChild],
+  ['logEntries', createEntry],
+])('%s', (name, createFields) => {
+  it('lets the owner create', () => expectAllowed(createDocument(name, createFields())));
+
+  it('lets the owner write a tombstone', async () => {
+    const path = await createDocument(name, createFields());
+    await expectAllowed(write('owner', path, createFields({ deleted: true })));
+  });
+
+  it('lets a member read a missing document', () =>
+    expectAllowed(clients.owner.doc(`${name}/missing`).get()));
+
+  it('denies a guest a missing document', () =>
+    expectDenied(clients.guest.doc(`${name}/missing`).get()));
+
+  it.each(['otherMember', 'guest'] as const)("denies %s a create in the owner's name", (role) =>
+    expectDenied(write(role, `${name}/${randomUUID()}`, createFields())),
+  );
+
+  it.each(['otherMember', 'guest'] as const)('denies %s an update', async (role) => {
+    const path = await createDocument(name, createFields());
+    await expectDenied(write(role, path, createFields()));
+  });
+
+  it('denies another member taking a document over', async () => {
+    const path = await createDocument(name, createFields());
+    await expectDenied(write('otherMember', path, createFields({ userId: 'otherMember' })));
+  });
+
+  it('denies a decreasing updatedAt', async () => {
+    const path = await createDocument(name, createFields());
+    await expectDenied(write('owner', path, createFields({ updatedAt: getFutureDate(-1) })));
+  });
+
+  it('accepts updatedAt 4 minutes ahead', () =>
+    expectAllowed(createDocument(name, createFields({ updatedAt: getFutureDate(4) }))));
+
+  it('denies updatedAt 6 minutes ahead', () =>
+    expectDenied(createDocument(name, createFields({ updatedAt: getFutureDate(6) }))));
+
+  it.each([{ syncedAt: new Date(0) }, { updatedAt: 1 }, { deleted: 'no' }, { role: 'admin' }])(
+    'denies %j',
+    (fields) => expectDenied(createDocument(name, createFields(fields))),
+  );
+});
+
+describe('a child', () => {
+  it.each([
+    { name: '' },
+    { name: 'あ'.repeat(CHILD_NAME_MAX_LENGTH) },
+    { birthDate: null, dueDate: '2027-04-20' },
+  ])('accepts %j', (fields) => expectAllowed(createDocument('children', createChild(fields))));
+
+  it.each([
+    { name: 'a'.repeat(CHILD_NAME_MAX_LENGTH + 1) },
+    { birthDate: null },
+    { birthDate: '2026-13-01' },
+    { dueDate: 20270420 },
+    { sex: 'x' },
+    { isActive: 1 },
+  ])('denies %j', (fields) => expectDenied(createDocument('children', createChild(fields))));
+
+  it('cannot be undeleted', () =>
+    expectDenied(write('owner', 'children/deletedChild', createChild())));
+
+  it('needs a profile', () =>
+    expectDenied(
+      write('userWithoutProfile', 'children/new', createChild({ userId: 'userWithoutProfile' })),
+    ));
+});
+
+describe('an entry', () => {
+  it.each([
+    ...entryTypeSchema.options.map((type) => ({ type })),
+    { amountMl: MILK_ML_RANGE.min },
+    { amountMl: MILK_ML_RANGE.max },
+    { weightKg: WEIGHT_KG_RANGE.min },
+    { weightKg: WEIGHT_KG_RANGE.max },
+    { leftSec: 0, rightSec: MAX_SIDE_SEC, lastSide: 'R' },
+    { diaperKind: 'both' },
+    { endAt: new Date(START_AT + MAX_ENTRY_DURATION_MS) },
+  ])('accepts %j', (fields) => expectAllowed(createDocument('logEntries', createEntry(fields))));
+
+  it.each([
+    { type: 'walk' },
+    { startAt: START_AT },
+    { endAt: new Date(START_AT - 1) },
+    { endAt: new Date(START_AT + MAX_ENTRY_DURATION_MS + 1) },
+    { amountMl: MILK_ML_RANGE.min - 1 },
+    { amountMl: MILK_ML_RANGE.max + 1 },
+    { amountMl: '120' },
+    { weightKg: WEIGHT_KG_RANGE.min - 0.01 },
+    { weightKg: WEIGHT_KG_RANGE.max + 0.01 },
+    { leftSec: -1 },
+    { rightSec: MAX_SIDE_SEC + 1 },
+    { lastSide: 'left' },
+    { diaperKind: 'dry' },
+  ])('denies %j', (fields) => expectDenied(createDocument('logEntries', createEntry(fields))));
+
+  it('accepts a Japanese note of the maximum length', () =>
+    expectAllowed(
+      createDocument('logEntries', createEntry({ note: 'あ'.repeat(NOTE_MAX_LENGTH) })),
+    ));
+
+  it('denies a longer note', () =>
+    expectDenied(
+      createDocument('logEntries', createEntry({ note: 'a'.repeat(NOTE_MAX_LENGTH + 1) })),
+    ));
+
+  it.each([
+    ["another member's child", 'otherChild'],
+    ['a deleted child', 'deletedChild'],
+    ['a missing child', 'missing'],
+  ])('is denied for %s', (_name, childId) =>
+    expectDenied(createDocument('logEntries', createEntry({ childId }))),
+  );
+
+  it('cannot change its child', async () => {
+    const path = await createDocument('logEntries', createEntry());
+    await expectDenied(write('owner', path, createEntry({ childId: 'sibling' })));
+  });
+
+  it('needs a profile', () => {
+    const entry = createEntry({ userId: 'userWithoutProfile', childId: 'orphanedChild' });
+    return expectDenied(write('userWithoutProfile', 'logEntries/new', entry));
+  });
+});
