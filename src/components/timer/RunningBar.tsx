@@ -16,8 +16,7 @@ interface RunningBarProps {
 export function RunningBar({ tone, icon, childName, status, children }: RunningBarProps) {
   return (
     <Row
-      marginTop="1.5"
-      marginHorizontal="3"
+      marginBottom="2"
       gap="2.5"
       minHeight={TOUCH_TARGET}
       paddingLeft="3.5"

@@ -1,4 +1,3 @@
-import { Column } from '@/components/ui';
 import { GUEST_TIMER_KEY } from '@/domain/timer/schemas';
 import { useChildren } from '@/hooks/children/useChildren';
 import { useChildText } from '@/hooks/children/useChildText';
@@ -19,14 +18,14 @@ function ChildBars({ childId, childName }: { childId: string; childName: string 
   );
 }
 
-/** One bar for each unfinished feed and open sleep of any child. Without any, its height is 0. */
+/** One bar for each unfinished feed and open sleep of any child. */
 export function RunningBars() {
   const { children } = useChildren();
   const { getChildName } = useChildText();
   const guestTimer = useFeedingTimers()[GUEST_TIMER_KEY];
 
   return (
-    <Column backgroundColor="background">
+    <>
       {guestTimer && <FeedBar timer={guestTimer} childName={null} />}
       {children.map((child) => (
         <ChildBars
@@ -35,6 +34,6 @@ export function RunningBars() {
           childName={children.length > 1 ? getChildName(child) : null}
         />
       ))}
-    </Column>
+    </>
   );
 }

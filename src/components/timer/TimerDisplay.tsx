@@ -25,7 +25,7 @@ export function TimerDisplay({ timer }: { timer: FeedingTimer | undefined }) {
 
   return (
     <Column alignItems="center">
-      {isTall && <Mascot pose="sleeping" size={124} />}
+      {isTall && <Mascot size={124} />}
       <StopwatchText seconds={seconds} fontSize={isTall ? 68 : 56} />
       <Text color="muted" textAlign="center" aria-live="polite">
         {getStatusText()}
