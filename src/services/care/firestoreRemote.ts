@@ -83,11 +83,10 @@ export function createFirestoreRemote(
   uid: string,
 ): CareRemote {
   const { firestore } = services.firebase;
-  const childrenQuery = query(
-    collection(firestore, 'children'),
-    where('userId', '==', uid),
-    limit(CHILD_LIMIT),
-  );
+
+  function getChildrenQuery(maxCount: number): Query {
+    return query(collection(firestore, 'children'), where('userId', '==', uid), limit(maxCount));
+  }
 
   function fetchSnapshot(fetchedQuery: Query): Promise<QuerySnapshot> {
     return applyNetworkTimeout(services.clock, getDocsFromServer(fetchedQuery));
@@ -196,12 +195,15 @@ export function createFirestoreRemote(
       pushDocument(`children/${childId}`, childSchema, encodeChild, decide),
     pushEntry: (entryId, decide) =>
       pushDocument(`logEntries/${entryId}`, logEntrySchema, encodeEntry, decide),
-    fetchChildren: async () => parseDocuments(await fetchSnapshot(childrenQuery), childSchema),
+    // The SDK answers a query that equals a listener's from that listener's last snapshot, so the
+    // limit differs to force a request.
+    fetchChildren: async () =>
+      parseDocuments(await fetchSnapshot(getChildrenQuery(CHILD_LIMIT + 1)), childSchema),
     fetchEntries,
     fetchLastWeight,
     fetchCursor,
     watchChildren: ({ onValue, onError }) =>
-      watchServer(childrenQuery, {
+      watchServer(getChildrenQuery(CHILD_LIMIT), {
         onValue: (snapshot) => onValue(parseDocuments(snapshot, childSchema)),
         onError,
       }),
