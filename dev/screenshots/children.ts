@@ -1,6 +1,7 @@
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
 import { addCalendarDays, getLocalDate } from '@/domain/time/calendar';
+import { MAX_CHILD_COUNT } from '@/hooks/children/childForm';
 
 import { blockBackend } from '../browser/openApp';
 import { createSceneMember } from '../browser/sceneData';
@@ -14,6 +15,20 @@ const twins = getTestLogin('twins');
 function createParent(name = CHILD_NAME) {
   const birthDate = addCalendarDays(getLocalDate(Date.now()), -75);
   return createSceneMember({ child: { name, birthDate, sex: 'unset' } });
+}
+
+async function readChildDocuments(uid: string) {
+  return (await getFirestore().collection('children').where('userId', '==', uid).get()).docs;
+}
+
+async function createParentAtLimit() {
+  const login = await createParent();
+  const [firstChild] = await readChildDocuments(login.uid);
+  if (!firstChild) throw new Error(`uid=${login.uid} has no child`);
+  for (let childCount = 1; childCount < MAX_CHILD_COUNT; childCount += 1) {
+    await firstChild.ref.parent.add({ ...firstChild.data(), isActive: false });
+  }
+  return login;
 }
 
 function tapButton({ page }: SceneContext, name: string | RegExp) {
@@ -32,7 +47,7 @@ async function openFirstChild({ page, t }: SceneContext) {
 
 /** One tap on Home's Sleep tile, which queues one entry. */
 function startSleep(context: SceneContext) {
-  return tapButton(context, new RegExp(`^${context.t('log.types.sleep')}`));
+  return tapButton(context, new RegExp(`^${context.t('log.buttons.sleep')}`));
 }
 
 async function queueEntryOffline(context: SceneContext) {
@@ -43,7 +58,7 @@ async function queueEntryOffline(context: SceneContext) {
 }
 
 async function deleteChildrenOnServer(uid: string) {
-  const { docs } = await getFirestore().collection('children').where('userId', '==', uid).get();
+  const docs = await readChildDocuments(uid);
   const now = FieldValue.serverTimestamp();
   await Promise.all(
     docs.map(({ ref }) => ref.update({ deleted: true, updatedAt: now, syncedAt: now })),
@@ -92,6 +107,16 @@ export const scenes: Scene[] = [
       await tapButton(context, context.t('common.save'));
       await context.page.getByText(context.t('validation.childNameTooLong')).waitFor();
     },
+  },
+  {
+    name: 'add-limit',
+    launch: async () => ({ path: '/children/new', login: await createParentAtLimit() }),
+    prepare: ({ page, t }) => page.getByText(t('children.limitMessage')).waitFor(),
+  },
+  {
+    name: 'not-found',
+    launch: { path: '/children/missing', login: twins },
+    prepare: ({ page, t }) => page.getByText(t('children.notFound')).waitFor(),
   },
   { name: 'edit', launch: { path: '/children', login: twins }, prepare: openFirstChild },
   {

@@ -73,13 +73,8 @@ export function ChildList() {
       {children.map((child) => (
         <ChildCard key={child.id} child={child} isActive={child.id === activeChild?.id} />
       ))}
-      {children.length > 1 && (
-        <Text variant="detail" color="muted" paddingHorizontal="2">
-          {t('children.listHint')}
-        </Text>
-      )}
       {children.length < MAX_CHILD_COUNT ? (
-        <Button icon="plus" label={t('children.add')} marginTop="auto" onPress={openNewChild} />
+        <Button variant="secondary" icon="plus" label={t('children.add')} onPress={openNewChild} />
       ) : (
         <Notice
           tone="primary"
@@ -87,6 +82,11 @@ export function ChildList() {
           title={t('children.limitTitle', { limit: MAX_CHILD_COUNT })}
           message={t('children.limitMessage')}
         />
+      )}
+      {children.length > 1 && (
+        <Text variant="detail" color="muted" paddingHorizontal="2">
+          {t('children.listHint')}
+        </Text>
       )}
     </ScrollBody>
   );

@@ -23,7 +23,14 @@ export function SyncSheet({ onClose }: { onClose(): void }) {
             name: droppedNotice.childName || t('children.unnamed'),
           })}
         >
-          <Button variant="secondary" label={t('sync.dismiss')} onPress={dismissDroppedNotice} />
+          <Button
+            variant="secondary"
+            label={t('sync.dismiss')}
+            onPress={() => {
+              if (pendingCount === 0) onClose();
+              dismissDroppedNotice();
+            }}
+          />
         </Notice>
       )}
       {refusedCount > 0 && (
