@@ -1,4 +1,4 @@
-import { deleteApp, initializeApp } from 'firebase/app';
+import { deleteApp, initializeApp, type FirebaseApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, signInWithEmailAndPassword } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
 
@@ -11,13 +11,17 @@ export interface Login {
   password: string;
 }
 
+export function signInFromNode(app: FirebaseApp, { email, password }: Login) {
+  const auth = initializeAuth(app);
+  connectAuthEmulator(auth, `http://127.0.0.1:${TEST_PORTS.auth}`, { disableWarnings: true });
+  return signInWithEmailAndPassword(auth, email, password);
+}
+
 /** Signs in from Node and returns the localStorage items that a sign-in in the page leaves. */
-export async function createAuthStorageItems({ email, password }: Login) {
+export async function createAuthStorageItems(login: Login) {
   const app = initializeApp(FIREBASE_OPTIONS, randomUUID());
   try {
-    const auth = initializeAuth(app);
-    connectAuthEmulator(auth, `http://127.0.0.1:${TEST_PORTS.auth}`, { disableWarnings: true });
-    const { user } = await signInWithEmailAndPassword(auth, email, password);
+    const { user } = await signInFromNode(app, login);
     return [
       {
         name: `firebase:authUser:${FIREBASE_OPTIONS.apiKey}:[DEFAULT]`,

@@ -8,6 +8,8 @@ import { getProcessTimeZone } from './timeZone';
 const ACTION_TIMEOUT_MS = 30_000;
 /** Long enough for Metro to build the bundle on the first request. */
 const NAVIGATION_TIMEOUT_MS = 180_000;
+/** Long enough for Firestore to send the removal of its listeners. */
+const UNSUBSCRIBE_DELAY_MS = 300;
 
 export interface DeviceOptions {
   language?: 'en' | 'ja';
@@ -22,6 +24,8 @@ export interface LaunchOptions {
   /** Omit it for a guest. */
   login?: Login;
   standIns?: Partial<StandInSettings>;
+  /** JavaScript that runs before the app on every page load. */
+  initScript?: string;
 }
 
 export interface AppPage {
@@ -60,6 +64,8 @@ export async function openApp(
   // Metro's fast refresh would reset the page whenever a source file is saved.
   await context.routeWebSocket(/\/(hot|message)$/, () => {});
 
+  if (options.initScript) await context.addInitScript(options.initScript);
+
   const page = await context.newPage();
   const consoleErrors: string[] = [];
   page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message));
@@ -91,4 +97,33 @@ export async function blockBackend(page: Page, mode: 'refused' | 'stalled' = 're
       if (mode === 'refused') await route.abort('connectionrefused');
     },
   );
+}
+
+/**
+ * Turns the network off, as airplane mode does. The app's own files are served from outside the
+ * page, so that a reload works like a restart of an installed app. Returns a function to reconnect.
+ */
+export async function setDeviceOffline(page: Page): Promise<() => Promise<void>> {
+  const { origin } = new URL(page.url());
+  await page.route(
+    (url) => url.origin === origin,
+    async (route) => route.fulfill({ response: await route.fetch() }),
+  );
+  await page.context().setOffline(true);
+  return async () => {
+    await page.context().setOffline(false);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  };
+}
+
+/**
+ * Sends the app to the background, where it stops its log listeners. Call it before a page is
+ * discarded: the emulator keeps an abandoned listener, and runs its query after every commit.
+ */
+export async function moveToBackground(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await page.waitForTimeout(UNSUBSCRIBE_DELAY_MS);
 }

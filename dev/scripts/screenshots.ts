@@ -1,16 +1,15 @@
-import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 
 import { createI18n } from '@/i18n';
 
 import { launchBrowser } from '../browser/launchBrowser';
-import { openApp, type DeviceOptions } from '../browser/openApp';
+import { moveToBackground, openApp, type DeviceOptions } from '../browser/openApp';
 import type { Scene } from '../browser/scenes';
 import { getAfternoonTimeZone } from '../browser/timeZone';
 import { readLogTimeZone, seedEmulators } from '../seed';
+import { importArea, listAreas, selectNames } from './areas';
 import { ensureTestEmulators } from './emulators';
 import { addCleanupTask, DEV_DIRECTORY, ROOT_DIRECTORY, runScript } from './processes';
 import { serveWebBuild } from './webBuild';
@@ -28,24 +27,8 @@ const VARIANTS: Record<string, DeviceOptions> = {
   small: { language: 'ja', viewport: { width: 320, height: 640 } },
 };
 
-/** Returns the names in the comma-separated `value`, or all of `knownNames` without one. */
-function selectNames(option: string, value: string | undefined, knownNames: string[]): string[] {
-  const names = value?.split(',') ?? knownNames;
-  const unknownName = names.find((name) => !knownNames.includes(name));
-  if (unknownName !== undefined) {
-    throw new Error(`--${option}=${unknownName} is not one of: ${knownNames.join(', ')}`);
-  }
-  return names;
-}
-
-async function listAreas(): Promise<string[]> {
-  const files = await readdir(SCENES_DIRECTORY);
-  return files.filter((file) => file.endsWith('.ts')).map((file) => path.basename(file, '.ts'));
-}
-
 async function loadScenes(area: string): Promise<Scene[]> {
-  const fileUrl = pathToFileURL(path.join(SCENES_DIRECTORY, `${area}.ts`));
-  const { scenes }: { scenes: Scene[] } = await import(fileUrl.href);
+  const { scenes } = await importArea<{ scenes: Scene[] }>(SCENES_DIRECTORY, area);
   return scenes.map((scene) => ({ ...scene, name: `${area}-${scene.name}` }));
 }
 
@@ -68,6 +51,7 @@ async function captureScene(browser: Browser, appUrl: string, scene: Scene, vari
     }
     await page
       .screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${scene.name}.png`) })
+      .then(() => moveToBackground(page))
       .finally(() => page.context().close());
   }
 }
@@ -80,7 +64,7 @@ runScript(async () => {
       'app-url': { type: 'string' },
     },
   });
-  const areas = selectNames('only', options.only, await listAreas());
+  const areas = selectNames('only', options.only, await listAreas(SCENES_DIRECTORY));
   const variants = selectNames('variant', options.variant, Object.keys(VARIANTS));
 
   await ensureTestEmulators();

@@ -23,12 +23,16 @@ export async function readChildren(firestore: Firestore, uid: string): Promise<C
   return docs.map((snapshot) => parseDocument(childSchema, snapshot));
 }
 
+function getEntryId({ childId, type, startAt }: EntryFields): string {
+  return `${childId}-${type}-${startAt}`;
+}
+
 /** Writes each entry as if it had been synced when it ended. Repeating a call adds none. */
 export function writeEntries(firestore: Firestore, uid: string, entries: EntryFields[]) {
   const documents = entries.map((entry) => {
     const savedAt = Timestamp.fromMillis(entry.endAt ?? entry.startAt);
     return {
-      path: `logEntries/${entry.childId}-${entry.type}-${entry.startAt}`,
+      path: `logEntries/${getEntryId(entry)}`,
       fields: {
         ...entry,
         userId: uid,

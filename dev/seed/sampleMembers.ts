@@ -12,18 +12,19 @@ export interface SampleMember {
   history: HistoryEvent[];
 }
 
+export const SAMPLE_SHIPPING_ADDRESS = {
+  shipName: 'Yui Sato',
+  postalCode: '1540000',
+  address: '1-2-3 Umibe, Setagaya-ku, Tokyo',
+  phone: '09000000000',
+};
+
 function createPacks(productId: string, points: number, daysAgoList: number[]): PackEvent[] {
   return daysAgoList.map((daysAgo) => ({ kind: 'pack', daysAgo, productId, points }));
 }
 
 function createHanaOrder(prizeId: string, state: Order['state'], daysAgo: number): HistoryEvent {
-  const shippingAddress = {
-    shipName: 'Yui Sato',
-    postalCode: '1540000',
-    address: '1-2-3 Umibe, Setagaya-ku, Tokyo',
-    phone: '09000000000',
-  };
-  return { kind: 'order', daysAgo, prizeId, state, shippingAddress };
+  return { kind: 'order', daysAgo, prizeId, state, shippingAddress: SAMPLE_SHIPPING_ADDRESS };
 }
 
 /** Earns 510 points and spends 170. */
