@@ -105,6 +105,7 @@ describe('Feeding timer', () => {
     await startSide('Right');
     await press('Finish');
 
+    await waitForText('Feed saved');
     await waitForEntries(childId, [{ type: 'breast', lastSide: 'R' }]);
   });
 
