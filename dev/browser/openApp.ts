@@ -109,6 +109,8 @@ export async function setDeviceOffline(page: Page): Promise<() => Promise<void>>
     (url) => url.origin === origin,
     async (route) => route.fulfill({ response: await route.fetch() }),
   );
+  // Chromium treats a fulfilled page as public, so it needs this permission to call the emulators.
+  await page.context().grantPermissions(['local-network-access'], { origin });
   await page.context().setOffline(true);
   return async () => {
     await page.context().setOffline(false);
