@@ -10,12 +10,14 @@ import {
   fillField,
   findControl,
   press,
+  pressElement,
   renderApp,
   restartApp,
   screen,
   waitFor,
   waitForPath,
   waitForText,
+  within,
 } from '../support/app';
 import { createMember } from '../support/backend';
 import { createChild, createEntries, readEntries } from '../support/backendLog';
@@ -43,6 +45,15 @@ async function waitForServerEntries(child, expectedEntries) {
   });
 }
 
+function findRow(...texts) {
+  return waitFor(() => {
+    const rows = screen.getAllByTestId('entry-row');
+    const row = rows.find((element) => texts.every((text) => within(element).queryByText(text)));
+    if (!row) throw new Error(`No entry row has texts=${texts}`);
+    return row;
+  });
+}
+
 async function logMilk() {
   await press(/^Milk/);
   await press('120 ml');
@@ -53,7 +64,7 @@ it('check 10: milk logged offline is visible at once and reaches the server late
   connectivity.setOnline(false);
 
   await logMilk();
-  await findControl(/14:00 .*Milk 120 ml/);
+  await findRow('14:00', 'Milk', '120 ml');
   expect(await readEntries(child.id)).toEqual([]);
   connectivity.setOnline(true);
 
@@ -143,7 +154,7 @@ describe('quick buttons', () => {
 
     await restartApp({ path: '/log' });
 
-    await findControl(/Milk 120 ml/);
+    await findRow('Milk', '120 ml');
   });
 });
 
@@ -186,7 +197,7 @@ describe('days', () => {
       entries: [{ type: 'bath', startAt: parseTime('19:00') }],
       time: '23:58',
     });
-    await findControl(/19:00 .*Bath/);
+    await findRow('19:00', 'Bath');
 
     clock.advance(3 * MINUTE_MS);
 
@@ -199,18 +210,18 @@ describe('the editor', () => {
 
   it('changes an amount', async () => {
     await openApp({ entries: [milk] });
-    await press(/Milk 120 ml/);
+    pressElement(await findRow('Milk'));
 
     await fillField('Amount (ml)', '１６０');
     await press('Save');
 
     await waitForPath('/log');
-    await findControl(/Milk 160 ml/);
+    await findRow('Milk', '160 ml');
   });
 
   it('takes 23:50 set at 00:20 as yesterday', async () => {
     const { child } = await openApp({ entries: [milk], time: '00:20' });
-    await press(/Milk 120 ml/);
+    pressElement(await findRow('Milk'));
 
     await press('Time: 0:10');
     chooseDate(new Date(parseTime('23:50')));
@@ -226,12 +237,12 @@ describe('the editor', () => {
     await fillField('Weight (kg or g)', '3240');
     await press('Save');
 
-    await findControl(/Weight 3.24 kg/);
+    await findRow('Weight', '3.24 kg');
   });
 
   it('names the limit of an amount and keeps the input', async () => {
     await openApp({ entries: [milk] });
-    await press(/Milk 120 ml/);
+    pressElement(await findRow('Milk'));
 
     await fillField('Amount (ml)', '1200');
     await press('Save');
@@ -252,13 +263,13 @@ describe('the editor', () => {
 
   it('brings a deleted entry back with Undo', async () => {
     await openApp({ entries: [milk] });
-    await press(/Milk 120 ml/);
+    pressElement(await findRow('Milk'));
     await press('Delete entry');
     await waitForText('Nothing logged yet today');
 
     await press('Undo');
 
-    await findControl(/Milk 120 ml/);
+    await findRow('Milk', '120 ml');
   });
 
   it('moves an entry to a sibling', async () => {
@@ -268,7 +279,7 @@ describe('the editor', () => {
       birthDate: BIRTH_DATE,
       isActive: false,
     });
-    await press(/Milk 120 ml/);
+    pressElement(await findRow('Milk'));
 
     await press('Sora', 'radio');
     await press('Save');

@@ -1,7 +1,7 @@
 import type { Browser } from 'playwright-core';
 
 import { launchBrowser } from '../../dev/browser/launchBrowser';
-import { openApp, type LaunchOptions } from '../../dev/browser/openApp';
+import { moveToBackground, openApp, type LaunchOptions } from '../../dev/browser/openApp';
 
 export const FLOW_TIMEOUT_MS = 180_000;
 
@@ -14,7 +14,12 @@ export function setUpBrowser() {
   beforeAll(async () => {
     browser = await launchBrowser();
   });
-  afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
+  afterEach(async () => {
+    for (const context of browser.contexts()) {
+      await Promise.all(context.pages().map(moveToBackground));
+      await context.close();
+    }
+  });
   afterAll(() => browser.close());
 
   return (options?: LaunchOptions) => openApp(browser, appUrl, options);
