@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Column, Row, Text } from '@/components/ui';
 import type { TimeRange } from '@/domain/log/schemas';
@@ -69,7 +69,7 @@ export function StripDot({
   );
 }
 
-export function HourAxis() {
+export const HourAxis = memo(function HourAxis() {
   return (
     <Row justifyContent="space-between">
       {AXIS_HOURS.map((hour) => (
@@ -79,4 +79,4 @@ export function HourAxis() {
       ))}
     </Row>
   );
-}
+});

@@ -1,11 +1,15 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RunningBars } from '@/components/timer/RunningBars';
 import { CARD_STYLE, Column, Icon, type IconName, Row, Tappable, Text } from '@/components/ui';
+import { useServices } from '@/context/RuntimeProvider';
 import { SHADOWS } from '@/theme/colors';
 
 import { useOpenMemberRoute } from './MemberGate';
+
+const PRELOAD_DELAY_MS = 600;
 
 const ITEM_STYLE = {
   flex: 1,
@@ -82,7 +86,14 @@ function ScanItem() {
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { clock } = useServices();
   const { t } = useTranslation();
+
+  // The Log is opened most often, so it renders in the background once Home is shown.
+  useEffect(
+    () => clock.scheduleTimeout(() => navigation.preload('log'), PRELOAD_DELAY_MS),
+    [clock, navigation],
+  );
 
   function getItemProps(routeName: 'index' | 'log' | 'rewards') {
     return {

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import { useColors } from '@/context/ThemeProvider';
 import type { ColorName, Tone } from '@/theme/colors';
@@ -8,7 +9,7 @@ import { Column } from './layout';
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 22,
   color = 'text',
@@ -18,9 +19,9 @@ export function Icon({
   color?: ColorName;
 }) {
   return <MaterialCommunityIcons name={name} size={size} color={useColors()[color]} aria-hidden />;
-}
+});
 
-export function IconBadge({
+export const IconBadge = memo(function IconBadge({
   name,
   tone,
   size = 40,
@@ -41,4 +42,4 @@ export function IconBadge({
       <Icon name={name} color={tone} size={Math.round(size * 0.55)} />
     </Column>
   );
-}
+});
