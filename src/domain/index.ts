@@ -4,3 +4,7 @@ export { parseSerial } from './points/serial';
 export { parseWeightKg } from './log/amounts';
 export type { LogEntry } from './log/schemas';
 export { getSleepTotalMs } from './log/sleep';
+export { predictNextFeed } from './feeds/nextFeed';
+export { predictBedtime } from './sleep/bedtime';
+export { predictNextNap } from './sleep/nextNap';
+export type { Prediction } from './sleep/types';
