@@ -1,7 +1,5 @@
 // Workers inherit these variables.
 process.env.TZ = 'Asia/Tokyo';
-// A failed query would print the whole element tree.
-process.env.DEBUG_PRINT_LIMIT ??= '0';
 // Keeps Node's fetch: Expo's replacement needs a native module.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 

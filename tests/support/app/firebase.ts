@@ -1,6 +1,6 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
-import { doc, getDocFromServer, initializeFirestore, setLogLevel } from 'firebase/firestore';
+import { initializeFirestore, setLogLevel } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 import { FUNCTIONS_REGION } from '@/domain/region';
@@ -28,9 +28,6 @@ export function connectFirebase(device: Device): FirebaseHandles {
 }
 
 /** Also terminates Firestore and cancels pending callables. */
-export async function disconnectFirebase({ auth, firestore }: FirebaseHandles): Promise<void> {
-  // The emulator runs an abandoned listener's query after every commit, even once its stream has
-  // closed. A read on the same stream returns only after the unsubscribes have arrived.
-  await getDocFromServer(doc(firestore, 'prizes/none')).catch(() => undefined);
-  await deleteApp(auth.app);
+export function disconnectFirebase({ auth }: FirebaseHandles): Promise<void> {
+  return deleteApp(auth.app);
 }

@@ -1,13 +1,5 @@
-import NodeXmlHttpRequest from 'xhr2';
+import { XMLHttpRequest } from './firestoreTransport';
 
-class XMLHttpRequest extends NodeXmlHttpRequest {
-  /** Firestore sends GET requests with an empty body, for which xhr2 logs a warning. */
-  send(body?: string) {
-    super.send(body || undefined);
-  }
-}
-
-// Firestore's React Native build sends its requests through this global.
 Object.assign(globalThis, { XMLHttpRequest });
 
 jest.mock('react-native-worklets', () =>
