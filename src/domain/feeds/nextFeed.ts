@@ -10,13 +10,15 @@ import { HOUR_MS, MINUTE_MS } from '../time/durations';
 const MAX_FEED_GAP_MS = 30 * MINUTE_MS;
 /** A longer interval means that a feed was not logged. */
 const MAX_FEED_INTERVAL_MS = 12 * HOUR_MS;
+/** Feeds follow both hunger and the family's timetable, so the two count equally. */
+const CLOCK_WEIGHT = 0.5;
 
 /** The start of the next feed. Null with too little history, or once the usual range has passed. */
 export function predictNextFeed(entries: LogEntry[], now: number): Prediction | null {
   const feeds = mergeRanges(
     getRecentEntries(entries, now)
       .filter(isFeed)
-      .map(({ startAt }) => ({ startAt, endAt: startAt })),
+      .map(({ startAt, endAt }) => ({ startAt, endAt: Math.max(startAt, endAt ?? startAt) })),
     MAX_FEED_GAP_MS,
   );
   const fedAt = feeds.at(-1)?.endAt;
@@ -25,6 +27,6 @@ export function predictNextFeed(entries: LogEntry[], now: number): Prediction | 
   const intervals = getGaps(feeds).filter(
     ({ startAt, endAt }) => endAt - startAt <= MAX_FEED_INTERVAL_MS,
   );
-  const feed = predictIntervalEnd(weighIntervals(intervals, fedAt), fedAt);
+  const feed = predictIntervalEnd(weighIntervals(intervals, fedAt), fedAt, CLOCK_WEIGHT);
   return feed && !isPredictionStale(feed, now) ? feed : null;
 }

@@ -15,15 +15,16 @@ export interface WeightedInterval extends TimeRange {
   weight: number;
 }
 
-function getTimeOfDayDistanceMs(firstAt: number, secondAt: number): number {
-  const distanceMs = Math.abs(getTimeOfDayMs(firstAt) - getTimeOfDayMs(secondAt));
-  return Math.min(distanceMs, DAY_MS - distanceMs);
+/** How much later in the day `instant` is than `originAt`, from -12 to 12 hours. */
+function getTimeOfDayOffsetMs(instant: number, originAt: number): number {
+  const offsetMs = getTimeOfDayMs(instant) - getTimeOfDayMs(originAt);
+  return offsetMs - Math.round(offsetMs / DAY_MS) * DAY_MS;
 }
 
 /** The `intervals` that began near the time of day of `originAt`, weighted by that and recency. */
 export function weighIntervals(intervals: TimeRange[], originAt: number): WeightedInterval[] {
   return intervals.flatMap((interval) => {
-    const distanceMs = getTimeOfDayDistanceMs(interval.startAt, originAt);
+    const distanceMs = Math.abs(getTimeOfDayOffsetMs(interval.startAt, originAt));
     if (distanceMs > MAX_TIME_OF_DAY_DISTANCE_MS) return [];
     const similarity = Math.exp(-0.5 * (distanceMs / TIME_OF_DAY_DEVIATION_MS) ** 2);
     const recency = 0.5 ** ((originAt - interval.startAt) / RECENCY_HALF_LIFE_MS);
@@ -31,14 +32,21 @@ export function weighIntervals(intervals: TimeRange[], originAt: number): Weight
   });
 }
 
-/** The end of the interval that began at `originAt`. Null with too few `intervals`. */
+/**
+ * The end of the interval that began at `originAt`. Null with too few `intervals`.
+ * At `clockWeight` 0 a past interval repeats its duration, and at 1 the time of day that it ended.
+ */
 export function predictIntervalEnd(
   intervals: WeightedInterval[],
   originAt: number,
+  clockWeight = 0,
 ): Prediction | null {
   if (intervals.length < MIN_SAMPLE_COUNT) return null;
   return createPrediction(
-    intervals.map(({ startAt, endAt, weight }) => ({ value: originAt + endAt - startAt, weight })),
+    intervals.map(({ startAt, endAt, weight }) => {
+      const durationMs = endAt - startAt + clockWeight * getTimeOfDayOffsetMs(startAt, originAt);
+      return { value: originAt + Math.max(0, durationMs), weight };
+    }),
   );
 }
 

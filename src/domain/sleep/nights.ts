@@ -7,7 +7,7 @@ import { getInstantAt, getTimeOfDayMs } from './timeOfDay';
 
 export const EVENING_START_MS = 17 * HOUR_MS;
 export const MORNING_START_MS = 5 * HOUR_MS;
-export const FIRST_NAP_START_MS = 7 * HOUR_MS;
+const FIRST_NAP_START_MS = 7 * HOUR_MS;
 
 /** An evening lasts until 04:00 of the next day. */
 const EVENING_END_MS = 4 * HOUR_MS;
