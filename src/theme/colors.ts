@@ -4,6 +4,8 @@ const fixedColors = {
   'on-deep': '#FFFFFF',
   'deep-green': '#2A5746',
   'deep-green-end': '#3B765F',
+  'deep-violet': '#2C2A62',
+  'deep-violet-end': '#4D499B',
   scrim: 'rgba(8, 12, 10, 0.55)',
 };
 
@@ -22,6 +24,7 @@ export const lightColors = {
   'points-tint': '#FCEFD2',
   sleep: '#5551A6',
   'sleep-tint': '#E8E6F8',
+  nap: '#8C89C4',
   milk: '#1F6497',
   'milk-tint': '#DFEEF9',
   breast: '#A8435F',
@@ -49,6 +52,7 @@ export const darkColors: Record<ColorName, string> = {
   'points-tint': '#3A2F17',
   sleep: '#B3AFF5',
   'sleep-tint': '#292746',
+  nap: '#6F6BB0',
   milk: '#8CC5F0',
   'milk-tint': '#182F41',
   breast: '#F2A2B8',

@@ -56,10 +56,10 @@ describe('the Log’s gate', () => {
     connectivity.setOnline(false);
 
     await pickDate('Enter birth date', birthDate);
-    await findControl(/^Diaper/);
+    await findControl('Diaper');
     await restartApp({ path: '/log' });
 
-    await findControl(/^Diaper/);
+    await findControl('Diaper');
     expect(await readChildren(member.uid)).toMatchObject([{ birthDate: null }]);
     connectivity.setOnline(true);
     await waitForServerChild(member.uid, { birthDate });

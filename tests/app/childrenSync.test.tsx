@@ -17,7 +17,7 @@ import { createEntries, readEntries } from '../support/backendLog';
 const PENDING_LABEL = 'Changes waiting to sync';
 
 async function logWetDiaper(): Promise<void> {
-  await press(/^Diaper/);
+  await press('Diaper');
   await press('Wet');
   await findControl('Undo');
 }
@@ -38,7 +38,7 @@ async function logRefusedEntry() {
   const entryId = randomUUID();
   await writeDocument(`logEntries/${entryId}`, { userId: randomUUID() });
   await renderApp({ member: twins.member, device: { ...createDevice(), createId: () => entryId } });
-  await press(/^Diaper/);
+  await press('Diaper');
   await press('Wet');
   return { ...twins, entryId };
 }

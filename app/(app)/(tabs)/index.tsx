@@ -1,5 +1,7 @@
+import { DiaperStockNote } from '@/components/diapers/DiaperStockNote';
 import { CareTiles } from '@/components/home/CareTiles';
 import { EarningSteps } from '@/components/home/EarningSteps';
+import { ForecastCard } from '@/components/home/ForecastCard';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeHero } from '@/components/home/HomeHero';
 import { Shortcuts } from '@/components/home/Shortcuts';
@@ -9,12 +11,15 @@ import { useChildren } from '@/hooks/children/useChildren';
 
 export default function HomeScreen() {
   const { activeChild } = useChildren();
+  const bornChildId = activeChild?.birthDate ? activeChild.id : null;
   return (
     <Screen isTab header={<HomeHeader />}>
       <ScrollBody>
         <HomeHero />
-        {activeChild?.birthDate ? <CareTiles childId={activeChild.id} /> : null}
+        {bornChildId && <CareTiles childId={bornChildId} />}
         <Shortcuts />
+        {bornChildId && <ForecastCard childId={bornChildId} />}
+        <DiaperStockNote />
         <GuestFeedsOffer />
         <EarningSteps />
       </ScrollBody>

@@ -7,18 +7,20 @@ import { Text } from './Text';
 
 interface ChipProps {
   label: string;
+  /** For screen readers, where `label` alone is ambiguous. */
+  accessibleName?: string;
   icon?: IconName;
   /** Makes the chip one choice of a group. */
   isChecked?: boolean;
   onPress(): void;
 }
 
-export function Chip({ label, icon, isChecked, onPress }: ChipProps) {
+export function Chip({ label, accessibleName = label, icon, isChecked, onPress }: ChipProps) {
   const color = isChecked ? 'on-primary' : 'text';
   return (
     <Tappable
       role={isChecked === undefined ? 'button' : 'radio'}
-      label={label}
+      label={accessibleName}
       isChecked={isChecked}
       onPress={onPress}
       minHeight={TOUCH_TARGET}

@@ -10,7 +10,7 @@ export interface Option<Value> {
 interface SegmentedControlProps<Value> {
   options: readonly Option<Value>[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string | number>({

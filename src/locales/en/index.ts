@@ -1,6 +1,7 @@
 import auth from './auth.json';
 import children from './children.json';
 import common from './common.json';
+import diapers from './diapers.json';
 import failure from './failure.json';
 import home from './home.json';
 import legal from './legal.json';
@@ -11,6 +12,7 @@ import prefectures from './prefectures.json';
 import rewards from './rewards.json';
 import scan from './scan.json';
 import settings from './settings.json';
+import sleep from './sleep.json';
 import sync from './sync.json';
 import timer from './timer.json';
 import validation from './validation.json';
@@ -19,6 +21,7 @@ export const en = {
   auth,
   children,
   common,
+  diapers,
   failure,
   home,
   legal,
@@ -29,6 +32,7 @@ export const en = {
   rewards,
   scan,
   settings,
+  sleep,
   sync,
   timer,
   validation,
