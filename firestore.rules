@@ -1,7 +1,8 @@
 rules_version = '2';
 
-// Whatever is not allowed here is denied: every delete, every client write outside children and
-// logEntries, and every read of serials and registrationCounters. Cloud Functions bypass these rules.
+// Whatever is not allowed here is denied: every delete, every client write outside children,
+// logEntries and diaperStocks, and every read of serials and registrationCounters. Cloud Functions
+// bypass these rules.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isUser(uid) {
@@ -25,6 +26,10 @@ service cloud.firestore {
     }
 
     // An ID token outlives its account by up to an hour, so the profile must exist too.
+    function hasProfile() {
+      return exists(/databases/$(database)/documents/users/$(request.auth.uid));
+    }
+
     function isSyncedWrite(data) {
       return isUser(data.userId)
         && data.deleted is bool
@@ -32,7 +37,7 @@ service cloud.firestore {
         && data.updatedAt is timestamp
         && data.updatedAt <= request.time + duration.value(5, 'm')
         && (resource == null || (isOwner() && data.updatedAt >= resource.data.updatedAt))
-        && exists(/databases/$(database)/documents/users/$(request.auth.uid));
+        && hasProfile();
     }
 
     match /products/{productId} {
@@ -110,6 +115,24 @@ service cloud.firestore {
         && isValidEntry(request.resource.data)
         && (resource == null || request.resource.data.childId == resource.data.childId)
         && isOwnLiveChild(request.resource.data.childId);
+    }
+
+    match /diaperStocks/{uid} {
+      // The limits are those of src/domain/diapers/schemas.ts.
+      function isValidAnchor(anchor) {
+        return hasExactFields(anchor, ['userId', 'remainingCount', 'countedAt'])
+          && anchor.userId == uid
+          && anchor.remainingCount is int
+          && anchor.remainingCount >= 0 && anchor.remainingCount <= 9999
+          && anchor.countedAt is timestamp && anchor.countedAt <= request.time;
+      }
+
+      allow get: if isUser(uid);
+      // countedAt never decreases, so a rollover cannot replace a later manual adjustment.
+      allow create, update: if isUser(uid)
+        && isValidAnchor(request.resource.data)
+        && (resource == null || request.resource.data.countedAt >= resource.data.countedAt)
+        && hasProfile();
     }
 
     match /pointTxns/{txnId} {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { getProcessTimeZone } from '../browser/timeZone';
 import { PROJECT_ID } from '../emulatorConfig';
+import { seedDiapers } from './diapers';
 import { seedLogs } from './logs';
 import { createMemberSeeder } from './members';
 import { seedPrizes } from './prizes';
@@ -20,6 +21,7 @@ const AREA_SEEDERS: Record<string, AreaSeeder> = {
   members: createMemberSeeder(['hana', 'zero', 'fifty', 'hundred']),
   twins: createMemberSeeder(['twins']),
   logs: seedLogs,
+  diapers: seedDiapers,
 };
 
 /** Without these variables, firebase-admin connects to the hosted services. */

@@ -10,7 +10,7 @@ import { generateLog } from './logGenerator';
 import { getSampleUid } from './members';
 import type { TestLoginKey } from './samples';
 
-const LOGGED_DAY_COUNT = 21;
+export const LOGGED_DAY_COUNT = 21;
 
 const SAMPLE_LOGS: { key: TestLoginKey; childName: string; weightKg: number }[] = [
   { key: 'hana', childName: 'Hana', weightKg: 6.8 },

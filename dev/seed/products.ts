@@ -24,7 +24,7 @@ const GOODS = {
 } as const;
 
 // prettier-ignore
-const PRODUCTS: Product[] = [
+export const PRODUCTS: Product[] = [
   { ...TAPE, id: 'tape-nb', size: 'NB', pieceCount: 76, minWeightKg: 0, maxWeightKg: 5, minAgeMonths: 0 },
   { ...TAPE, id: 'tape-s', size: 'S', pieceCount: 70, minWeightKg: 4, maxWeightKg: 8, minAgeMonths: 1 },
   { ...TAPE, id: 'tape-m', size: 'M', pieceCount: 58, minWeightKg: 6, maxWeightKg: 11, minAgeMonths: 4 },

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+
+import { assertFails, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { type DocumentData, serverTimestamp, setLogLevel } from 'firebase/firestore';
+
+import { MAX_DIAPER_COUNT } from '@/domain/diapers/schemas';
+import { DAY_MS } from '@/domain/time/durations';
+
+import { loadRules } from '../support/backendRules';
+
+let environment: RulesTestEnvironment;
+let ownerUid: string;
+
+const getDateFromNow = (dayCount: number) => new Date(Date.now() + dayCount * DAY_MS);
+
+/** The owner's document, as `uid` sees it. */
+function getStockReference(uid: string | null) {
+  const context = uid
+    ? environment.authenticatedContext(uid)
+    : environment.unauthenticatedContext();
+  return context.firestore().doc(`diaperStocks/${ownerUid}`);
+}
+
+function writeStock(uid: string | null, fields: DocumentData = {}) {
+  return getStockReference(uid).set({
+    userId: ownerUid,
+    remainingCount: 20,
+    countedAt: serverTimestamp(),
+    ...fields,
+  });
+}
+
+async function expectDenied(request: Promise<unknown>) {
+  expect(await assertFails(request)).toMatchObject({ code: 'permission-denied' });
+}
+
+function createProfile(uid: string) {
+  return environment.withSecurityRulesDisabled((context) =>
+    context.firestore().doc(`users/${uid}`).set({}),
+  );
+}
+
+beforeAll(async () => {
+  // The SDK logs a warning for each denied write.
+  setLogLevel('error');
+  environment = await loadRules(`demo-rules-${randomUUID().slice(0, 8)}`);
+  await createProfile('otherMember');
+});
+
+beforeEach(async () => {
+  ownerUid = randomUUID();
+  await createProfile(ownerUid);
+});
+
+afterAll(() => environment.cleanup());
+
+it.each([0, MAX_DIAPER_COUNT])('lets the owner store remainingCount=%s', async (remainingCount) => {
+  await writeStock(ownerUid, { remainingCount });
+
+  expect((await getStockReference(ownerUid).get()).data()).toMatchObject({ remainingCount });
+});
+
+it('lets the owner read the missing document', async () => {
+  expect((await getStockReference(ownerUid).get()).exists).toBe(false);
+});
+
+it('lets the owner advance the anchor to a past instant', async () => {
+  await writeStock(ownerUid, { countedAt: getDateFromNow(-20) });
+
+  await expect(writeStock(ownerUid, { countedAt: getDateFromNow(-7) })).resolves.toBeUndefined();
+});
+
+it('denies a rollover that would replace a later adjustment', async () => {
+  await writeStock(ownerUid);
+
+  await expectDenied(writeStock(ownerUid, { countedAt: getDateFromNow(-7) }));
+});
+
+describe.each(['otherMember', null])('uid=%s', (uid) => {
+  it('cannot read', () => expectDenied(getStockReference(uid).get()));
+  it('cannot write', () => expectDenied(writeStock(uid)));
+  it('cannot write with its own userId', () => expectDenied(writeStock(uid, { userId: uid })));
+});
+
+it.each([
+  { remainingCount: -1 },
+  { remainingCount: MAX_DIAPER_COUNT + 1 },
+  { remainingCount: 1.5 },
+  { remainingCount: '20' },
+  { countedAt: getDateFromNow(1) },
+  { countedAt: 0 },
+  { userId: 'otherMember' },
+  { pointBalance: 100 },
+])('denies the fields %j', (fields) => expectDenied(writeStock(ownerUid, fields)));
+
+it('denies a write without a profile', async () => {
+  ownerUid = randomUUID();
+
+  await expectDenied(writeStock(ownerUid));
+});
+
+it('denies a deletion', async () => {
+  await writeStock(ownerUid);
+
+  await expectDenied(getStockReference(ownerUid).delete());
+});
