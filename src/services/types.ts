@@ -69,6 +69,46 @@ export interface DatePickerProps {
   onCancel(): void;
 }
 
+export interface PushMessage {
+  category: 'campaign' | 'chat' | 'order' | 'reminder';
+  title: string;
+  body: string;
+  /** The route that the message opens. */
+  path: string | null;
+  /** True when the user tapped the system's notification, false when it arrived in the open app. */
+  wasTapped: boolean;
+}
+
+export interface PushService {
+  getPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
+  /** Null without permission, or in a build without push credentials. */
+  getToken(): Promise<string | null>;
+  /** Returns the unsubscribe function. */
+  onMessage(listener: (message: PushMessage) => void): () => void;
+}
+
+export interface Reminder {
+  id: string;
+  dueAt: number;
+  title: string;
+  body: string;
+  path: string;
+}
+
+export interface ReminderScheduler {
+  /** Makes `reminders` the only local notifications that are scheduled. */
+  replaceAll(reminders: Reminder[]): Promise<void>;
+}
+
+export interface VideoViewProps {
+  /** A media URL that the app has already allowed. */
+  url: string;
+  title: string;
+  onReady(): void;
+  onError(): void;
+}
+
 /** Everything that depends on the device or the backend. An entry point hands it to `Root`. */
 export interface Services {
   firebase: FirebaseHandles;
@@ -81,4 +121,10 @@ export interface Services {
   textRecognizer: TextRecognizer | null;
   DatePicker: ComponentType<DatePickerProps>;
   openSystemSettings(): Promise<void>;
+  push: PushService;
+  reminders: ReminderScheduler;
+  /** Fills its parent. */
+  VideoView: ComponentType<VideoViewProps>;
+  /** Origins whose videos may play although they are not HTTPS. */
+  allowedMediaOrigins: string[];
 }

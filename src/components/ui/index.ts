@@ -20,3 +20,4 @@ export * from './states';
 export * from './Tappable';
 export * from './Text';
 export * from './TextField';
+export * from './SwitchRow';

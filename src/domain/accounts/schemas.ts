@@ -44,6 +44,14 @@ export const completeSignUpRequestSchema = z.object({
 });
 export type CompleteSignUpRequest = z.infer<typeof completeSignUpRequestSchema>;
 
+export const notificationSettingsSchema = z.object({
+  campaigns: z.boolean().default(true),
+  chat: z.boolean().default(true),
+  /** The bedtime and diaper reminders. */
+  reminders: z.boolean().default(false),
+});
+export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
+
 /** `users/{uid}` */
 export const profileSchema = z.object({
   id: z.string(),
@@ -52,6 +60,13 @@ export const profileSchema = z.object({
   prefecture: z.string(),
   pointBalance: z.int().nonnegative(),
   mapVisible: z.boolean().default(false),
+  pushToken: z.string().nullable().default(null),
+  notifications: notificationSettingsSchema.prefault({}),
   createdAt: instantSchema,
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+/** The fields that a member can write. */
+export type ProfileChanges = Partial<
+  Pick<Profile, 'nickname' | 'prefecture' | 'mapVisible' | 'pushToken' | 'notifications'>
+>;
