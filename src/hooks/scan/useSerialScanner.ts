@@ -4,11 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/RuntimeProvider';
 import type { Registration } from '@/domain/points/schemas';
 import { findSerialInLines, parseSerial } from '@/domain/points/serial';
+import { SECOND_MS } from '@/domain/time/durations';
 import { useAction } from '@/hooks/common/useAction';
 import { playHaptic } from '@/hooks/common/useToast';
 import { AppError, type FailureReason } from '@/services/failures';
 import { registerSerial } from '@/services/points';
 import type { CameraHandle } from '@/services/types';
+
+/** A code that the camera has not reported for this long counts as a new scan. */
+const OUT_OF_VIEW_MS = 3 * SECOND_MS;
 
 /** Registers a serial from typed text, a QR payload or a picture, one at a time. */
 export function useSerialScanner(uid: string) {
@@ -16,7 +20,7 @@ export function useSerialScanner(uid: string) {
   const services = useServices();
   const [registration, setRegistration] = useState<Registration | null>(null);
   /** The camera reports a code in every frame; it is handled once while it stays in view. */
-  const lastPayloadRef = useRef<string | null>(null);
+  const lastSightingRef = useRef<{ payload: string; seenAt: number } | null>(null);
 
   const action = useAction(
     async (readCode: () => Promise<string>) => {
@@ -37,8 +41,14 @@ export function useSerialScanner(uid: string) {
   }
 
   function submitQrPayload(payload: string): void {
-    if (action.isBusy || registration || payload === lastPayloadRef.current) return;
-    lastPayloadRef.current = payload;
+    const seenAt = services.clock.getNow();
+    const lastSighting = lastSightingRef.current;
+    const isStillInView =
+      payload === lastSighting?.payload &&
+      (seenAt - lastSighting.seenAt < OUT_OF_VIEW_MS || action.failureReason !== null);
+    const isOccupied = action.isBusy || registration !== null;
+    if (isStillInView || !isOccupied) lastSightingRef.current = { payload, seenAt };
+    if (isStillInView || isOccupied) return;
     void action.run(async () => requireCode(parseSerial(payload), 'qrNotRecognized'));
   }
 
@@ -51,7 +61,7 @@ export function useSerialScanner(uid: string) {
 
   /** Clears a rejection, so that the code in view is read again. */
   function retry(): void {
-    lastPayloadRef.current = null;
+    lastSightingRef.current = null;
     action.clearFailure();
   }
 
