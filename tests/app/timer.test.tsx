@@ -98,7 +98,7 @@ describe('Feeding timer', () => {
   it('logs both breasts in 4 taps from Home', async () => {
     const { member, childId } = await createParent();
     await renderApp({ member });
-    await waitForText('Hana');
+    await findControl(/Switch child/);
 
     await press('Timer');
     await startSide('Left');
