@@ -12,7 +12,7 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
-  extra,
+  extra: { ...extra, SUPPORT_URL: 'mailto:support@example.com' },
   icon: `../${icon}`,
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single', favicon: `../${icon}` },

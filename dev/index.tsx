@@ -8,7 +8,9 @@ import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/types';
 
 import { connectEmulators } from './connectEmulators';
+import { createVideoServices } from './createVideoServices';
 import { DEV_PORTS, FIREBASE_OPTIONS, TEST_PORTS } from './emulatorConfig';
+import { createFakePushService, createFakeReminderScheduler } from './fakes';
 
 const ports = process.env.EXPO_PUBLIC_EMULATOR_SET === 'test' ? TEST_PORTS : DEV_PORTS;
 
@@ -26,9 +28,17 @@ function createServices(): Services {
   const platformFirebase: typeof import('@/platform/firebase') = require('@/platform/firebase');
   const firebase = platformFirebase.createFirebaseHandles(FIREBASE_OPTIONS);
   // The emulators run on the computer that serves the bundle.
-  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? '127.0.0.1';
-  connectEmulators(firebase, host, ports);
-  return { ...createDeviceServices(), ...platform.createPhoneServices(), firebase };
+  const serverUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? '127.0.0.1:8081'}`);
+  connectEmulators(firebase, serverUrl.hostname, ports);
+  const phoneServices = platform.createPhoneServices();
+  return {
+    ...createDeviceServices(),
+    ...phoneServices,
+    ...createVideoServices(phoneServices.VideoView, serverUrl.origin),
+    firebase,
+    push: createFakePushService(),
+    reminders: createFakeReminderScheduler(),
+  };
 }
 /* eslint-enable @typescript-eslint/no-require-imports */
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { getProcessTimeZone } from '../browser/timeZone';
 import { PROJECT_ID } from '../emulatorConfig';
+import { seedContent } from './content';
 import { seedDiapers } from './diapers';
 import { seedLogs } from './logs';
 import { createMemberSeeder } from './members';
@@ -22,6 +23,7 @@ const AREA_SEEDERS: Record<string, AreaSeeder> = {
   twins: createMemberSeeder(['twins']),
   logs: seedLogs,
   diapers: seedDiapers,
+  content: seedContent,
 };
 
 /** Without these variables, firebase-admin connects to the hosted services. */

@@ -1,14 +1,10 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Prize } from '../../src/domain/rewards/schemas';
 import { addCalendarMonths, getJapanDate } from '../../src/domain/time/calendar';
+import { readImageDataUri } from './images';
 
-const IMAGE_DIRECTORY = path.join(__dirname, '../media/prizes');
-
-/** Each `id` is also the name of an SVG file in `IMAGE_DIRECTORY`. */
+/** Each `id` is also the name of an SVG file in dev/media/prizes. */
 const PRIZES: Omit<Prize, 'imageUrl' | 'activeFrom' | 'activeTo'>[] = [
   {
     id: 'sticker-sheet',
@@ -129,11 +125,6 @@ const PRIZES: Omit<Prize, 'imageUrl' | 'activeFrom' | 'activeTo'>[] = [
   },
 ];
 
-async function readImageDataUri(prizeId: string): Promise<string> {
-  const base64 = await readFile(path.join(IMAGE_DIRECTORY, `${prizeId}.svg`), 'base64');
-  return `data:image/svg+xml;base64,${base64}`;
-}
-
 export async function seedPrizes(firestore: Firestore, now: number): Promise<void> {
   const today = getJapanDate(now);
   // `activeFrom` precedes every order in the members' histories.
@@ -142,7 +133,7 @@ export async function seedPrizes(firestore: Firestore, now: number): Promise<voi
 
   await Promise.all(
     PRIZES.map(async ({ id, ...prize }) => {
-      const imageUrl = await readImageDataUri(id);
+      const imageUrl = readImageDataUri(`prizes/${id}`);
       await firestore.doc(`prizes/${id}`).set({ ...prize, imageUrl, activeFrom, activeTo });
     }),
   );

@@ -7,8 +7,11 @@ import { FUNCTIONS_REGION } from '@/domain/region';
 import { createDeviceServices } from '@/services/deviceServices';
 import type { Connectivity, FirebaseHandles, Services } from '@/services/types';
 
+import { createVideoServices } from '../createVideoServices';
 import { FIREBASE_OPTIONS } from '../emulatorConfig';
+import { createFakePushService, createFakeReminderScheduler } from '../fakes';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { BrowserVideoView } from './BrowserVideoView';
 import { camera, textRecognizer } from './camera';
 import { readSettings, writeSetting } from './settings';
 
@@ -44,6 +47,9 @@ export function createBrowserServices(): Services {
     camera,
     textRecognizer,
     DatePicker: BrowserDatePicker,
+    ...createVideoServices(BrowserVideoView, window.location.origin),
+    push: createFakePushService(),
+    reminders: createFakeReminderScheduler(),
     // A browser has no settings app, so this has the effect of granting the permission there.
     openSystemSettings: async () => writeSetting('cameraPermission', 'granted'),
   };
