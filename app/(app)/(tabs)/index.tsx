@@ -1,3 +1,4 @@
+import { ContentHighlights } from '@/components/content/ContentHighlights';
 import { DiaperStockNote } from '@/components/diapers/DiaperStockNote';
 import { CareTiles } from '@/components/home/CareTiles';
 import { EarningSteps } from '@/components/home/EarningSteps';
@@ -21,6 +22,7 @@ export default function HomeScreen() {
         {bornChildId && <ForecastCard childId={bornChildId} />}
         <DiaperStockNote />
         <GuestFeedsOffer />
+        <ContentHighlights />
         <EarningSteps />
       </ScrollBody>
     </Screen>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { IconBadge, ListCard, ListRow, SectionHeading } from '@/components/ui';
+import { usePointBalance, useUid } from '@/hooks/auth/useSession';
 
 const STEPS = [
   { name: 'find', icon: 'sticker-outline', tone: 'milk' },
@@ -8,8 +9,13 @@ const STEPS = [
   { name: 'exchange', icon: 'gift-outline', tone: 'breast' },
 ] as const;
 
+/** Shown only to guests and to members without points. */
 export function EarningSteps() {
   const { t } = useTranslation();
+  const uid = useUid();
+  const pointBalance = usePointBalance();
+  if (uid && pointBalance !== 0) return null;
+
   return (
     <>
       <SectionHeading>{t('home.stepsTitle')}</SectionHeading>

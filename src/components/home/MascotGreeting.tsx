@@ -1,17 +1,48 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
 
-import { Mascot } from '@/components/illustrations/Mascot';
+import { Mascot, type MascotPose } from '@/components/illustrations/Mascot';
 import { Column, Tappable, Text } from '@/components/ui';
+import { selectDailyItem } from '@/domain/content/rotation';
+import type { TimeOfDay } from '@/domain/content/schemas';
+import { useToday } from '@/hooks/common/useClock';
+import { useMascotMessages } from '@/hooks/content/useMascotMessages';
+
+const POSES: Record<TimeOfDay, MascotPose> = {
+  morning: 'cheering',
+  daytime: 'default',
+  evening: 'default',
+  night: 'sleeping',
+};
 
 export function MascotGreeting() {
-  const { t } = useTranslation();
+  const { messages, timeOfDay } = useMascotMessages();
+  const today = useToday();
   const [tapCount, setTapCount] = useState(0);
-  const messages = t('home.greetings', { returnObjects: true });
+  const hopProgress = useSharedValue(0);
+  const hopStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: hopProgress.get() * -8 }, { rotate: `${hopProgress.get() * -6}deg` }],
+  }));
+
+  function showNextMessage(): void {
+    setTapCount(tapCount + 1);
+    hopProgress.set(
+      withSequence(
+        withTiming(1, { duration: 110 }),
+        withSpring(0, { duration: 400, dampingRatio: 0.45 }),
+      ),
+    );
+  }
 
   return (
     <Tappable
-      onPress={() => setTapCount(tapCount + 1)}
+      onPress={showNextMessage}
       flexDirection="row"
       alignItems="flex-end"
       gap="1"
@@ -19,7 +50,9 @@ export function MascotGreeting() {
       zIndex={1}
     >
       <Column marginBottom={-10}>
-        <Mascot pose="default" size={112} />
+        <Animated.View style={hopStyle}>
+          <Mascot pose={POSES[timeOfDay]} size={112} />
+        </Animated.View>
       </Column>
       <Column
         flex={1}
@@ -32,7 +65,7 @@ export function MascotGreeting() {
         borderBottomLeftRadius={4}
         backgroundColor="surface"
       >
-        <Text aria-live="polite">{messages[tapCount % messages.length]}</Text>
+        <Text aria-live="polite">{selectDailyItem(messages, today, tapCount)}</Text>
       </Column>
     </Tappable>
   );

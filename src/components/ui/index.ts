@@ -21,3 +21,4 @@ export * from './Tappable';
 export * from './Text';
 export * from './TextField';
 export * from './SwitchRow';
+export * from './TintedImage';

@@ -1,11 +1,13 @@
 import auth from './auth.json';
 import children from './children.json';
 import common from './common.json';
+import content from './content.json';
 import diapers from './diapers.json';
 import failure from './failure.json';
 import home from './home.json';
 import legal from './legal.json';
 import log from './log.json';
+import notifications from './notifications.json';
 import orders from './orders.json';
 import points from './points.json';
 import prefectures from './prefectures.json';
@@ -21,11 +23,13 @@ export const en = {
   auth,
   children,
   common,
+  content,
   diapers,
   failure,
   home,
   legal,
   log,
+  notifications,
   orders,
   points,
   prefectures,

@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+
+import { useLanguage } from '@/context/LanguageProvider';
+import { isExpired } from '@/domain/content/publication';
+import { type Content, type ContentKind, contentSchema } from '@/domain/content/schemas';
+import { MINUTE_MS } from '@/domain/time/durations';
+import { usePagedQuery } from '@/hooks/common/useCachedQuery';
+import { useNow } from '@/hooks/common/useClock';
+import { useIsOnline } from '@/hooks/common/useNetwork';
+import { fetchContentPage, MIN_MATCH_COUNT } from '@/services/content';
+import { DEVICE_OWNER } from '@/services/storage';
+
+/**
+ * Published items of `kinds` in the app's language. `query.data` holds every loaded item, and
+ * `matches` those that pass `isTargeted` and have not expired. It is undefined until loaded.
+ */
+export function useContentQuery(
+  kinds: readonly ContentKind[],
+  isTargeted: (content: Content) => boolean,
+) {
+  const locale = useLanguage();
+  const isOnline = useIsOnline();
+  const now = useNow(MINUTE_MS);
+  const isMatch = (content: Content) => !isExpired(content, now) && isTargeted(content);
+  const query = usePagedQuery({
+    ownerId: DEVICE_OWNER,
+    key: ['content', locale, ...kinds],
+    itemSchema: contentSchema,
+    fetchPage: (firestore, cursor) =>
+      fetchContentPage(firestore, { kinds, locale, isMatch }, cursor),
+  });
+  const matches = query.data?.filter(isMatch);
+
+  // Pages that were loaded for another age can hold too few matches for the list to scroll.
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const hasFewMatches = matches !== undefined && matches.length < MIN_MATCH_COUNT;
+  const needsNextPage = hasFewMatches && hasNextPage && isOnline && !isFetching && !isError;
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage({ cancelRefetch: false });
+  }, [needsNextPage, data, fetchNextPage]);
+
+  return { query, matches };
+}
