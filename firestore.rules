@@ -1,8 +1,8 @@
 rules_version = '2';
 
-// Whatever is not allowed here is denied: every delete, every client write outside children,
-// logEntries and diaperStocks, and every read of serials and registrationCounters. Cloud Functions
-// bypass these rules.
+// Whatever is not allowed here is denied: every delete, every client write outside users, children,
+// logEntries and diaperStocks, and every read of serials, registrationCounters and
+// accountDeletions. Cloud Functions bypass these rules.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isUser(uid) {
@@ -48,8 +48,38 @@ service cloud.firestore {
       allow read: if true;
     }
 
+    match /content/{contentId} {
+      allow read: if resource.data.isPublished == true;
+    }
+
     match /users/{uid} {
+      function isValidNotificationSettings(settings) {
+        return settings is map
+          && hasExactFields(settings, ['campaigns', 'chat', 'reminders'])
+          && settings.campaigns is bool && settings.chat is bool && settings.reminders is bool;
+      }
+
+      // The fields and limits are those of src/domain/accounts/schemas.ts. Only changed fields are
+      // checked, because a profile has no `notifications` until the member first changes them.
+      function isValidProfileChange(profile) {
+        let changedFields = profile.diff(resource.data).affectedKeys();
+        return changedFields.hasOnly([
+            'nickname', 'prefecture', 'mapVisible', 'pushToken', 'notifications'
+          ])
+          && (!('nickname' in changedFields) || (profile.nickname is string
+            && profile.nickname.trim().size() >= 1 && profile.nickname.size() <= 20))
+          && (!('prefecture' in changedFields) || (profile.prefecture is string
+            && profile.prefecture.matches('0[1-9]|[1-3][0-9]|4[0-7]')))
+          && (!('mapVisible' in changedFields) || profile.mapVisible is bool)
+          && (!('pushToken' in changedFields) || profile.pushToken == null
+            || (profile.pushToken is string
+              && profile.pushToken.size() >= 1 && profile.pushToken.size() <= 4096))
+          && (!('notifications' in changedFields)
+            || isValidNotificationSettings(profile.notifications));
+      }
+
       allow get: if isUser(uid);
+      allow update: if isUser(uid) && isValidProfileChange(request.resource.data);
     }
 
     match /children/{childId} {

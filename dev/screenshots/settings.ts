@@ -1,9 +1,91 @@
-import { getTestLogin, type Scene } from '../browser/scenes';
+import { RECENT_SIGN_IN_MS } from '@/domain/accounts/recentSignIn';
+
+import { createSceneMember } from '../browser/sceneData';
+import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
+
+const SETTINGS_LAUNCH = { path: '/settings', login: getTestLogin('hana') };
+const DELETION_LAUNCH = { ...SETTINGS_LAUNCH, path: '/account/delete' };
+
+function pressButton({ page }: SceneContext, name: string): Promise<void> {
+  return page.getByRole('button', { name }).click();
+}
+
+async function scrollToText({ page }: SceneContext, text: string): Promise<void> {
+  await page.getByText(text).last().scrollIntoViewIfNeeded();
+}
+
+async function openConfirmation(context: SceneContext): Promise<void> {
+  await pressButton(context, context.t('settings.deletion.start'));
+  await context.page.getByText(context.t('settings.deletion.confirmTitle')).waitFor();
+}
 
 export const scenes: Scene[] = [
   {
     name: 'member',
-    launch: { path: '/settings', login: getTestLogin('hana') },
+    launch: SETTINGS_LAUNCH,
     prepare: ({ page }) => page.getByText('hana@example.com').waitFor(),
+  },
+  {
+    name: 'map',
+    launch: SETTINGS_LAUNCH,
+    prepare: (context) => scrollToText(context, context.t('settings.mapShared')),
+  },
+  {
+    name: 'account',
+    launch: SETTINGS_LAUNCH,
+    async prepare(context) {
+      await context.page.getByText('hana@example.com').waitFor();
+      await scrollToText(context, context.t('settings.deletion.title'));
+    },
+  },
+  {
+    name: 'guest',
+    launch: { path: '/settings' },
+    prepare: ({ page, t }) => page.getByText(t('settings.version')).waitFor(),
+  },
+  {
+    name: 'offline',
+    launch: SETTINGS_LAUNCH,
+    async prepare({ page, t }) {
+      await page.getByText('hana@example.com').waitFor();
+      await page.context().setOffline(true);
+      await page.getByText(t('settings.deletion.offline')).waitFor();
+    },
+  },
+  {
+    name: 'profile',
+    launch: SETTINGS_LAUNCH,
+    async prepare(context) {
+      await pressButton(context, 'hana@example.com');
+      await context.page.getByText(context.t('settings.editProfile')).waitFor();
+    },
+  },
+  {
+    name: 'delete',
+    launch: DELETION_LAUNCH,
+    async prepare({ page, t }) {
+      await page.getByText(t('settings.deletion.lost')).waitFor();
+      await page
+        .getByText(t('settings.deletion.entries'), { exact: true })
+        .waitFor({ state: 'hidden' });
+    },
+  },
+  { name: 'delete-confirm', launch: DELETION_LAUNCH, prepare: openConfirmation },
+  {
+    name: 'delete-password',
+    launch: DELETION_LAUNCH,
+    async prepare(context) {
+      await context.page.clock.setSystemTime(Date.now() + 2 * RECENT_SIGN_IN_MS);
+      await openConfirmation(context);
+    },
+  },
+  {
+    name: 'deleted',
+    launch: async () => ({ ...DELETION_LAUNCH, login: await createSceneMember() }),
+    async prepare(context) {
+      await openConfirmation(context);
+      await pressButton(context, context.t('settings.deletion.confirm'));
+      await context.page.getByText(context.t('settings.deletion.doneTitle')).waitFor();
+    },
   },
 ];

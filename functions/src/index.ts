@@ -1,4 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
@@ -12,8 +13,11 @@ import {
   cancelOrderRequestSchema,
   placeOrderRequestSchema,
 } from '../../src/domain/rewards/schemas';
+import { SECOND_MS } from '../../src/domain/time/durations';
 import { handleCompleteSignUp } from './accounts/completeSignUp';
+import { handleDeleteAccount, handleResumeDeletions } from './accounts/deleteAccount';
 import { handlePurgeChild } from './children/purgeChild';
+import { handleSyncPublication } from './content/syncPublication';
 import { handleExpirePoints } from './points/expirePoints';
 import { handleRegisterSerial } from './points/registerSerial';
 import { handleCancelOrder } from './rewards/cancelOrder';
@@ -25,7 +29,17 @@ setGlobalOptions({ region: FUNCTIONS_REGION });
 
 export const completeSignUp = createMemberCallable(
   completeSignUpRequestSchema,
-  handleCompleteSignUp,
+  (firestore, now, uid, request, { email = '' }) =>
+    handleCompleteSignUp(firestore, now, uid, request, email),
+);
+export const deleteAccount = createMemberCallable(
+  z.object({}),
+  (firestore, now, uid, _request, token) =>
+    handleDeleteAccount(firestore, getAuth(), now, {
+      uid,
+      signedInAt: token.auth_time * SECOND_MS,
+    }),
+  { timeoutSeconds: 540 },
 );
 export const registerSerial = createMemberCallable(
   registerSerialRequestSchema,
@@ -48,4 +62,13 @@ export const purgeChild = onDocumentWritten(
 export const expirePoints = onSchedule(
   { schedule: '5 0 * * *', timeZone: 'Asia/Tokyo', timeoutSeconds: 1800, retryCount: 3 },
   () => handleExpirePoints(getFirestore(), Date.now()),
+);
+
+export const resumeDeletions = onSchedule(
+  { schedule: 'every 15 minutes', timeoutSeconds: 840 },
+  () => handleResumeDeletions(getFirestore(), getAuth()),
+);
+
+export const syncPublication = onSchedule('every 5 minutes', () =>
+  handleSyncPublication(getFirestore(), Date.now()),
 );

@@ -3,7 +3,9 @@ import { z } from 'zod';
 /** The `details.reason` of a callable's refusal. Each has text under `failure` in the locale files. */
 export const refusalReasonSchema = z.enum([
   'signInRequired',
+  'recentSignInRequired',
   'profileMissing',
+  'accountDeleted',
   'invalidRequest',
   'contention',
   'serialMalformed',

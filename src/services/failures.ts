@@ -30,6 +30,7 @@ const REASON_BY_FIREBASE_CODE: Record<string, FailureReason> = {
   'auth/invalid-credential': 'invalidCredentials',
   'auth/wrong-password': 'invalidCredentials',
   'auth/user-not-found': 'invalidCredentials',
+  'auth/user-disabled': 'invalidCredentials',
   'auth/invalid-email': 'invalidCredentials',
   'auth/email-already-in-use': 'emailInUse',
   'auth/too-many-requests': 'tooManyAttempts',

@@ -1,14 +1,16 @@
-import { onAuthStateChanged } from 'firebase/auth';
+import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { doc, type DocumentSnapshot, onSnapshot } from 'firebase/firestore';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { type Profile, profileSchema } from '@/domain/accounts/schemas';
 
+import { getOutboxKeyPrefix } from './care/careContext';
 import {
   DEVICE_OWNER,
   getStorageKey,
   ignoreCacheFailure,
+  listStorageKeys,
   readStoredValue,
   writeStoredValue,
 } from './storage';
@@ -28,6 +30,8 @@ export interface SessionState {
   profile: Profile | null;
   /** True once the server has confirmed that `users/{uid}` does not exist. */
   isProfileMissing: boolean;
+  /** True from the deletion of the member's account until the next sign-in or restart. */
+  isAccountDeleted: boolean;
 }
 
 /**
@@ -39,6 +43,7 @@ export function createSession({ firebase, storage }: Services) {
     uid: null,
     profile: null,
     isProfileMissing: false,
+    isAccountDeleted: false,
   }));
 
   async function restore(): Promise<void> {
@@ -52,9 +57,40 @@ export function createSession({ firebase, storage }: Services) {
     writeStoredValue(storage, STORAGE_KEY, { uid, profile }).catch(ignoreCacheFailure);
   }
 
+  async function removeStoredData(uid: string, { keepsOutbox }: { keepsOutbox: boolean }) {
+    const keys = await listStorageKeys(storage, getStorageKey(uid, ''));
+    const isKept = (key: string) => keepsOutbox && key.startsWith(getOutboxKeyPrefix(uid));
+    await storage.multiRemove(keys.filter((key) => !isKept(key)));
+  }
+
+  /** Signs out and removes all of the member's data, unsent changes included. Idempotent. */
+  async function endAfterDeletion(uid: string): Promise<void> {
+    if (uid === store.getState().uid) {
+      update({ uid: null, profile: null, isProfileMissing: false, isAccountDeleted: true });
+      await signOut(firebase.auth);
+    }
+    await removeStoredData(uid, { keepsOutbox: false });
+  }
+
+  /** Only an account deletion removes a profile. One that this device never saw can be new. */
+  async function handleMissingProfile(uid: string): Promise<void> {
+    if (store.getState().profile) return endAfterDeletion(uid);
+    update({ isProfileMissing: true });
+    // Firebase Auth signs out when a reload finds the user disabled or deleted.
+    await firebase.auth.currentUser?.reload();
+  }
+
+  function applyUid(uid: string | null): void {
+    const previousUid = store.getState().uid;
+    if (uid === previousUid) return;
+    update({ uid, profile: null, isProfileMissing: false, isAccountDeleted: false });
+    // Auth ends a session after a deletion and after a password reset alike, so the outbox stays.
+    if (previousUid) removeStoredData(previousUid, { keepsOutbox: true }).catch(ignoreCacheFailure);
+  }
+
   function applyProfileSnapshot(snapshot: DocumentSnapshot): void {
     if (snapshot.metadata.fromCache || snapshot.id !== store.getState().uid) return;
-    if (!snapshot.exists()) return update({ profile: null, isProfileMissing: true });
+    if (!snapshot.exists()) return void handleMissingProfile(snapshot.id).catch(ignoreCacheFailure);
     const profile = profileSchema.safeParse({ ...snapshot.data(), id: snapshot.id }).data;
     if (profile) update({ profile, isProfileMissing: false });
   }
@@ -64,7 +100,7 @@ export function createSession({ firebase, storage }: Services) {
     const unsubscribeAuth = onAuthStateChanged(firebase.auth, (user) => {
       unsubscribeProfile?.();
       const uid = user?.uid ?? null;
-      if (uid !== store.getState().uid) update({ uid, profile: null, isProfileMissing: false });
+      applyUid(uid);
       if (uid === null) return;
       unsubscribeProfile = onSnapshot(
         doc(firebase.firestore, 'users', uid),
@@ -84,5 +120,5 @@ export function createSession({ firebase, storage }: Services) {
     store.setState({ isProfileMissing: false });
   }
 
-  return { store, restore, start, markProfileCreated };
+  return { store, restore, start, markProfileCreated, removeStoredData, endAfterDeletion };
 }

@@ -14,7 +14,12 @@ type Role = (typeof ROLES)[number];
 
 const OWNED_COLLECTIONS = ['children', 'logEntries', 'pointTxns', 'pointLots', 'orders'];
 const PUBLIC_COLLECTIONS = ['prizes', 'products'];
-const SERVER_COLLECTIONS = ['serials', 'registrationCounters', 'undeclaredCollection'];
+const SERVER_COLLECTIONS = [
+  'serials',
+  'registrationCounters',
+  'accountDeletions',
+  'undeclaredCollection',
+];
 const ALL_COLLECTIONS = [
   'users',
   ...OWNED_COLLECTIONS,

@@ -23,6 +23,9 @@ export async function handleCompleteSignUp(
   const createdAt = Timestamp.fromMillis(now);
 
   await runTransaction(firestore, async (transaction) => {
+    if ((await transaction.get(firestore.doc(`accountDeletions/${uid}`))).exists) {
+      throw new Refusal('accountDeleted', `uid=${uid} has a deletion marker`);
+    }
     if ((await transaction.get(profileRef)).exists) return;
     transaction.create(profileRef, {
       authSubject: uid,

@@ -1,5 +1,6 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
-import { onCall } from 'firebase-functions/https';
+import { type CallableOptions, onCall } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { Refusal } from './refusal';
@@ -9,24 +10,19 @@ type MemberHandler<Request, Response> = (
   now: number,
   uid: string,
   request: Request,
-  email: string,
+  token: DecodedIdToken,
 ) => Promise<Response>;
 
 /** A callable that requires sign-in and hands the validated payload to `handleRequest`. */
 export function createMemberCallable<Request, Response>(
   requestSchema: z.ZodType<Request>,
   handleRequest: MemberHandler<Request, Response>,
+  options: CallableOptions = {},
 ) {
-  return onCall<unknown>(({ auth, data }) => {
+  return onCall<unknown>(options, ({ auth, data }) => {
     if (!auth) throw new Refusal('signInRequired', 'request.auth is missing');
     const request = requestSchema.safeParse(data);
     if (!request.success) throw new Refusal('invalidRequest', z.prettifyError(request.error));
-    return handleRequest(
-      getFirestore(),
-      Date.now(),
-      auth.uid,
-      request.data,
-      auth.token.email ?? '',
-    );
+    return handleRequest(getFirestore(), Date.now(), auth.uid, request.data, auth.token);
   });
 }

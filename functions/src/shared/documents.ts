@@ -1,4 +1,10 @@
-import type { DocumentSnapshot, Query, QuerySnapshot } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Query,
+  QuerySnapshot,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
 import { profileSchema, type Profile } from '../../../src/domain/accounts/schemas';
@@ -38,4 +44,23 @@ export async function* readPages(
     yield docs;
     pageQuery = docs.length === pageSize ? firstPageQuery.startAfter(docs.at(-1)) : null;
   }
+}
+
+export const WRITE_PAGE_SIZE = 400;
+
+/** Commits one batch for each page of `firstPageQuery`, whose limit is `WRITE_PAGE_SIZE`. */
+export async function writeInPages(
+  firstPageQuery: Query,
+  addWrite: (batch: WriteBatch, documentRef: DocumentReference) => void,
+): Promise<void> {
+  const pages = readPages(firstPageQuery.select(), WRITE_PAGE_SIZE, (query) => query.get());
+  for await (const page of pages) {
+    const batch = firstPageQuery.firestore.batch();
+    for (const { ref } of page) addWrite(batch, ref);
+    await batch.commit();
+  }
+}
+
+export function deleteDocuments(firstPageQuery: Query): Promise<void> {
+  return writeInPages(firstPageQuery, (batch, documentRef) => batch.delete(documentRef));
 }

@@ -4,7 +4,9 @@ import type { RefusalReason } from '../../../src/domain/refusals';
 
 const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
   signInRequired: 'unauthenticated',
+  recentSignInRequired: 'failed-precondition',
   profileMissing: 'failed-precondition',
+  accountDeleted: 'failed-precondition',
   invalidRequest: 'invalid-argument',
   contention: 'aborted',
   serialMalformed: 'invalid-argument',

@@ -2,11 +2,16 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, IconBadge, ListCard, ListRow, Notice } from '@/components/ui';
+import {
+  ConfirmSheet,
+  IconBadge,
+  ListCard,
+  ListRow,
+  Notice,
+  SectionHeading,
+} from '@/components/ui';
 import { useSignOut } from '@/hooks/auth/useAccountActions';
-import { useProfile } from '@/hooks/auth/useSession';
-import { useChildren } from '@/hooks/children/useChildren';
-import { useChildText } from '@/hooks/children/useChildText';
+import { useIsOnline } from '@/hooks/common/useNetwork';
 import { useSyncStatus } from '@/hooks/log/useSyncStatus';
 
 function SignOutSheet({ uid, onClose }: { uid: string; onClose(): void }) {
@@ -38,31 +43,23 @@ function SignOutSheet({ uid, onClose }: { uid: string; onClose(): void }) {
 
 export function AccountSection({ uid }: { uid: string }) {
   const { t } = useTranslation();
-  const profile = useProfile();
-  const { children } = useChildren();
-  const { getChildName } = useChildText();
+  const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
+      <SectionHeading>{t('settings.account')}</SectionHeading>
       <ListCard>
-        {profile && (
-          <ListRow
-            leading={<IconBadge name="account-outline" tone="primary" />}
-            title={profile.nickname}
-            detail={profile.email}
-          />
-        )}
         <ListRow
-          leading={<IconBadge name="baby-face-outline" tone="points" />}
-          title={t('children.title')}
-          detail={children.map(getChildName).join(t('children.nameSeparator'))}
-          onPress={() => router.navigate('/children')}
-        />
-        <ListRow
-          leading={<IconBadge name="logout" tone="danger" />}
+          leading={<IconBadge name="logout" tone="primary" />}
           title={t('settings.signOut')}
           onPress={() => setIsConfirming(true)}
+        />
+        <ListRow
+          leading={<IconBadge name="account-remove-outline" tone="danger" />}
+          title={t('settings.deletion.title')}
+          detail={isOnline ? undefined : t('settings.deletion.offline')}
+          onPress={isOnline ? () => router.navigate('/account/delete') : undefined}
         />
       </ListCard>
       {isConfirming && <SignOutSheet uid={uid} onClose={() => setIsConfirming(false)} />}

@@ -36,9 +36,13 @@ export const credentialsSchema = z.object({
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-export const completeSignUpRequestSchema = z.object({
+export const profileDetailsSchema = z.object({
   nickname: nicknameSchema,
   prefecture: prefectureSchema,
+});
+export type ProfileDetails = z.infer<typeof profileDetailsSchema>;
+
+export const completeSignUpRequestSchema = profileDetailsSchema.extend({
   hasAcceptedTerms: z.boolean().refine((isAccepted) => isAccepted, 'termsRequired'),
   child: firstChildSchema.nullish(),
 });

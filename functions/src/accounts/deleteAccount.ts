@@ -1,0 +1,76 @@
+import { type Auth, FirebaseAuthError } from 'firebase-admin/auth';
+import { type Firestore, Timestamp } from 'firebase-admin/firestore';
+
+import { isSignInRecent } from '../../../src/domain/accounts/recentSignIn';
+import { readPages } from '../shared/documents';
+import { Refusal } from '../shared/refusal';
+import { runTransaction } from '../shared/transaction';
+import { DELETION_STEPS } from './deletionSteps';
+
+const MARKER_PAGE_SIZE = 100;
+
+function ignoreMissingUser(error: unknown): void {
+  if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;
+}
+
+/**
+ * Writes the marker and removes the profile atomically. From then on the rules and the callables
+ * refuse the member's ID tokens, so nothing is added behind the steps.
+ */
+function beginDeletion(firestore: Firestore, now: number, uid: string, signedInAt: number) {
+  const markerRef = firestore.doc(`accountDeletions/${uid}`);
+  return runTransaction(firestore, async (transaction) => {
+    if ((await transaction.get(markerRef)).exists) return;
+    if (!isSignInRecent(signedInAt, now)) {
+      throw new Refusal('recentSignInRequired', `uid=${uid} has signedInAt=${signedInAt}`);
+    }
+    transaction.create(markerRef, { requestedAt: Timestamp.fromMillis(now), isComplete: false });
+    transaction.delete(firestore.doc(`users/${uid}`));
+  });
+}
+
+async function finishDeletion(
+  firestore: Firestore,
+  auth: Auth,
+  uid: string,
+  steps = DELETION_STEPS,
+) {
+  // Stops sign-ins and token refreshes for as long as the steps take.
+  await auth.updateUser(uid, { disabled: true }).catch(ignoreMissingUser);
+  for (const runStep of steps) await runStep(firestore, uid);
+  await auth.deleteUser(uid).catch(ignoreMissingUser);
+  await firestore.doc(`accountDeletions/${uid}`).update({ isComplete: true });
+}
+
+/** A repeated call continues an interrupted one, and needs no recent sign-in. */
+export async function handleDeleteAccount(
+  firestore: Firestore,
+  auth: Auth,
+  now: number,
+  { uid, signedInAt }: { uid: string; signedInAt: number },
+  steps = DELETION_STEPS,
+): Promise<Record<string, never>> {
+  await beginDeletion(firestore, now, uid, signedInAt);
+  await finishDeletion(firestore, auth, uid, steps);
+  return {};
+}
+
+/** Finishes every interrupted deletion. A failure is thrown only after the others are done. */
+export async function handleResumeDeletions(firestore: Firestore, auth: Auth): Promise<void> {
+  const firstPageQuery = firestore
+    .collection('accountDeletions')
+    .where('isComplete', '==', false)
+    .limit(MARKER_PAGE_SIZE);
+  const errors: Error[] = [];
+
+  for await (const markers of readPages(firstPageQuery, MARKER_PAGE_SIZE, (query) => query.get())) {
+    for (const { id: uid } of markers) {
+      await finishDeletion(firestore, auth, uid).catch((cause: unknown) => {
+        errors.push(new Error(`deletion failed for uid=${uid}`, { cause }));
+      });
+    }
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(errors, `deletion sweep ended with errorCount=${errors.length}`);
+  }
+}

@@ -1,0 +1,39 @@
+import type { Firestore, Query } from 'firebase-admin/firestore';
+
+import { deleteDocuments, WRITE_PAGE_SIZE, writeInPages } from '../shared/documents';
+
+/** Removes one kind of a member's data. It must be idempotent, since a resumed deletion repeats it. */
+export type DeletionStep = (firestore: Firestore, uid: string) => Promise<unknown>;
+
+function anonymizeSerials(firstPageQuery: Query): Promise<void> {
+  // `state` stays `used`, so that nobody can register the serial again.
+  return writeInPages(firstPageQuery, (batch, serialRef) =>
+    batch.update(serialRef, { usedBy: null, requestId: null }),
+  );
+}
+
+/** A feature that stores a uid adds its step here. Orders have none: shipping law requires them. */
+export const DELETION_STEPS: DeletionStep[] = [
+  (firestore, uid) =>
+    deleteDocuments(
+      firestore.collection('children').where('userId', '==', uid).limit(WRITE_PAGE_SIZE),
+    ),
+  (firestore, uid) =>
+    deleteDocuments(
+      firestore.collection('logEntries').where('userId', '==', uid).limit(WRITE_PAGE_SIZE),
+    ),
+  (firestore, uid) => firestore.doc(`diaperStocks/${uid}`).delete(),
+  (firestore, uid) =>
+    deleteDocuments(
+      firestore.collection('pointLots').where('userId', '==', uid).limit(WRITE_PAGE_SIZE),
+    ),
+  (firestore, uid) =>
+    deleteDocuments(
+      firestore.collection('pointTxns').where('userId', '==', uid).limit(WRITE_PAGE_SIZE),
+    ),
+  (firestore, uid) => firestore.doc(`registrationCounters/${uid}`).delete(),
+  (firestore, uid) =>
+    anonymizeSerials(
+      firestore.collection('serials').where('usedBy', '==', uid).limit(WRITE_PAGE_SIZE),
+    ),
+];

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { IconBadge, ListCard, ListRow } from '@/components/ui';
+import type { Profile } from '@/domain/accounts/schemas';
+import { useChildren } from '@/hooks/children/useChildren';
+import { useChildText } from '@/hooks/children/useChildText';
+import { useIsOnline } from '@/hooks/common/useNetwork';
+
+function ProfileRow({ profile }: { profile: Profile }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const prefectureNames: Record<string, string> = t('prefectures', { returnObjects: true });
+  const secondLine = isOnline ? prefectureNames[profile.prefecture] : t('settings.connectToChange');
+
+  return (
+    <ListRow
+      leading={<IconBadge name="account-outline" tone="primary" />}
+      title={profile.nickname}
+      detail={[profile.email, secondLine].filter(Boolean).join('\n')}
+      onPress={isOnline ? () => router.navigate('/account/profile') : undefined}
+    />
+  );
+}
+
+export function ProfileSection({ profile }: { profile: Profile | null }) {
+  const { t } = useTranslation();
+  const { children } = useChildren();
+  const { getChildName } = useChildText();
+
+  return (
+    <ListCard>
+      {profile && <ProfileRow profile={profile} />}
+      <ListRow
+        leading={<IconBadge name="baby-face-outline" tone="points" />}
+        title={t('children.title')}
+        detail={children.map(getChildName).join(t('children.nameSeparator'))}
+        onPress={() => router.navigate('/children')}
+      />
+    </ListCard>
+  );
+}
