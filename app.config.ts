@@ -35,6 +35,7 @@ const config: ExpoConfig = {
         recordAudioAndroid: false,
       },
     ],
+    ['expo-notifications', { color: '#356B58', defaultChannel: 'default' }],
     [
       'expo-splash-screen',
       {
@@ -49,6 +50,7 @@ const config: ExpoConfig = {
     FIREBASE_API_KEY: process.env.FIREBASE_API_KEY,
     FIREBASE_PROJECT_ID: process.env.FIREBASE_PROJECT_ID,
     FIREBASE_APP_ID: process.env.FIREBASE_APP_ID,
+    SUPPORT_URL: process.env.SUPPORT_URL,
   },
 };
 

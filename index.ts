@@ -4,16 +4,23 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { createPhoneServices } from '@/platform';
-import { readFirebaseOptions } from '@/platform/configuration';
+import { readFirebaseOptions, readRequiredSetting } from '@/platform/configuration';
 import { createFirebaseHandles } from '@/platform/firebase';
+import { createPushService, createReminderScheduler } from '@/platform/notifications';
 import { Root } from '@/Root';
 import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/types';
+
+// Settings links to it, so a build without it fails at launch instead.
+readRequiredSetting('SUPPORT_URL');
 
 const services: Services = {
   firebase: createFirebaseHandles(readFirebaseOptions()),
   ...createDeviceServices(),
   ...createPhoneServices(),
+  push: createPushService(),
+  reminders: createReminderScheduler(),
+  allowedMediaOrigins: [],
 };
 
 registerRootComponent(() => createElement(Root, { services }));

@@ -2,6 +2,9 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { MessageBanner } from '@/components/notifications/MessageBanner';
+import { PermissionSheet } from '@/components/notifications/PermissionSheet';
+import { ReminderSources } from '@/components/notifications/ReminderSources';
 import { useColors, useScheme } from '@/context/ThemeProvider';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/navigation/ErrorScreen';
@@ -26,6 +29,9 @@ export default function RootLayout() {
         <Stack.Screen name="(auth)/sign-in" options={INTERRUPTING_SCREEN} />
         <Stack.Screen name="(auth)/complete-profile" options={INTERRUPTING_SCREEN} />
       </Stack>
+      <MessageBanner />
+      <PermissionSheet />
+      <ReminderSources />
     </ThemeProvider>
   );
 }

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import type { FirebaseOptions } from 'firebase/app';
 
-function readRequiredSetting(name: string): string {
+export function readRequiredSetting(name: string): string {
   const value: unknown = Constants.expoConfig?.extra?.[name];
   if (typeof value !== 'string' || value === '') {
     throw new Error(`${name} is not set. Add it to .env (see .env.example) and build again.`);

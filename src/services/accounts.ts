@@ -66,15 +66,24 @@ export async function requestPasswordReset(
   }
 }
 
-/** Signs out and removes the member's data from this device, except for the unsent changes. */
-export async function signOutMember(
+/**
+ * Ends the session, which also cancels the reminders, and removes the member's data from this
+ * device. With `keepsOutbox`, the unsent changes stay for the member's next sign-in.
+ */
+export async function clearMemberData(
   { services, care, queryClient }: Runtime,
   uid: string,
+  { keepsOutbox }: { keepsOutbox: boolean },
 ): Promise<void> {
   await signOut(services.firebase.auth);
   care.close();
   queryClient.removeQueries({ queryKey: [uid] });
   const memberKeys = await listStorageKeys(services.storage, getStorageKey(uid, ''));
-  const outboxKeyPrefix = getOutboxKeyPrefix(uid);
-  await services.storage.multiRemove(memberKeys.filter((key) => !key.startsWith(outboxKeyPrefix)));
+  const isKept = (key: string) => keepsOutbox && key.startsWith(getOutboxKeyPrefix(uid));
+  await services.storage.multiRemove(memberKeys.filter((key) => !isKept(key)));
+}
+
+export async function signOutMember(runtime: Runtime, uid: string): Promise<void> {
+  await runtime.pushToken.clearToken();
+  await clearMemberData(runtime, uid, { keepsOutbox: true });
 }

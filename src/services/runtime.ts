@@ -1,6 +1,9 @@
 import { createCare } from './care';
 import { createFeedingTimers } from './feedingTimers';
 import { createNetworkMonitor } from './network';
+import { createPushPermission } from './notifications/permission';
+import { createReminderSchedule } from './notifications/reminderSchedule';
+import { createPushToken } from './notifications/token';
 import { createPreferences } from './preferences';
 import { createQueryClient, LEDGER_QUERY_KEY } from './queryCache';
 import { createSession } from './session';
@@ -14,6 +17,9 @@ export function createRuntime(services: Services) {
   const session = createSession(services);
   const care = createCare(services, session, network);
   const feedingTimers = createFeedingTimers(services, session, care);
+  const pushPermission = createPushPermission(services, network);
+  const pushToken = createPushToken(services, session, network, pushPermission);
+  const reminderSchedule = createReminderSchedule(services, session, network);
   const toasts = createToasts(services.clock);
   const queryClient = createQueryClient();
 
@@ -38,6 +44,9 @@ export function createRuntime(services: Services) {
       session.start(),
       care.start(),
       feedingTimers.start(),
+      pushPermission.start(),
+      pushToken.start(),
+      reminderSchedule.start(),
       refreshLedgerOnBalanceChange(),
       toasts.dismiss,
     ];
@@ -51,6 +60,9 @@ export function createRuntime(services: Services) {
     session,
     care,
     feedingTimers,
+    pushPermission,
+    pushToken,
+    reminderSchedule,
     toasts,
     queryClient,
     restore,

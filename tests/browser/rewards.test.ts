@@ -34,6 +34,7 @@ async function registerTypedSerial(page: Page, code: string) {
   await fillField(page, '17-digit number', code);
   await pressButton(page, 'Register');
   await pressButton(page, 'Done');
+  await pressButton(page, 'Not now');
 }
 
 async function exchangePrize(page: Page, prizeId: string) {

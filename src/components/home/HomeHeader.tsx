@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ChildSwitcher } from '@/components/children/ChildSwitcher';
+import { InboxBell } from '@/components/notifications/InboxBell';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { Icon, IconButton, Row, TabHeader, Tappable, Text } from '@/components/ui';
 import { useProfile, useUid } from '@/hooks/auth/useSession';
@@ -47,9 +48,11 @@ function HomeTitle() {
 
 export function HomeHeader() {
   const { t } = useTranslation();
+  const uid = useUid();
   return (
     <TabHeader title={<HomeTitle />}>
       <SyncIndicator />
+      {uid !== null && <InboxBell key={uid} uid={uid} />}
       <IconButton
         icon="cog-outline"
         label={t('settings.title')}

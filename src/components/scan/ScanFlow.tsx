@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/components/navigation/goBack';
 import { Column, Screen, SegmentedControl, StackHeader } from '@/components/ui';
+import { useExplanationAfterScan } from '@/hooks/notifications/usePushPermission';
 import { useCameraPermission } from '@/hooks/scan/useCameraPermission';
 import { useSerialScanner } from '@/hooks/scan/useSerialScanner';
 
@@ -21,6 +22,7 @@ export function ScanFlow({ uid }: { uid: string }) {
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   /** The key of the form, so that each registration starts an empty one. */
   const [registrationCount, setRegistrationCount] = useState(0);
+  useExplanationAfterScan(registrationCount > 0 || scanner.registration !== null);
 
   const failedProblem = hasCameraFailed ? 'failed' : null;
   const cameraProblem: CameraProblem | null = permission === 'denied' ? 'denied' : failedProblem;

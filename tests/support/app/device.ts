@@ -6,10 +6,13 @@ import { createTestCamera } from './camera';
 import { createTestClock } from './clock';
 import { TestDatePicker } from './datePicker';
 import { createTestNetwork } from './network';
+import { createTestPush, createTestReminders } from './notifications';
 import { createTestStorage } from './storage';
+import { TestVideoView } from './video';
 
 interface DeviceOptions {
   cameraPermission?: PermissionState;
+  pushPermission?: PermissionState;
   /** What the text recognizer reads in every picture. Without it, the device has no recognizer. */
   recognizedLines?: string[];
 }
@@ -17,9 +20,11 @@ interface DeviceOptions {
 /** One phone: a controllable stand-in for each of `Services` but Firebase. It outlives a restart. */
 export function createDevice({
   cameraPermission = 'granted',
+  pushPermission = 'undetermined',
   recognizedLines,
 }: DeviceOptions = {}) {
   const DatePicker: Services['DatePicker'] = TestDatePicker;
+  const allowedMediaOrigins: string[] = [];
   return {
     id: randomUUID(),
     storage: createTestStorage(),
@@ -30,6 +35,10 @@ export function createDevice({
     textRecognizer: recognizedLines ? { recognizeLines: async () => recognizedLines } : null,
     DatePicker,
     openSystemSettings: jest.fn(async () => {}),
+    push: createTestPush(pushPermission),
+    reminders: createTestReminders(),
+    VideoView: TestVideoView,
+    allowedMediaOrigins,
   };
 }
 

@@ -1,0 +1,2 @@
+export { createFakePushService } from './push';
+export { createFakeReminderScheduler } from './reminders';
