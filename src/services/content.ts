@@ -19,9 +19,6 @@ import { fetchPage, type Page, PAGE_SIZE, type PageCursor } from './paging';
 /** Enough rows to fill a screen, so that scrolling can ask for the next page. */
 export const MIN_MATCH_COUNT = 8;
 
-/** Keeps one page within the network timeout when almost nothing matches. */
-const MAX_BATCH_COUNT = 4;
-
 interface ContentFilter {
   kinds: readonly ContentKind[];
   locale: Content['locale'];
@@ -49,12 +46,11 @@ export async function fetchContentPage(
   );
   const items: Content[] = [];
   let nextCursor = cursor;
-  for (let batchIndex = 0; batchIndex < MAX_BATCH_COUNT; batchIndex += 1) {
+  do {
     const batch = await fetchPage(firstBatchQuery, 'publishedAt', contentSchema, nextCursor);
     items.push(...batch.items);
     nextCursor = batch.nextCursor;
-    if (!nextCursor || items.filter(isMatch).length >= MIN_MATCH_COUNT) break;
-  }
+  } while (nextCursor && items.filter(isMatch).length < MIN_MATCH_COUNT);
   return { items, nextCursor };
 }
 

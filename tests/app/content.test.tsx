@@ -40,7 +40,7 @@ function createTip(ageMonths: number, fields: Partial<Content> = {}) {
 
 /** A tip for 4 months that is older than a full page of tips for 20 months. */
 async function createTipOnSecondPage() {
-  const tip = await createTip(4, { publishedAt: Date.now() - 1000 * DAY_MS });
+  const tip = await createTip(4, { publishedAt: Date.now() - HOUR_MS });
   await Promise.all(Array.from({ length: PAGE_SIZE }, () => createTip(20)));
   return tip;
 }

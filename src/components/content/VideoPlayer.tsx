@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button, Column, Icon, type IconName, Tappable, Text } from '@/components/ui';
+import { Button, Column, Icon, type IconName, Tappable, Text, TOUCH_TARGET } from '@/components/ui';
 import { useServices } from '@/context/RuntimeProvider';
 import { useColors } from '@/context/ThemeProvider';
 import { getPlayableUrl } from '@/domain/content/player';
@@ -76,7 +76,13 @@ function PlayerBody({ content }: { content: Content }) {
   if (status === 'failed') {
     return (
       <PlayerMessage icon="alert-circle-outline" text={t('content.player.failed')}>
-        <Button variant="secondary" label={t('common.retry')} onPress={startLoading} />
+        <Button
+          variant="secondary"
+          label={t('common.retry')}
+          minHeight={TOUCH_TARGET}
+          minWidth={120}
+          onPress={startLoading}
+        />
       </PlayerMessage>
     );
   }

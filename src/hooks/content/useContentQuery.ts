@@ -32,12 +32,13 @@ export function useContentQuery(
   const matches = query.data?.filter(isMatch);
 
   // Pages that were loaded for another age can hold too few matches for the list to scroll.
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  // A refetch, unlike a next page, puts the missing matches into the first page, which is stored.
+  const { data, hasNextPage, isFetching, isError, refetch } = query;
   const hasFewMatches = matches !== undefined && matches.length < MIN_MATCH_COUNT;
-  const needsNextPage = hasFewMatches && hasNextPage && isOnline && !isFetching && !isError;
+  const needsRefetch = hasFewMatches && hasNextPage && isOnline && !isFetching && !isError;
   useEffect(() => {
-    if (needsNextPage) void fetchNextPage({ cancelRefetch: false });
-  }, [needsNextPage, data, fetchNextPage]);
+    if (needsRefetch) void refetch({ cancelRefetch: false });
+  }, [needsRefetch, data, refetch]);
 
   return { query, matches };
 }
