@@ -6,6 +6,7 @@ import { AboutSection } from '@/components/settings/AboutSection';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { DisplaySection } from '@/components/settings/DisplaySection';
 import { MapSection } from '@/components/settings/MapSection';
+import { NotificationOfflineNote } from '@/components/settings/NotificationOfflineNote';
 import { ProfileSection } from '@/components/settings/ProfileSection';
 import { Card, Screen, ScrollBody, StackHeader } from '@/components/ui';
 import { useProfile, useUid } from '@/hooks/auth/useSession';
@@ -25,6 +26,7 @@ export default function SettingsScreen() {
           </Card>
         )}
         <NotificationSection />
+        {profile && <NotificationOfflineNote />}
         {profile && <MapSection profile={profile} />}
         <DisplaySection />
         <AboutSection />

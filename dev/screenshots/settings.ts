@@ -75,6 +75,7 @@ export const scenes: Scene[] = [
     name: 'delete-password',
     launch: DELETION_LAUNCH,
     async prepare(context) {
+      await context.page.getByText('Hana', { exact: true }).last().waitFor();
       await context.page.clock.setSystemTime(Date.now() + 2 * RECENT_SIGN_IN_MS);
       await openConfirmation(context);
     },

@@ -52,7 +52,8 @@ describe('settings', () => {
     const member = await createMember();
     await renderApp({ member, path: '/settings' });
 
-    fireEvent(await findControl(MAP_SWITCH, 'switch'), 'valueChange', true);
+    // Testing Library's role queries do not know Android's native switch.
+    fireEvent(await screen.findByLabelText(MAP_SWITCH), 'valueChange', true);
 
     await waitFor(async () => expect((await readProfile(member.uid)).mapVisible).toBe(true));
   });

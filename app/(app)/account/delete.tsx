@@ -15,6 +15,7 @@ export default function DeleteAccountScreen() {
       <Screen header={null}>
         <ScrollBody>
           <EmptyState
+            pose="sleeping"
             title={t('settings.deletion.doneTitle')}
             message={t('settings.deletion.doneMessage')}
             action={{ label: t('settings.deletion.goHome'), onPress: () => router.dismissTo('/') }}

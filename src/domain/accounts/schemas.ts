@@ -64,6 +64,8 @@ export const profileSchema = z.object({
   prefecture: z.string(),
   pointBalance: z.int().nonnegative(),
   mapVisible: z.boolean().default(false),
+  /** Set by the operator. A banned member can read the chat but not write in it. */
+  isBanned: z.boolean().default(false),
   pushToken: z.string().nullable().default(null),
   notifications: notificationSettingsSchema.prefault({}),
   createdAt: instantSchema,
