@@ -11,6 +11,8 @@ const UNTRANSPILED_PACKAGES = [
   '@?firebase',
   '@shopify',
   'standard-navigation',
+  'supercluster',
+  'kdbush',
 ];
 
 function createNodeProject(name) {

@@ -13,8 +13,8 @@ const permissionSchema = z.enum(['granted', 'denied', 'undetermined']).catch('un
 function createTestMessage(): PushMessage {
   const text =
     getLocales()[0].languageCode === 'ja'
-      ? { title: 'テスト通知', body: '賞品のお届け状況は、このようにお知らせします。' }
-      : { title: 'Test message', body: 'Updates about your orders will arrive like this.' };
+      ? { title: 'テスト通知', body: '景品のお届け状況は、このようにお知らせします。' }
+      : { title: 'Test message', body: 'Order updates will arrive like this.' };
   // No toggle and no time of day hides the category `order`.
   return { ...text, category: 'order', path: '/orders', wasTapped: false };
 }

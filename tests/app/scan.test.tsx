@@ -39,6 +39,31 @@ describe('camera', () => {
     expect(connectivity.getCallCount('registerSerial')).toBe(1);
   });
 
+  it('ignores a registered code that stays in view after Scan another', async () => {
+    const { code } = await createSerial({ points: 10 });
+    const { camera, connectivity } = await openScan();
+    await camera.emitQrCode(code, 1);
+    await press('Scan another');
+    await findControl('Torch', 'switch');
+
+    await camera.emitQrCode(code, 1);
+
+    expect(screen.queryByText('Registering…')).toBeNull();
+    expect(connectivity.getCallCount('registerSerial')).toBe(1);
+  });
+
+  it('reads a registered code again once it has been out of view', async () => {
+    const { code } = await createSerial({ points: 10 });
+    const { camera, clock } = await openScan();
+    await camera.emitQrCode(code, 1);
+    await press('Scan another');
+    clock.advance(5000);
+
+    await camera.emitQrCode(code, 1);
+
+    await waitForText('Already registered');
+  });
+
   it('asks for an undetermined permission and starts', async () => {
     const { camera } = await openScan({ cameraPermission: 'undetermined' });
 
