@@ -2,7 +2,7 @@ import { fireEvent } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { addCalendarDays, getLocalDate } from '@/domain/time/calendar';
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@/domain/time/durations';
+import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 
 import {
   createDevice,
@@ -70,12 +70,17 @@ async function setToggle(name, isOn) {
   await waitFor(() => expect(screen.getByRole('switch', { name }).props.value).toBe(isOn));
 }
 
-/** Advances the clock on each attempt, because the bell and the reminders start after a delay. */
+/**
+ * The bell and the reminders start after a delay, so the clock advances while this waits. It keeps
+ * the real speed, since a faster one would trigger network timeouts.
+ */
 function waitWithClock({ clock }, assert) {
-  return waitFor(() => {
-    clock.advance(SECOND_MS);
+  const intervalMs = 250;
+  function advanceAndAssert() {
+    clock.advance(intervalMs);
     assert();
-  });
+  }
+  return waitFor(advanceAndAssert, { interval: intervalMs });
 }
 
 function waitForReminderPaths(device, expectedPaths) {

@@ -44,7 +44,7 @@ export function createReminderSchedule(
   function start(): () => void {
     const unsubscribeFunctions = [
       store.subscribe(() => {
-        cancelDebounce ??= clock.scheduleTimeout(flushReminders, DEBOUNCE_MS);
+        cancelDebounce ??= clock.scheduleTimeout(() => void flushReminders(), DEBOUNCE_MS);
       }),
       // Timers do not run in the background.
       network.store.subscribe(({ isForeground }) => {
