@@ -9,10 +9,8 @@ import { z } from 'zod';
 import type { CompleteSignUpRequest, Credentials } from '@/domain/accounts/schemas';
 
 import { callFunction } from './callables';
-import { getOutboxKeyPrefix } from './care/careContext';
 import { getFailureReason } from './failures';
 import type { Runtime } from './runtime';
-import { getStorageKey, listStorageKeys } from './storage';
 import { applyNetworkTimeout } from './timeout';
 import type { Services } from './types';
 
@@ -66,24 +64,14 @@ export async function requestPasswordReset(
   }
 }
 
-/**
- * Ends the session, which also cancels the reminders, and removes the member's data from this
- * device. With `keepsOutbox`, the unsent changes stay for the member's next sign-in.
- */
-export async function clearMemberData(
-  { services, care, queryClient }: Runtime,
+/** Signs out and removes the member's data from this device, except for the unsent changes. */
+export async function signOutMember(
+  { services, session, care, pushToken, queryClient }: Runtime,
   uid: string,
-  { keepsOutbox }: { keepsOutbox: boolean },
 ): Promise<void> {
+  await pushToken.clearToken();
   await signOut(services.firebase.auth);
   care.close();
   queryClient.removeQueries({ queryKey: [uid] });
-  const memberKeys = await listStorageKeys(services.storage, getStorageKey(uid, ''));
-  const isKept = (key: string) => keepsOutbox && key.startsWith(getOutboxKeyPrefix(uid));
-  await services.storage.multiRemove(memberKeys.filter((key) => !isKept(key)));
-}
-
-export async function signOutMember(runtime: Runtime, uid: string): Promise<void> {
-  await runtime.pushToken.clearToken();
-  await clearMemberData(runtime, uid, { keepsOutbox: true });
+  await session.removeStoredData(uid, { keepsOutbox: true });
 }

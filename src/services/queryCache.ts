@@ -7,8 +7,8 @@ import type { z } from 'zod';
 
 import { MINUTE_MS } from '@/domain/time/durations';
 
-import { getStorageKey, ignoreCacheFailure } from './storage';
-import type { KeyValueStorage } from './types';
+import type { Runtime } from './runtime';
+import { DEVICE_OWNER, getStorageKey, ignoreCacheFailure } from './storage';
 
 /** The first key of a member's queries that a change of the balance makes stale. */
 export const LEDGER_QUERY_KEY = 'ledger';
@@ -25,11 +25,21 @@ export function createQueryClient(): QueryClient {
 }
 
 /** Stores each query under a key of its own, and discards a stored copy that fails `schema`. */
-export function createQueryPersister(storage: KeyValueStorage, ownerId: string, schema: z.ZodType) {
+export function createQueryPersister(
+  { services: { storage }, session }: Pick<Runtime, 'services' | 'session'>,
+  ownerId: string,
+  schema: z.ZodType,
+) {
+  async function storeQuery(key: string, text: string): Promise<void> {
+    // A response can arrive after the session has ended and its data was removed.
+    if (ownerId !== DEVICE_OWNER && ownerId !== session.store.getState().uid) return;
+    await storage.setItem(key, text).catch(ignoreCacheFailure);
+  }
+
   return experimental_createQueryPersister({
     storage: {
       getItem: (key) => storage.getItem(key),
-      setItem: (key, text: string) => storage.setItem(key, text).catch(ignoreCacheFailure),
+      setItem: storeQuery,
       removeItem: (key) => storage.removeItem(key),
     },
     prefix: getStorageKey(ownerId, 'query'),

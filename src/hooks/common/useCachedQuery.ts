@@ -9,7 +9,7 @@ import type { Firestore } from 'firebase/firestore';
 import { useMemo } from 'react';
 import { z } from 'zod';
 
-import { useServices } from '@/context/RuntimeProvider';
+import { useRuntime } from '@/context/RuntimeProvider';
 import { type Page, type PageCursor, pageCursorSchema } from '@/services/paging';
 import { createQueryPersister } from '@/services/queryCache';
 import { applyNetworkTimeout } from '@/services/timeout';
@@ -35,10 +35,11 @@ export function useCachedQuery<Data>({
   fetchData,
   ...options
 }: CachedQueryOptions<Data>) {
-  const { storage, clock, firebase } = useServices();
+  const runtime = useRuntime();
+  const { clock, firebase } = runtime.services;
   const persister = useMemo(
-    () => createQueryPersister(storage, ownerId, schema),
-    [storage, ownerId, schema],
+    () => createQueryPersister(runtime, ownerId, schema),
+    [runtime, ownerId, schema],
   );
   return useQuery({
     queryKey: [ownerId, ...key],
@@ -79,10 +80,11 @@ export function usePagedQuery<Item>({
   fetchPage,
   ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
-  const { storage, clock, firebase } = useServices();
+  const runtime = useRuntime();
+  const { clock, firebase } = runtime.services;
   const persister = useMemo(
-    () => createQueryPersister(storage, ownerId, createStoredPagesSchema(itemSchema)),
-    [storage, ownerId, itemSchema],
+    () => createQueryPersister(runtime, ownerId, createStoredPagesSchema(itemSchema)),
+    [runtime, ownerId, itemSchema],
   );
   return useInfiniteQuery<Page<Item>, Error, Item[], unknown[], PageCursor | null>({
     queryKey: [ownerId, ...key],
