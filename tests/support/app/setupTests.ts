@@ -7,6 +7,10 @@ Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: (
 // A function's first call starts a process in the emulator, which takes seconds.
 configure({ asyncUtilTimeout: 20_000 });
 
+// Under concurrent commits, the Firestore emulator occasionally never tells a listener of a change.
+// The first attempt's error is still printed.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 // Firestore leaves a 45-second timeout after it terminates, and the query cache leaves 5-minute
 // ones. Either would keep Jest from exiting.
 const timeouts: NodeJS.Timeout[] = [];
