@@ -19,7 +19,7 @@ import {
 } from '../support/app';
 import { emitVideoEvent, getPlayerUrl } from '../support/app/video';
 import { createMember } from '../support/backend';
-import { createContent } from '../support/backendContent';
+import { createContent, createContentBatch } from '../support/backendContent';
 
 const MEDIA_URL = 'https://media.example/lullaby.mp4';
 const TIPS_PATH = '/content?section=tips';
@@ -41,7 +41,7 @@ function createTip(ageMonths: number, fields: Partial<Content> = {}) {
 /** A tip for 4 months that is older than a full page of tips for 20 months. */
 async function createTipOnSecondPage() {
   const tip = await createTip(4, { publishedAt: Date.now() - HOUR_MS });
-  await Promise.all(Array.from({ length: PAGE_SIZE }, () => createTip(20)));
+  await createContentBatch(PAGE_SIZE, { kind: 'tip', minAgeMonths: 20, maxAgeMonths: 20 });
   return tip;
 }
 
