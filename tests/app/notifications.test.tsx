@@ -1,5 +1,6 @@
 import { fireEvent } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { Switch } from 'react-native';
 
 import { addCalendarDays, getLocalDate } from '@/domain/time/calendar';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
@@ -66,8 +67,12 @@ function openApp(member, path, pushPermission = 'granted') {
 }
 
 async function setToggle(name, isOn) {
-  fireEvent(await findControl(name, 'switch'), 'valueChange', isOn);
-  await waitFor(() => expect(screen.getByRole('switch', { name }).props.value).toBe(isOn));
+  // The testing library does not recognize the role of Android's native switch.
+  const getSwitch = () =>
+    screen.UNSAFE_getAllByType(Switch).find(({ props }) => props['aria-label'] === name);
+  await screen.findByLabelText(name);
+  fireEvent(getSwitch(), 'valueChange', isOn);
+  await waitFor(() => expect(getSwitch().props.value).toBe(isOn));
 }
 
 /**
