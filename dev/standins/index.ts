@@ -3,6 +3,7 @@ import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
+import { OutlineMapView } from '@/components/map/OutlineMapView';
 import { FUNCTIONS_REGION } from '@/domain/region';
 import { createDeviceServices } from '@/services/deviceServices';
 import type { Connectivity, FirebaseHandles, Services } from '@/services/types';
@@ -13,6 +14,7 @@ import { createFakePushService, createFakeReminderScheduler } from '../fakes';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserVideoView } from './BrowserVideoView';
 import { camera, textRecognizer } from './camera';
+import { location } from './location';
 import { readSettings, writeSetting } from './settings';
 
 const connectivity: Connectivity = {
@@ -46,11 +48,16 @@ export function createBrowserServices(): Services {
     connectivity,
     camera,
     textRecognizer,
+    location,
+    MapView: OutlineMapView,
     DatePicker: BrowserDatePicker,
     ...createVideoServices(BrowserVideoView, window.location.origin),
     push: createFakePushService(),
     reminders: createFakeReminderScheduler(),
-    // A browser has no settings app, so this has the effect of granting the permission there.
-    openSystemSettings: async () => writeSetting('cameraPermission', 'granted'),
+    // A browser has no settings app, so this has the effect of granting the permissions there.
+    async openSystemSettings() {
+      writeSetting('cameraPermission', 'granted');
+      writeSetting('locationPermission', 'granted');
+    },
   };
 }

@@ -4,6 +4,8 @@ const settingsSchema = z.object({
   /** `undetermined` becomes `granted` when the app asks. */
   cameraPermission: z.enum(['granted', 'denied', 'undetermined']).catch('granted'),
   isCameraBroken: z.stringbool().catch(false),
+  locationPermission: z.enum(['granted', 'denied', 'undetermined']).catch('undetermined'),
+  position: z.enum(['tokyo', 'wakkanai', 'honolulu', 'unavailable']).catch('tokyo'),
   clockOffsetMs: z.coerce.number().catch(0),
   /** The sticker that the camera shows first, instead of a sample. */
   stickerCode: z.string().nullable(),

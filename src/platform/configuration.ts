@@ -1,9 +1,14 @@
 import Constants from 'expo-constants';
 import type { FirebaseOptions } from 'firebase/app';
 
-export function readRequiredSetting(name: string): string {
+export function readSetting(name: string): string | null {
   const value: unknown = Constants.expoConfig?.extra?.[name];
-  if (typeof value !== 'string' || value === '') {
+  return typeof value === 'string' && value !== '' ? value : null;
+}
+
+export function readRequiredSetting(name: string): string {
+  const value = readSetting(name);
+  if (value === null) {
     throw new Error(`${name} is not set. Add it to .env (see .env.example) and build again.`);
   }
   return value;

@@ -5,6 +5,8 @@ import type { Services } from '@/services/types';
 import { phoneCamera } from './camera';
 import { createConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
+import { phoneLocation } from './location';
+import { selectMapView } from './MapView';
 import { createTextRecognizer } from './textRecognizer';
 import { VideoView } from './VideoView';
 
@@ -18,6 +20,8 @@ export function createPhoneServices(): Omit<
     textRecognizer: createTextRecognizer(),
     DatePicker,
     VideoView,
+    location: phoneLocation,
+    MapView: selectMapView(),
     openSystemSettings: openSettings,
   };
 }

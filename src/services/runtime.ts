@@ -1,5 +1,6 @@
 import { createCare } from './care';
 import { createFeedingTimers } from './feedingTimers';
+import { createMapPresence } from './map';
 import { createNetworkMonitor } from './network';
 import { createPushPermission } from './notifications/permission';
 import { createReminderSchedule } from './notifications/reminderSchedule';
@@ -20,6 +21,7 @@ export function createRuntime(services: Services) {
   const pushPermission = createPushPermission(services, network);
   const pushToken = createPushToken(services, session, network, pushPermission);
   const reminderSchedule = createReminderSchedule(services, session, network);
+  const mapPresence = createMapPresence(services, session, network);
   const toasts = createToasts(services.clock);
   const queryClient = createQueryClient();
 
@@ -47,6 +49,7 @@ export function createRuntime(services: Services) {
       pushPermission.start(),
       pushToken.start(),
       reminderSchedule.start(),
+      mapPresence.start(),
       refreshLedgerOnBalanceChange(),
       toasts.dismiss,
     ];
@@ -63,6 +66,7 @@ export function createRuntime(services: Services) {
     pushPermission,
     pushToken,
     reminderSchedule,
+    mapPresence,
     toasts,
     queryClient,
     restore,

@@ -3,6 +3,10 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { ComponentType, Ref } from 'react';
 
+import type { MapCamera, Size } from '@/domain/map/camera';
+import type { Heart } from '@/domain/map/hearts';
+import type { Coordinates } from '@/domain/map/schemas';
+
 export interface FirebaseHandles {
   auth: Auth;
   firestore: Firestore;
@@ -109,6 +113,28 @@ export interface VideoViewProps {
   onError(): void;
 }
 
+export interface CoarseLocation {
+  getPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
+  /** Accurate to a few kilometers. Never prompts, and rejects when there is no position. */
+  getPosition(): Promise<Coordinates>;
+}
+
+export interface MapMarker extends Heart {
+  /** For screen readers. */
+  label: string;
+  isSelected: boolean;
+}
+
+export interface MapViewProps {
+  size: Size;
+  camera: MapCamera;
+  markers: MapMarker[];
+  /** Called when a movement of the map has ended. */
+  onCameraChange(camera: MapCamera): void;
+  onMarkerPress(markerId: string): void;
+}
+
 /** Everything that depends on the device or the backend. An entry point hands it to `Root`. */
 export interface Services {
   firebase: FirebaseHandles;
@@ -120,6 +146,8 @@ export interface Services {
   /** Null where the native module is missing. */
   textRecognizer: TextRecognizer | null;
   DatePicker: ComponentType<DatePickerProps>;
+  location: CoarseLocation;
+  MapView: ComponentType<MapViewProps>;
   openSystemSettings(): Promise<void>;
   push: PushService;
   reminders: ReminderScheduler;

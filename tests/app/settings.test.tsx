@@ -48,12 +48,14 @@ describe('settings', () => {
     expect(await readProfile(member.uid)).toMatchObject({ nickname: 'Mikan', prefecture: '27' });
   });
 
-  it('saves the map visibility', async () => {
+  it('saves the map visibility after the opt-in', async () => {
     const member = await createMember();
+    await createChild(member.uid);
     await renderApp({ member, path: '/settings' });
 
     // Testing Library's role queries do not know Android's native switch.
     fireEvent(await screen.findByLabelText(MAP_SWITCH), 'valueChange', true);
+    await press('Share my area');
 
     await waitFor(async () => expect((await readProfile(member.uid)).mapVisible).toBe(true));
   });

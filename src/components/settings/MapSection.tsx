@@ -1,14 +1,17 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OptInSheet } from '@/components/map/OptInSheet';
 import { Card, Column, ErrorText, SectionHeading, SwitchRow, Text } from '@/components/ui';
 import type { Profile } from '@/domain/accounts/schemas';
 import { useIsOnline } from '@/hooks/common/useNetwork';
-import { useProfileUpdate } from '@/hooks/settings/useProfileUpdate';
+import { useOptOut } from '@/hooks/map/useMapVisibility';
 
 export function MapSection({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const update = useProfileUpdate(profile.id);
+  const optOut = useOptOut(profile.id);
+  const [isOptInOpen, setIsOptInOpen] = useState(false);
 
   return (
     <>
@@ -21,15 +24,16 @@ export function MapSection({ profile }: { profile: Profile }) {
             title={t('settings.mapVisible')}
             detail={isOnline ? undefined : t('settings.connectToChange')}
             isOn={profile.mapVisible}
-            isDisabled={!isOnline || update.isBusy}
-            onChange={(mapVisible) => update.run({ mapVisible })}
+            isDisabled={!isOnline || optOut.isBusy}
+            onChange={(isOn) => (isOn ? setIsOptInOpen(true) : optOut.run())}
           />
           <Text variant="detail" color="muted">
             {t('settings.mapShared')}
           </Text>
-          <ErrorText message={update.failureText} />
+          <ErrorText message={optOut.failureText} />
         </Column>
       </Card>
+      {isOptInOpen && <OptInSheet uid={profile.id} onClose={() => setIsOptInOpen(false)} />}
     </>
   );
 }

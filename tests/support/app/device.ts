@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { OutlineMapView } from '@/components/map/OutlineMapView';
+import type { Coordinates } from '@/domain/map/schemas';
 import type { PermissionState, Services } from '@/services/types';
 
 import { createTestCamera } from './camera';
 import { createTestClock } from './clock';
 import { TestDatePicker } from './datePicker';
+import { createTestLocation } from './location';
 import { createTestNetwork } from './network';
 import { createTestPush, createTestReminders } from './notifications';
 import { createTestStorage } from './storage';
@@ -12,6 +15,9 @@ import { TestVideoView } from './video';
 
 interface DeviceOptions {
   cameraPermission?: PermissionState;
+  locationPermission?: PermissionState;
+  /** Defaults to Tokyo Station. */
+  position?: Coordinates;
   pushPermission?: PermissionState;
   /** What the text recognizer reads in every picture. Without it, the device has no recognizer. */
   recognizedLines?: string[];
@@ -20,6 +26,8 @@ interface DeviceOptions {
 /** One phone: a controllable stand-in for each of `Services` but Firebase. It outlives a restart. */
 export function createDevice({
   cameraPermission = 'granted',
+  locationPermission = 'undetermined',
+  position,
   pushPermission = 'undetermined',
   recognizedLines,
 }: DeviceOptions = {}) {
@@ -34,6 +42,8 @@ export function createDevice({
     camera: createTestCamera(cameraPermission),
     textRecognizer: recognizedLines ? { recognizeLines: async () => recognizedLines } : null,
     DatePicker,
+    location: createTestLocation(locationPermission, position),
+    MapView: OutlineMapView,
     openSystemSettings: jest.fn(async () => {}),
     push: createTestPush(pushPermission),
     reminders: createTestReminders(),
