@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Checkbox, Chip, Column, ErrorText, FormTextField, Row } from '@/components/ui';
+import { Checkbox, Chip, Column, ErrorText, Row } from '@/components/ui';
 import type { ProfileFormValues } from '@/hooks/auth/signUpForm';
 import { useValidationText } from '@/hooks/common/useValidationText';
 
 import { FirstChildFields } from './FirstChildFields';
+import { NicknameField } from './NicknameField';
 import { PrefectureField } from './PrefectureField';
 
 function ConsentField() {
@@ -34,16 +35,9 @@ function ConsentField() {
 
 /** The fields that Join and the completion screen share. */
 export function ProfileFields() {
-  const { t } = useTranslation();
   return (
     <>
-      <FormTextField<ProfileFormValues>
-        name="nickname"
-        label={t('auth.nickname')}
-        hint={t('auth.nicknameHint')}
-        autoComplete="nickname"
-        autoCorrect={false}
-      />
+      <NicknameField />
       <PrefectureField />
       <FirstChildFields />
       <ConsentField />

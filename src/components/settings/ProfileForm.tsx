@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { NicknameField } from '@/components/auth/NicknameField';
 import { PrefectureField } from '@/components/auth/PrefectureField';
-import { Button, DiscardGuard, ErrorText, FormBody, FormTextField } from '@/components/ui';
+import { Button, DiscardGuard, ErrorText, FormBody } from '@/components/ui';
 import { type Profile, type ProfileDetails, profileDetailsSchema } from '@/domain/accounts/schemas';
 import { useToast } from '@/hooks/common/useToast';
 import { useProfileUpdate } from '@/hooks/settings/useProfileUpdate';
@@ -24,13 +25,7 @@ export function ProfileForm({ profile }: { profile: Profile }) {
   return (
     <FormProvider {...form}>
       <FormBody>
-        <FormTextField<ProfileDetails>
-          name="nickname"
-          label={t('auth.nickname')}
-          hint={t('auth.nicknameHint')}
-          autoComplete="nickname"
-          autoCorrect={false}
-        />
+        <NicknameField />
         <PrefectureField />
         <ErrorText message={update.failureText} />
         <Button
