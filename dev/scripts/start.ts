@@ -59,6 +59,7 @@ runScript(async () => {
     dataDirectory: path.join(DEV_DIRECTORY, '.data'),
   });
   console.log('Seeding the data and warming the functions...');
+  process.env.SEED_MAP_PRESENCE = '1';
   await Promise.all([seedEmulators(), warmCallables(DEV_PORTS)]);
   const unusedSerials = await listUnusedSerials();
 

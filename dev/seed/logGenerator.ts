@@ -49,7 +49,7 @@ const NOTES = [
   'Grandma came to visit',
 ];
 
-function createRandom(seed: string) {
+export function createRandom(seed: string) {
   let drawCount = 0;
   const getFraction = () =>
     createHash('sha256').update(`${seed}/${drawCount++}`).digest().readUInt32BE() / 2 ** 32;

@@ -1,7 +1,11 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onDocumentWritten } from 'firebase-functions/firestore';
+import {
+  onDocumentCreated,
+  onDocumentUpdated,
+  onDocumentWritten,
+} from 'firebase-functions/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
@@ -16,13 +20,17 @@ import {
 import { SECOND_MS } from '../../src/domain/time/durations';
 import { handleCompleteSignUp } from './accounts/completeSignUp';
 import { handleDeleteAccount, handleResumeDeletions } from './accounts/deleteAccount';
+import { handleReportCreated, reportSchema } from './chat/reports';
 import { handlePurgeChild } from './children/purgeChild';
 import { handleSyncPublication } from './content/syncPublication';
+import { handleReconcilePresence, handleReviewPresence } from './map/reconcilePresence';
+import { handleUpdatePresence, updatePresenceRequestSchema } from './map/updatePresence';
 import { handleExpirePoints } from './points/expirePoints';
 import { handleRegisterSerial } from './points/registerSerial';
 import { handleCancelOrder } from './rewards/cancelOrder';
 import { handlePlaceOrder } from './rewards/placeOrder';
 import { createMemberCallable } from './shared/callable';
+import { parseDocument } from './shared/documents';
 
 initializeApp();
 setGlobalOptions({ region: FUNCTIONS_REGION });
@@ -47,6 +55,10 @@ export const registerSerial = createMemberCallable(
 );
 export const placeOrder = createMemberCallable(placeOrderRequestSchema, handlePlaceOrder);
 export const cancelOrder = createMemberCallable(cancelOrderRequestSchema, handleCancelOrder);
+export const updatePresence = createMemberCallable(
+  updatePresenceRequestSchema,
+  handleUpdatePresence,
+);
 export const getServerTime = createMemberCallable(z.object({}), async (_firestore, now) => ({
   now,
 }));
@@ -57,6 +69,38 @@ export const purgeChild = onDocumentWritten(
     const isNewlyDeleted = data?.after.get('deleted') === true && !data.before.get('deleted');
     if (isNewlyDeleted) await handlePurgeChild(getFirestore(), params.childId);
   },
+);
+
+export const hideReportedMessage = onDocumentCreated(
+  { document: 'reports/{reportId}', retry: true },
+  ({ data }) => handleReportCreated(getFirestore(), parseDocument(reportSchema, data)),
+);
+
+export const withdrawPresence = onDocumentUpdated(
+  { document: 'users/{uid}', retry: true },
+  async ({ data, params }) => {
+    const hasOptedOut = data?.before.get('mapVisible') === true && !data.after.get('mapVisible');
+    if (hasOptedOut) await handleReconcilePresence(getFirestore(), Date.now(), params.uid);
+  },
+);
+
+export const syncPresenceBand = onDocumentWritten(
+  { document: 'children/{childId}', retry: true },
+  async ({ data }) => {
+    // Only an account deletion removes the document, and it has a step for the presence.
+    if (!data?.after.exists) return;
+    const canChangeBand = ['birthDate', 'isActive', 'deleted'].some(
+      (field) => data.before.get(field) !== data.after.get(field),
+    );
+    if (!canChangeBand) return;
+    const uid = z.string().parse(data.after.get('userId'));
+    await handleReconcilePresence(getFirestore(), Date.now(), uid);
+  },
+);
+
+export const reviewPresence = onSchedule(
+  { schedule: '15 0 * * *', timeZone: 'Asia/Tokyo', timeoutSeconds: 1800, retryCount: 3 },
+  () => handleReviewPresence(getFirestore(), Date.now()),
 );
 
 export const expirePoints = onSchedule(

@@ -2,6 +2,7 @@ export { getAge, getAgeBand, type AgeBand } from './children/age';
 export { parsePhoneNumber, parsePostalCode } from './input/contact';
 export { parseSerial } from './points/serial';
 export { parseWeightKg } from './log/amounts';
+export { getMapCellId } from './map/mesh';
 export type { LogEntry } from './log/schemas';
 export { getSleepTotalMs } from './log/sleep';
 export { predictNextFeed } from './feeds/nextFeed';

@@ -21,5 +21,7 @@ export const refusalReasonSchema = z.enum([
   'requestConflict',
   'orderNotFound',
   'orderNotCancellable',
+  'mapOptInRequired',
+  'childRequired',
 ]);
 export type RefusalReason = z.infer<typeof refusalReasonSchema>;

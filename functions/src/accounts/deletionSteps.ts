@@ -1,5 +1,7 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
 
+import { anonymizeChatData } from '../chat/anonymize';
+import { removePresence } from '../map/reconcilePresence';
 import { deleteDocuments, WRITE_PAGE_SIZE, writeInPages } from '../shared/documents';
 
 /** Removes one kind of a member's data. It must be idempotent, since a resumed deletion repeats it. */
@@ -14,6 +16,8 @@ function anonymizeSerials(firstPageQuery: Query): Promise<void> {
 
 /** A feature that stores a uid adds its step here. Orders have none: shipping law requires them. */
 export const DELETION_STEPS: DeletionStep[] = [
+  removePresence,
+  anonymizeChatData,
   (firestore, uid) =>
     deleteDocuments(
       firestore.collection('children').where('userId', '==', uid).limit(WRITE_PAGE_SIZE),

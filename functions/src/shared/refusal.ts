@@ -22,6 +22,8 @@ const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
   requestConflict: 'already-exists',
   orderNotFound: 'not-found',
   orderNotCancellable: 'failed-precondition',
+  mapOptInRequired: 'failed-precondition',
+  childRequired: 'failed-precondition',
 };
 
 /** An expected rejection. The app shows the text of `reason`; `message` is for developers. */
