@@ -1,8 +1,8 @@
 rules_version = '2';
 
-// Whatever is not allowed here is denied: every delete, every client write outside users, children,
-// logEntries and diaperStocks, and every read of serials, registrationCounters and
-// accountDeletions. Cloud Functions bypass these rules.
+// Whatever is not allowed here is denied. In particular, no client can read or write serials,
+// registrationCounters, accountDeletions, chatReviews, mapPresence or mapTallies. Cloud Functions
+// bypass these rules.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isUser(uid) {
@@ -28,6 +28,27 @@ service cloud.firestore {
     // An ID token outlives its account by up to an hour, so the profile must exist too.
     function hasProfile() {
       return exists(/databases/$(database)/documents/users/$(request.auth.uid));
+    }
+
+    function isMember() {
+      return request.auth != null && hasProfile();
+    }
+
+    function getProfile() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    function isUnbannedUser(uid) {
+      return isUser(uid) && getProfile().get('isBanned', false) == false;
+    }
+
+    // The values are those of src/domain/children/ageBands.ts.
+    function isAgeBand(value) {
+      return value in ['prenatal', '0-2', '3-5', '6-8', '9-11', '12-17', '18-23', '24+'];
+    }
+
+    function getMessagePath(roomId, messageId) {
+      return /databases/$(database)/documents/chatRooms/$(roomId)/messages/$(messageId);
     }
 
     function isSyncedWrite(data) {
@@ -177,6 +198,107 @@ service cloud.firestore {
       allow read: if isOwner();
       // Lets the app tell a missing order from a refused read.
       allow get: if isMemberReadingMissingDocument();
+    }
+
+    match /chatRooms/{roomId}/messages/{messageId} {
+      // Separators (Z) include U+3000, and format characters (Cf) include the zero-width ones.
+      function isBlank(text) {
+        return text.matches('[\\p{Z}\\p{Cc}\\p{Cf}]*');
+      }
+
+      // The limits are those of src/domain/chat/schemas.ts.
+      function isValidMessage(message) {
+        return message.keys().hasOnly([
+            'roomId', 'userId', 'nickname', 'text', 'createdAt', 'hidden', 'deleted'
+          ])
+          && message.roomId == roomId
+          && message.nickname == getProfile().nickname
+          && message.text is string && message.text.size() <= 500 && !isBlank(message.text)
+          && message.createdAt == request.time
+          && message.hidden == false
+          && message.get('deleted', false) == false;
+      }
+
+      // The rate limit names one message, so a batch cannot carry a second one.
+      function isNamedByRateLimit() {
+        return getAfter(/databases/$(database)/documents/chatRateLimits/$(request.auth.uid)).data
+          == { 'roomId': roomId, 'messageId': messageId, 'sentAt': request.time };
+      }
+
+      function isSoftDeletion(message) {
+        return message.diff(resource.data).affectedKeys().hasOnly(['deleted', 'text'])
+          && message.deleted == true && message.text == '';
+      }
+
+      allow get: if isAgeBand(roomId) && isMember()
+        && (resource == null || resource.data.hidden == false);
+      allow list: if isAgeBand(roomId) && isMember()
+        && resource.data.hidden == false && request.query.limit <= 50;
+      allow create: if isAgeBand(roomId)
+        && isUnbannedUser(request.resource.data.userId)
+        && isValidMessage(request.resource.data)
+        && isNamedByRateLimit();
+      // A hidden message keeps its text for the review.
+      allow update: if isOwner() && resource.data.hidden == false
+        && isSoftDeletion(request.resource.data)
+        && hasProfile();
+    }
+
+    match /chatRateLimits/{uid} {
+      function isWrittenWithMessage(rateLimit) {
+        let messagePath = getMessagePath(rateLimit.roomId, rateLimit.messageId);
+        return !exists(messagePath) && getAfter(messagePath).data.userId == uid;
+      }
+
+      allow get: if isUser(uid);
+      // The message's rule checks the fields.
+      allow create, update: if isUser(uid)
+        && (resource == null || request.time >= resource.data.sentAt + duration.value(3, 's'))
+        && isWrittenWithMessage(request.resource.data);
+    }
+
+    match /reports/{reportId} {
+      // The reasons are those of src/domain/chat/schemas.ts.
+      function isValidReport(report) {
+        return hasExactFields(report, ['messageId', 'roomId', 'reporterId', 'reason', 'createdAt'])
+          && reportId == report.messageId + '_' + report.reporterId
+          && isAgeBand(report.roomId)
+          && report.reason in ['abuse', 'spam', 'personalInfo', 'unsafeAdvice', 'other']
+          && report.createdAt == request.time
+          && get(getMessagePath(report.roomId, report.messageId)).data.userId != report.reporterId;
+      }
+
+      // Decided by the ID, so that a refusal does not reveal whether another member reported.
+      allow get: if request.auth != null && reportId.matches('.+_' + request.auth.uid);
+      allow create: if isUnbannedUser(request.resource.data.reporterId)
+        && isValidReport(request.resource.data);
+    }
+
+    match /blocks/{blockId} {
+      // Decided by the ID, so that a refusal does not reveal whether another member blocked.
+      function isOwnBlockId() {
+        return request.auth != null && blockId.matches(request.auth.uid + '_.+');
+      }
+
+      function isValidBlock(block) {
+        return hasExactFields(block, ['userId', 'blockedUserId', 'blockedNickname', 'createdAt'])
+          && blockId == block.userId + '_' + block.blockedUserId
+          && block.blockedUserId != block.userId
+          && block.blockedUserId.size() >= 1 && block.blockedUserId.size() <= 128
+          && block.blockedNickname is string && block.blockedNickname.size() <= 20
+          && block.createdAt == request.time;
+      }
+
+      allow list: if isOwner();
+      allow get, delete: if isOwnBlockId();
+      // An update is the same block from a second device.
+      allow create, update: if isUser(request.resource.data.userId)
+        && isValidBlock(request.resource.data)
+        && hasProfile();
+    }
+
+    match /mapCounts/{ageBand} {
+      allow read: if true;
     }
   }
 }

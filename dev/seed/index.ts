@@ -4,9 +4,11 @@ import { z } from 'zod';
 
 import { getProcessTimeZone } from '../browser/timeZone';
 import { PROJECT_ID } from '../emulatorConfig';
+import { seedChat } from './chat';
 import { seedContent } from './content';
 import { seedDiapers } from './diapers';
 import { seedLogs } from './logs';
+import { seedMap } from './map';
 import { createMemberSeeder } from './members';
 import { seedPrizes } from './prizes';
 import { seedProducts } from './products';
@@ -24,6 +26,8 @@ const AREA_SEEDERS: Record<string, AreaSeeder> = {
   logs: seedLogs,
   diapers: seedDiapers,
   content: seedContent,
+  chat: seedChat,
+  map: seedMap,
 };
 
 /** Without these variables, firebase-admin connects to the hosted services. */
