@@ -12,6 +12,7 @@ export default function TabsLayout() {
         <Tabs.Screen name="index" />
         <Tabs.Screen name="log" />
         <Tabs.Screen name="rewards" />
+        <Tabs.Screen name="parents" />
       </Tabs>
       {isProfileMissing && <Redirect href="/complete-profile" />}
     </>

@@ -95,7 +95,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     [clock, navigation],
   );
 
-  function getItemProps(routeName: 'index' | 'log' | 'rewards') {
+  function getItemProps(routeName: 'index' | 'log' | 'rewards' | 'parents') {
     return {
       label: t(`common.tabs.${routeName}`),
       isSelected: state.routes[state.index]?.name === routeName,
@@ -116,6 +116,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         <TabItem {...getItemProps('log')} icon="notebook-outline" selectedIcon="notebook" />
         <ScanItem />
         <TabItem {...getItemProps('rewards')} icon="gift-outline" selectedIcon="gift" />
+        <TabItem
+          {...getItemProps('parents')}
+          icon="heart-multiple-outline"
+          selectedIcon="heart-multiple"
+        />
       </Row>
     </Column>
   );

@@ -4,23 +4,22 @@ import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ChatNotices } from '@/components/chat/ChatNotices';
 import { CARD_STYLE, Column, IconBadge, IconButton, Row, Tappable, Text } from '@/components/ui';
 import { openMessageTarget, usePushMessages } from '@/hooks/notifications/usePushMessages';
+import type { PushMessage } from '@/services/types';
 import { SHADOWS } from '@/theme/colors';
 
 import { NOTIFICATION_BADGES } from './appearance';
 
-/** Shows a message that arrives while the app is open, above every screen. */
-export function MessageBanner() {
+function Banner({ message, onDismiss }: { message: PushMessage; onDismiss(): void }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { message, dismiss } = usePushMessages();
 
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message.title);
+    AccessibilityInfo.announceForAccessibility(message.title);
   }, [message]);
 
-  if (!message) return null;
   return (
     <Column position="absolute" top={insets.top + 6} left="3" right="3">
       <Animated.View entering={FadeInUp.duration(200)}>
@@ -33,7 +32,7 @@ export function MessageBanner() {
             paddingVertical="3"
             paddingLeft="3"
             onPress={() => {
-              dismiss();
+              onDismiss();
               openMessageTarget(message);
             }}
           >
@@ -51,10 +50,21 @@ export function MessageBanner() {
             variant="plain"
             icon="close"
             label={t('notifications.dismiss')}
-            onPress={dismiss}
+            onPress={onDismiss}
           />
         </Row>
       </Animated.View>
     </Column>
+  );
+}
+
+/** Shows a message that arrives while the app is open, above every screen. */
+export function MessageBanner() {
+  const { message, showMessage, dismiss } = usePushMessages();
+  return (
+    <>
+      <ChatNotices onNotice={showMessage} />
+      {message && <Banner message={message} onDismiss={dismiss} />}
+    </>
   );
 }

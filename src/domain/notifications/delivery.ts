@@ -5,7 +5,7 @@ import { HOUR_MS } from '../time/durations';
 const QUIET_START_MS = 21 * HOUR_MS;
 const QUIET_END_MS = 8 * HOUR_MS;
 /** Plain segments only: no scheme, host, query or dot segment. */
-const APP_PATH_PATTERN = /^(\/|(\/[\w-]+)+)$/;
+const APP_PATH_PATTERN = /^(\/|(\/[\w+-]+)+)$/;
 
 export const POINTS_PATH = '/points';
 

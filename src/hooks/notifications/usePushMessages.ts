@@ -41,5 +41,13 @@ export function usePushMessages() {
     if (banner) return clock.scheduleTimeout(() => setBanner(null), BANNER_DURATION_MS);
   }, [banner, clock]);
 
-  return { message: banner?.uid === uid ? banner.message : null, dismiss: () => setBanner(null) };
+  function showMessage(message: PushMessage): void {
+    if (uid) setBanner({ uid, message });
+  }
+
+  return {
+    message: banner?.uid === uid ? banner.message : null,
+    showMessage,
+    dismiss: () => setBanner(null),
+  };
 }

@@ -1,4 +1,5 @@
 import auth from './auth.json';
+import chat from './chat.json';
 import children from './children.json';
 import common from './common.json';
 import content from './content.json';
@@ -7,6 +8,7 @@ import failure from './failure.json';
 import home from './home.json';
 import legal from './legal.json';
 import log from './log.json';
+import map from './map.json';
 import notifications from './notifications.json';
 import orders from './orders.json';
 import points from './points.json';
@@ -21,6 +23,7 @@ import validation from './validation.json';
 
 export const en = {
   auth,
+  chat,
   children,
   common,
   content,
@@ -29,6 +32,7 @@ export const en = {
   home,
   legal,
   log,
+  map,
   notifications,
   orders,
   points,
