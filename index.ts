@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
+import { OutlineMapView } from '@/components/map/OutlineMapView';
 import { createPhoneServices } from '@/platform';
 import { readFirebaseOptions, readRequiredSetting } from '@/platform/configuration';
 import { createFirebaseHandles } from '@/platform/firebase';
@@ -17,7 +18,7 @@ readRequiredSetting('SUPPORT_URL');
 const services: Services = {
   firebase: createFirebaseHandles(readFirebaseOptions()),
   ...createDeviceServices(),
-  ...createPhoneServices(),
+  ...createPhoneServices(OutlineMapView),
   push: createPushService(),
   reminders: createReminderScheduler(),
   allowedMediaOrigins: [],

@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 
+import { OutlineMapView } from '@/components/map/OutlineMapView';
 import { Root } from '@/Root';
 import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/types';
@@ -30,7 +31,7 @@ function createServices(): Services {
   // The emulators run on the computer that serves the bundle.
   const serverUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? '127.0.0.1:8081'}`);
   connectEmulators(firebase, serverUrl.hostname, ports);
-  const phoneServices = platform.createPhoneServices();
+  const phoneServices = platform.createPhoneServices(OutlineMapView);
   return {
     ...createDeviceServices(),
     ...phoneServices,

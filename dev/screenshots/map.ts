@@ -73,6 +73,24 @@ export const scenes: Scene[] = [
       await context.page.getByText(context.t('map.areasNote')).scrollIntoViewIfNeeded();
     },
   },
+  {
+    name: 'dragged',
+    launch: guestLaunch,
+    async prepare(context) {
+      const { page, t } = context;
+      await waitForAreas(context);
+      await page.getByRole('button', { name: t('map.zoomIn') }).click({ clickCount: 2 });
+      await page.mouse.move(50, 150);
+      await page.mouse.down();
+      await page.mouse.move(130, 130, { steps: 8 });
+      await page.mouse.up();
+    },
+  },
+  {
+    name: 'entry-card',
+    launch: { path: '/parents' },
+    prepare: ({ page, t }) => page.getByText(t('map.entryAction')).waitFor(),
+  },
   createProblemScene('denied', 'denied', { locationPermission: 'denied' }),
   createProblemScene('outside-japan', 'outsideJapan', { position: 'honolulu' }),
   createProblemScene('no-position', 'unavailable', { position: 'unavailable' }),
@@ -130,7 +148,7 @@ export const scenes: Scene[] = [
     launch: guestLaunch,
     async prepare(context) {
       await waitForAreas(context);
-      await context.page.route('**/google.firestore.v1.Firestore/**', (route) => route.abort());
+      await context.page.route('**/*', (route) => route.abort());
       await chooseOtherBand(context);
       await context.page.getByText(context.t('common.loadErrorTitle')).waitFor({ timeout: 40_000 });
     },

@@ -2,8 +2,6 @@ import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import NativeMap, { type MapStyleElement, Marker, type Region } from 'react-native-maps';
 
-import { HeartMarker } from '@/components/map/HeartMarker';
-import { OutlineMapView } from '@/components/map/OutlineMapView';
 import { useScheme } from '@/context/ThemeProvider';
 import { getCameraRegion, getRegionCamera } from '@/domain/map/camera';
 import type { MapViewProps, Services } from '@/services/types';
@@ -79,11 +77,7 @@ export function NativeMapView({
           accessibilityLabel={marker.label}
           onPress={() => onMarkerPress(marker.id)}
         >
-          <HeartMarker
-            familyCount={marker.familyCount}
-            isOwn={marker.isOwn}
-            isSelected={marker.isSelected}
-          />
+          {marker.content}
         </Marker>
       ))}
     </NativeMap>
@@ -91,7 +85,7 @@ export function NativeMapView({
 }
 
 /** Google Maps crashes the app when it is mounted without an API key. */
-export function selectMapView(): Services['MapView'] {
+export function selectMapView(FallbackView: Services['MapView']): Services['MapView'] {
   const isKeyMissing = Platform.OS === 'android' && readSetting('GOOGLE_MAPS_ANDROID_KEY') === null;
-  return isKeyMissing ? OutlineMapView : NativeMapView;
+  return isKeyMissing ? FallbackView : NativeMapView;
 }

@@ -10,7 +10,9 @@ import { selectMapView } from './MapView';
 import { createTextRecognizer } from './textRecognizer';
 import { VideoView } from './VideoView';
 
-export function createPhoneServices(): Omit<
+export function createPhoneServices(
+  FallbackMapView: Services['MapView'],
+): Omit<
   Services,
   'firebase' | 'storage' | 'clock' | 'createId' | 'push' | 'reminders' | 'allowedMediaOrigins'
 > {
@@ -21,7 +23,7 @@ export function createPhoneServices(): Omit<
     DatePicker,
     VideoView,
     location: phoneLocation,
-    MapView: selectMapView(),
+    MapView: selectMapView(FallbackMapView),
     openSystemSettings: openSettings,
   };
 }

@@ -1,10 +1,9 @@
 import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 
 import type { MapCamera, Size } from '@/domain/map/camera';
-import type { Heart } from '@/domain/map/hearts';
 import type { Coordinates } from '@/domain/map/schemas';
 
 export interface FirebaseHandles {
@@ -120,10 +119,12 @@ export interface CoarseLocation {
   getPosition(): Promise<Coordinates>;
 }
 
-export interface MapMarker extends Heart {
+export interface MapMarker extends Coordinates {
+  id: string;
   /** For screen readers. */
   label: string;
-  isSelected: boolean;
+  /** Drawn centered on the coordinates. */
+  content: ReactNode;
 }
 
 export interface MapViewProps {

@@ -37,12 +37,14 @@ const TOKYO = { latitude: 35.68, longitude: 139.77 };
 describe('selectMapView', () => {
   it('uses the outline without a key only on Android', () => {
     Constants.expoConfig.extra = {};
-    expect(selectMapView()).toBe(Platform.OS === 'android' ? OutlineMapView : NativeMapView);
+    expect(selectMapView(OutlineMapView)).toBe(
+      Platform.OS === 'android' ? OutlineMapView : NativeMapView,
+    );
   });
 
   it('uses the native map with a key', () => {
     Constants.expoConfig.extra = { GOOGLE_MAPS_ANDROID_KEY: 'key' };
-    expect(selectMapView()).toBe(NativeMapView);
+    expect(selectMapView(OutlineMapView)).toBe(NativeMapView);
   });
 });
 

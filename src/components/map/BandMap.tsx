@@ -11,7 +11,7 @@ import {
 } from '@/components/ui';
 import type { AgeBand } from '@/domain/children/age';
 import { listAreas } from '@/domain/map/areas';
-import { AREA_ZOOM, getJapanCamera, type MapCamera } from '@/domain/map/camera';
+import { AREA_ZOOM, getJapanCamera } from '@/domain/map/camera';
 import { useMapCounts } from '@/hooks/map/useMapCounts';
 import { useMapOrigin } from '@/hooks/map/useMapOrigin';
 
@@ -47,17 +47,22 @@ export function BandMap({ band }: { band: AgeBand }) {
   const size = useMapSize();
   const query = useMapCounts(band);
   const { origin, ownPosition, problem, locate } = useMapOrigin();
-  /** Null until the user moves the map, so that it follows a position that arrives late. */
-  const [movedCamera, setMovedCamera] = useState<MapCamera | null>(null);
   const originCamera = useMemo(
     () => (origin ? { ...origin, zoom: AREA_ZOOM } : getJapanCamera(size)),
     [origin, size],
   );
+  const [camera, setCamera] = useState(originCamera);
+  const [appliedOriginCamera, setAppliedOriginCamera] = useState(originCamera);
+  // The device's position can arrive after the map has opened.
+  if (originCamera !== appliedOriginCamera) {
+    setAppliedOriginCamera(originCamera);
+    setCamera(originCamera);
+  }
   const counts = query.data?.counts;
   const areas = useMemo(() => listAreas(counts ?? {}, origin), [counts, origin]);
 
   function showOrigin(): void {
-    setMovedCamera(null);
+    setCamera(originCamera);
     locate();
   }
 
@@ -73,10 +78,10 @@ export function BandMap({ band }: { band: AgeBand }) {
       <MapCanvas
         key={band}
         size={size}
-        camera={movedCamera ?? originCamera}
+        camera={camera}
         counts={counts}
         ownPosition={ownPosition}
-        onCameraChange={setMovedCamera}
+        onCameraChange={setCamera}
         onLocate={showOrigin}
       />
       <ScrollBody>
@@ -85,7 +90,7 @@ export function BandMap({ band }: { band: AgeBand }) {
         <AreaList
           areas={areas}
           onSelect={({ latitude, longitude }) =>
-            setMovedCamera({ latitude, longitude, zoom: AREA_ZOOM })
+            setCamera({ latitude, longitude, zoom: AREA_ZOOM })
           }
         />
       </ScrollBody>

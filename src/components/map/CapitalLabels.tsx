@@ -7,6 +7,7 @@ import type { MapViewProps } from '@/services/types';
 const MIN_LABEL_ZOOM = 6;
 const LABEL_WIDTH = 88;
 const LABEL_HEIGHT = 16;
+const EDGE_MARGIN = 32;
 /** Tried in order: on the capital, then below and above a heart that covers it. */
 const VERTICAL_OFFSETS = [0, 20, -20, 36, -36];
 
@@ -27,7 +28,8 @@ export function CapitalLabels({
   const labels: (Point & { prefecture: string })[] = [];
   for (const capital of CAPITALS) {
     const { x, y } = getViewPoint(capital, camera, size);
-    if (x < 0 || y < 0 || x > size.width || y > size.height) continue;
+    const isInside = x > EDGE_MARGIN && x < size.width - EDGE_MARGIN && y > 0 && y < size.height;
+    if (!isInside) continue;
     const point = VERTICAL_OFFSETS.map((offset) => ({ x, y: y + offset })).find(
       (candidate) => !occupiedPoints.some((occupied) => isOverlapping(occupied, candidate)),
     );

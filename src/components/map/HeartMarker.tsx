@@ -3,12 +3,11 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Column, Text } from '@/components/ui';
 import { useColors } from '@/context/ThemeProvider';
-import { getHeartSize } from '@/domain/map/hearts';
-import type { MapMarker } from '@/services/types';
+import { getHeartSize, type Heart } from '@/domain/map/hearts';
 import type { ColorName } from '@/theme/colors';
 
 /** The side of the square that holds a marker of any size, centered. */
-export const MARKER_FRAME_SIZE = 64;
+const MARKER_FRAME_SIZE = 68;
 
 const HEART_PATH =
   'M24 44C21 44 3 32.5 3 18.5 3 11 8.5 6 14.5 6 18.5 6 22 8 24 11 26 8 29.5 6 33.5 6 39.5 6 45 11 45 18.5 45 32.5 27 44 24 44Z';
@@ -32,11 +31,11 @@ export const HeartMarker = memo(function HeartMarker({
   familyCount,
   isOwn,
   isSelected,
-}: Pick<MapMarker, 'familyCount' | 'isOwn' | 'isSelected'>) {
+}: Pick<Heart, 'familyCount' | 'isOwn'> & { isSelected: boolean }) {
   const size = getHeartSize(familyCount);
   const isCluster = familyCount > 0;
-  const badgeOffset = (MARKER_FRAME_SIZE - size) / 2 - 2;
-  const clusterColor = isSelected ? 'text' : 'breast';
+  const badgeOffset = Math.max(0, (MARKER_FRAME_SIZE - size) / 2 - 10);
+  const tone = isCluster ? 'breast' : 'primary';
   return (
     <Column
       width={MARKER_FRAME_SIZE}
@@ -45,8 +44,13 @@ export const HeartMarker = memo(function HeartMarker({
       justifyContent="center"
       pointerEvents="none"
       collapsable={false}
+      position="relative"
+      borderRadius="pill"
+      borderWidth={2}
+      borderColor={isSelected ? tone : 'transparent'}
+      backgroundColor={isSelected ? `${tone}-tint` : 'transparent'}
     >
-      <HeartShape size={size} color={isCluster ? clusterColor : 'primary'} />
+      <HeartShape size={size} color={tone} />
       {isCluster && (
         <Column position="absolute" paddingBottom={2}>
           <Text variant="labelStrong" color="on-primary" maxFontSizeMultiplier={1.15}>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { useColors, useScheme } from '@/context/ThemeProvider';
+import { useColors } from '@/context/ThemeProvider';
 import { type MapCamera, type Point, projectCoordinates, type Size } from '@/domain/map/camera';
 
 // Made with Natural Earth (1:10m, public domain), simplified. Each string is one island: pairs of
@@ -42,7 +42,6 @@ function createCoastlinePath(): string {
 /** The land of Japan on a transparent sea. */
 export function JapanOutline({ camera, size }: { camera: MapCamera; size: Size }) {
   const colors = useColors();
-  const landColor = useScheme() === 'dark' ? colors.surface : colors.background;
   const [path] = useState(createCoastlinePath);
   const scale = 2 ** (camera.zoom - PATH_ZOOM);
   const center = projectCoordinates(camera, camera.zoom);
@@ -56,7 +55,7 @@ export function JapanOutline({ camera, size }: { camera: MapCamera; size: Size }
         strokeLinejoin="round"
       >
         <Path d={path} fill="none" strokeOpacity={0.1} strokeWidth={7 / scale} />
-        <Path d={path} fill={landColor} strokeOpacity={0.45} strokeWidth={0.8 / scale} />
+        <Path d={path} fill={colors.surface} strokeOpacity={0.45} strokeWidth={0.8 / scale} />
       </G>
     </Svg>
   );

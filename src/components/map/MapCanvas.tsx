@@ -9,7 +9,18 @@ import type { Coordinates, MapCounts } from '@/domain/map/schemas';
 import { useMapText } from '@/hooks/map/useMapText';
 import { SHADOWS } from '@/theme/colors';
 
-function HeartCallout({ heart, onClose }: { heart: Heart; onClose(): void }) {
+import { HeartMarker } from './HeartMarker';
+
+/** Leaves room for the credit of a native map. */
+const BOTTOM_MARGIN = 28;
+
+interface HeartCalloutProps {
+  heart: Heart;
+  edge: 'top' | 'bottom';
+  onClose(): void;
+}
+
+function HeartCallout({ heart, edge, onClose }: HeartCalloutProps) {
   const { t } = useTranslation();
   const { getAreaName, getFamilyText } = useMapText();
   const isCluster = heart.familyCount > 0;
@@ -17,7 +28,7 @@ function HeartCallout({ heart, onClose }: { heart: Heart; onClose(): void }) {
     <Row
       {...CARD_STYLE}
       position="absolute"
-      top="2"
+      {...(edge === 'top' ? { top: 8 } : { bottom: BOTTOM_MARGIN })}
       left="2"
       right={60}
       paddingLeft="3.5"
@@ -52,7 +63,6 @@ interface MapCanvasProps {
   onLocate(): void;
 }
 
-/** The map with its controls. They stay clear of the bottom edge, where a native map has its credit. */
 export function MapCanvas({
   size,
   camera,
@@ -74,9 +84,15 @@ export function MapCanvas({
   const markers = hearts.map((heart) => ({
     ...heart,
     label: getHeartLabel(heart),
-    isSelected: heart.id === selectedId,
+    content: (
+      <HeartMarker
+        familyCount={heart.familyCount}
+        isOwn={heart.isOwn}
+        isSelected={heart.id === selectedId}
+      />
+    ),
   }));
-  const selectedMarker = markers.find((marker) => marker.isSelected);
+  const selectedHeart = hearts.find((heart) => heart.id === selectedId);
 
   return (
     <Column
@@ -95,7 +111,15 @@ export function MapCanvas({
         onCameraChange={onCameraChange}
         onMarkerPress={setSelectedId}
       />
-      <Column position="absolute" right="2" bottom={28} gap="1.5">
+      <Column
+        position="absolute"
+        {...size}
+        pointerEvents="none"
+        borderRadius="card"
+        borderWidth={1}
+        borderColor="border"
+      />
+      <Column position="absolute" right="2" bottom={BOTTOM_MARGIN} gap="1.5">
         <IconButton
           icon="plus"
           label={t('map.zoomIn')}
@@ -110,8 +134,12 @@ export function MapCanvas({
         />
         <IconButton icon="crosshairs-gps" label={t('map.locate')} onPress={onLocate} />
       </Column>
-      {selectedMarker && (
-        <HeartCallout heart={selectedMarker} onClose={() => setSelectedId(null)} />
+      {selectedHeart && (
+        <HeartCallout
+          heart={selectedHeart}
+          edge={selectedHeart.latitude > camera.latitude ? 'bottom' : 'top'}
+          onClose={() => setSelectedId(null)}
+        />
       )}
     </Column>
   );

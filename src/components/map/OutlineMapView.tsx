@@ -7,7 +7,6 @@ import { getViewPoint, type MapCamera, panCamera, zoomCamera } from '@/domain/ma
 import type { MapViewProps } from '@/services/types';
 
 import { CapitalLabels } from './CapitalLabels';
-import { HeartMarker } from './HeartMarker';
 import { JapanOutline } from './JapanOutline';
 
 const MARKER_STYLE = {
@@ -73,11 +72,7 @@ export function OutlineMapView({
                 { left: x, top: y, opacity: pressed ? 0.7 : 1 },
               ]}
             >
-              <HeartMarker
-                familyCount={marker.familyCount}
-                isOwn={marker.isOwn}
-                isSelected={marker.isSelected}
-              />
+              {marker.content}
             </Pressable>
           );
         })}

@@ -22,7 +22,7 @@ type HeartProperties = Pick<Heart, 'familyCount'>;
 export type HeartIndex = Supercluster<HeartProperties, HeartProperties>;
 
 /** In points. */
-const CLUSTER_RADIUS = 58;
+const CLUSTER_RADIUS = 48;
 const MIN_HEART_SIZE = 38;
 const MAX_HEART_SIZE = 60;
 
