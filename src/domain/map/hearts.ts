@@ -56,8 +56,8 @@ export function listHearts(index: HeartIndex, camera: MapCamera, size: Size): He
       longitude + longitudeDelta,
       latitude + latitudeDelta,
     ],
-    // A native map settles slightly below the requested level, which must not merge its hearts.
-    Math.floor(camera.zoom + 0.1),
+    // A native map or a small screen can end slightly below a level, and keeps its hearts.
+    Math.floor(camera.zoom + 0.25),
   );
   return features.map(({ geometry, properties }) => {
     const [longitude = 0, latitude = 0] = geometry.coordinates;
