@@ -3,6 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import type { AgeBand } from '@/domain/children/age';
 import { addCalendarDays, getLocalDate } from '@/domain/time/calendar';
 
+import { blockBackend } from '../browser/openApp';
 import { createSceneMember } from '../browser/sceneData';
 import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
 
@@ -12,12 +13,12 @@ const launch = { path: ROOM_PATH, login };
 
 function createParent(ageDays = 100) {
   const birthDate = addCalendarDays(getLocalDate(Date.now()), -ageDays);
-  return createSceneMember({ child: { name: 'Sora', birthDate, dueDate: null, sex: null } });
+  return createSceneMember({ child: { name: 'Sora', birthDate, sex: 'unset' } });
 }
 
 /** A member who has blocked every author of `roomId`. */
 async function createBlockingParent(roomId: AgeBand) {
-  const member = await createParent(570);
+  const member = await createParent();
   const firestore = getFirestore();
   const { docs } = await firestore.collection(`chatRooms/${roomId}/messages`).get();
   for (const message of docs.filter((document) => document.get('userId'))) {
@@ -80,7 +81,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'empty',
-    launch: async () => ({ path: '/chat/18-23', login: await createBlockingParent('18-23') }),
+    launch: async () => ({ path: '/chat/18-23', login: await createParent(570) }),
     prepare: ({ page, t }) => page.getByText(t('chat.emptyTitle')).waitFor(),
   },
   {
@@ -89,9 +90,19 @@ export const scenes: Scene[] = [
     isLoadingState: true,
     async prepare({ page, t }) {
       await page.getByText(t('chat.otherRooms')).waitFor();
-      await page.route('**/Listen/**', (route) => route.abort());
+      await blockBackend(page, 'stalled');
       await page.getByText(t('common.bands.3-5'), { exact: true }).last().click();
       await page.getByRole('progressbar').first().waitFor();
+    },
+  },
+  {
+    name: 'error',
+    launch: { path: '/parents', login },
+    async prepare({ page, t }) {
+      await page.getByText(t('chat.otherRooms')).waitFor();
+      await blockBackend(page);
+      await page.getByText(t('common.bands.3-5'), { exact: true }).last().click();
+      await page.getByText(t('common.loadErrorTitle')).last().waitFor();
     },
   },
   {
@@ -132,7 +143,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'delete',
-    launch: async () => ({ path: '/chat/9-11', login: await createParent(300) }),
+    launch: async () => ({ path: '/chat/6-8', login: await createParent(210) }),
     async prepare(context) {
       await submitMessage(context, 'Oops, wrong room!');
       await context.page.getByLabel(context.t('chat.ownOptions')).click();
@@ -143,7 +154,7 @@ export const scenes: Scene[] = [
   { name: 'block', launch, prepare: (context) => openOptions(context, context.t('chat.block')) },
   {
     name: 'blocked-members',
-    launch: async () => ({ path: '/chat/blocked', login: await createBlockingParent('18-23') }),
+    launch: async () => ({ path: '/chat/blocked', login: await createBlockingParent('24+') }),
     prepare: ({ page, t }) => page.getByText(t('chat.blocksMessage')).waitFor(),
   },
   {

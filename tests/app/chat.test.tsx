@@ -255,7 +255,7 @@ describe('moderation', () => {
     const { member } = await openApp();
 
     await openOptions(text);
-    await press(/^Report.?They/);
+    await press('Report');
     await press(/Spam or advertising/, 'radio');
     await press('Send report');
 
@@ -269,7 +269,7 @@ describe('moderation', () => {
     await press(/^3–5 months/);
 
     await openOptions(text);
-    await press(/^Block/);
+    await press('Hide all of their messages');
     await press('Block');
     await waitForText('Yuki is blocked');
     await waitForTextRemoval(text);

@@ -1,3 +1,4 @@
+import { needsNotice } from '@/domain/chat/notices';
 import { getRoomPath, listOwnRoomIds } from '@/domain/chat/rooms';
 import type { ChatMessage } from '@/domain/chat/schemas';
 import { buildTimeline, hasOverlap, mergePage } from '@/domain/chat/timeline';
@@ -83,6 +84,23 @@ describe('buildTimeline', () => {
       { message: messages[0], isFirstOfDay: true },
       { message: messages[2], isFirstOfDay: true },
     ]);
+  });
+});
+
+describe('needsNotice', () => {
+  const context = { uid: 'hana', blockedUserIds: ['ken'], pathname: '/chat/24%2B' };
+
+  it('is true for another member’s message in a room that is not on screen', () => {
+    expect(needsNotice(createMessage(1), context)).toBe(true);
+  });
+
+  it.each<[string, Partial<ChatMessage>]>([
+    ['the member’s own message', { userId: 'hana' }],
+    ['a blocked member’s message', { userId: 'ken' }],
+    ['a deleted message', { deleted: true }],
+    ['a message in the room on screen', { roomId: '24+' }],
+  ])('is false for %s', (_, fields) => {
+    expect(needsNotice(createMessage(1, fields), context)).toBe(false);
   });
 });
 

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/RuntimeProvider';
+import { needsNotice } from '@/domain/chat/notices';
 import { getRoomPath } from '@/domain/chat/rooms';
 import type { ChatMessage } from '@/domain/chat/schemas';
 import type { AgeBand } from '@/domain/children/age';
@@ -27,17 +28,21 @@ function RoomNotices({ uid, roomId, onNotice }: MemberNoticesProps & { roomId: A
   const { t } = useTranslation();
   const { firestore } = useServices().firebase;
   const pathname = usePathname();
-  const blocks = useBlocks(uid).data;
+  const blockedUserIds = useBlocks(uid).data?.map(({ blockedUserId }) => blockedUserId);
 
-  const handleMessage = useEffectEvent(({ userId, nickname, text, deleted }: ChatMessage) => {
-    const path = getRoomPath(roomId);
-    if (deleted || userId === uid || decodeURIComponent(pathname) === path) return;
-    if (!blocks || blocks.some(({ blockedUserId }) => blockedUserId === userId)) return;
+  const handleMessage = useEffectEvent((message: ChatMessage) => {
+    if (!blockedUserIds || !needsNotice(message, { uid, blockedUserIds, pathname })) return;
     const title = t('chat.noticeTitle', {
-      nickname: nickname ?? t('chat.formerMember'),
+      nickname: message.nickname,
       room: t(`common.bands.${roomId}`),
     });
-    onNotice({ category: 'chat', title, body: text, path, wasTapped: false });
+    onNotice({
+      category: 'chat',
+      title,
+      body: message.text,
+      path: getRoomPath(roomId),
+      wasTapped: false,
+    });
   });
 
   useEffect(

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, TextInput } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, TextInput } from 'react-native';
 
 import { Column, DiscardGuard, ErrorText, Icon, Row, Tappable, Text } from '@/components/ui';
 import { useLanguage } from '@/context/LanguageProvider';
@@ -26,9 +26,9 @@ const styles = StyleSheet.create({
     lineHeight: 22,
     outlineWidth: 0,
     outlineStyle: 'solid',
+    // A phone's input grows with its text by default.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
-  // A browser's textarea is two lines high by default.
-  empty: { maxHeight: CONTROL_SIZE },
   latin: { fontFamily: 'DMSans_400Regular' },
 });
 
@@ -102,7 +102,6 @@ export function Composer({ profile, roomId }: { profile: Profile; roomId: AgeBan
           onChangeText={composer.changeDraft}
           style={[
             styles.input,
-            draft === '' && styles.empty,
             language === 'en' && styles.latin,
             {
               color: colors.text,
