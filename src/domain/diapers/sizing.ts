@@ -45,7 +45,7 @@ export function isWeightOld({ measuredAt }: Weight, now: number): boolean {
 
 function sortDiapersByAge(products: Product[]): Product[] {
   return products
-    .filter(({ category }) => category === 'diaper')
+    .filter(({ category, isWithdrawn }) => category === 'diaper' && !isWithdrawn)
     .sort((first, second) => first.minAgeMonths - second.minAgeMonths);
 }
 

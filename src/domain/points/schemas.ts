@@ -15,6 +15,8 @@ export const productSchema = z.object({
   minWeightKg: z.number(),
   maxWeightKg: z.number(),
   minAgeMonths: z.int(),
+  /** A withdrawn product is not recommended, but its serials still earn points. */
+  isWithdrawn: z.boolean().optional(),
 });
 export type Product = z.infer<typeof productSchema>;
 

@@ -6,7 +6,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { HOUR_MS } from './durations';
 
-const JAPAN_UTC_OFFSET_MS = 9 * HOUR_MS;
+export const JAPAN_UTC_OFFSET_MS = 9 * HOUR_MS;
 
 export function getDateAtOffset(instant: number, utcOffsetMs: number): string {
   return new Date(instant + utcOffsetMs).toISOString().slice(0, 10);
