@@ -55,7 +55,7 @@ export function assertNoErrors(source: string, errors: string[]): void {
   if (errors.length > 0) throw createImportError(source, errors);
 }
 
-export function parseFields<Value>(schema: z.ZodType<Value>, fields: unknown) {
+export function parseFields<Schema extends z.ZodType>(schema: Schema, fields: unknown) {
   return schema.safeParse(fields, {
     error: (issue) => (issue.input === undefined ? 'is required' : undefined),
   });
