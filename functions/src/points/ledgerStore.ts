@@ -47,7 +47,7 @@ export function writeLedgerEntries(
   transaction: Transaction,
   now: number,
   profile: Profile,
-  optionalEntries: ((LedgerEntry & { details?: TxnDetails }) | null)[],
+  optionalEntries: ((LedgerEntry & { details?: TxnDetails; txnId?: string }) | null)[],
 ): number {
   const entries = optionalEntries.filter((entry) => entry !== null);
   if (entries.length === 0) return profile.pointBalance;
@@ -57,8 +57,11 @@ export function writeLedgerEntries(
     throw new Error(`uid=${profile.id} would have pointBalance=${pointBalance}`);
   transaction.update(firestore.doc(`users/${profile.id}`), { pointBalance });
 
-  entries.forEach(({ kind, delta, changedLots, details }, index) => {
-    transaction.create(firestore.collection('pointTxns').doc(), {
+  entries.forEach(({ kind, delta, changedLots, details, txnId }, index) => {
+    const txnRef = txnId
+      ? firestore.doc(`pointTxns/${txnId}`)
+      : firestore.collection('pointTxns').doc();
+    transaction.create(txnRef, {
       userId: profile.id,
       kind,
       delta,
