@@ -51,9 +51,16 @@ async function printMember(context: OperatorContext, member: Profile): Promise<v
 
 async function lookUpMember(context: OperatorContext, identifierText: string): Promise<void> {
   const identifier = parseArgument('identifier', identifierText, identifierSchema);
-  const members = await findMembers(context.getFirestore(), identifier);
-  if (members.length === 0) throw new OperatorError(`no member has identifier=${identifier}`);
-  for (const member of members) await printMember(context, member);
+  const { profiles, uncreditedRecords } = await findMembers(context.getFirestore(), identifier);
+  if (profiles.length === 0 && uncreditedRecords.length === 0) {
+    throw new OperatorError(`no member has identifier=${identifier}`);
+  }
+  for (const profile of profiles) await printMember(context, profile);
+  for (const { source, memberId, pointBalance } of uncreditedRecords) {
+    context.print(
+      `source=${source} memberId=${memberId} has not completed sign-up; its imported pointBalance=${pointBalance}`,
+    );
+  }
 }
 
 async function setBan(context: OperatorContext, uidText: string, isBanned: boolean): Promise<void> {

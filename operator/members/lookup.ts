@@ -1,8 +1,10 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { getLegacyRecordPath, legacyRecordSchema } from '../../functions/src/legacy/records';
 import { pointAdjustmentSchema } from '../../functions/src/points/adjustPoints';
 import { parseDocument, parseOptionalDocument } from '../../functions/src/shared/documents';
-import { type Profile, profileSchema } from '../../src/domain/accounts/schemas';
+import { profileSchema } from '../../src/domain/accounts/schemas';
+import { LEGACY_SOURCES } from '../../src/domain/legacy/schemas';
 import { pointTxnSchema } from '../../src/domain/points/schemas';
 import { documentIdSchema } from './documentId';
 
@@ -10,24 +12,35 @@ const MAX_MATCH_COUNT = 10;
 const RECENT_TXN_COUNT = 20;
 
 /** Accounts are never merged, so an e-mail address or a legacy member ID can match several. */
-export async function findMembers(firestore: Firestore, identifier: string): Promise<Profile[]> {
+export async function findMembers(firestore: Firestore, identifier: string) {
   const text = identifier.normalize('NFKC').trim();
-  const spellings = [...new Set([text, text.toLowerCase(), text.toUpperCase()])];
-  const [uidMatch, emailMatches, legacyMatches] = await Promise.all([
-    documentIdSchema.safeParse(text).success ? firestore.doc(`users/${text}`).get() : null,
-    firestore.collection('users').where('email', 'in', spellings).limit(MAX_MATCH_COUNT).get(),
+  const [emailMatches, recordSnapshots] = await Promise.all([
     firestore
       .collection('users')
-      .where('legacyMemberId', 'in', spellings)
+      .where('email', 'in', [text, text.toLowerCase()])
       .limit(MAX_MATCH_COUNT)
       .get(),
+    firestore.getAll(
+      ...LEGACY_SOURCES.map((source) => firestore.doc(getLegacyRecordPath(source, text))),
+    ),
   ]);
-  const members = [
-    ...(uidMatch?.exists ? [uidMatch] : []),
-    ...emailMatches.docs,
-    ...legacyMatches.docs,
-  ].map((snapshot) => parseDocument(profileSchema, snapshot));
-  return [...new Map(members.map((member) => [member.id, member])).values()];
+  const records = recordSnapshots.flatMap(
+    (snapshot) => parseOptionalDocument(legacyRecordSchema, snapshot) ?? [],
+  );
+  const uids = new Set([
+    ...(documentIdSchema.safeParse(text).success ? [text] : []),
+    ...emailMatches.docs.map(({ id }) => id),
+    ...records.flatMap(({ uid }) => uid ?? []),
+  ]);
+  const profileSnapshots = await Promise.all(
+    [...uids].map((uid) => firestore.doc(`users/${uid}`).get()),
+  );
+  return {
+    profiles: profileSnapshots.flatMap(
+      (snapshot) => parseOptionalDocument(profileSchema, snapshot) ?? [],
+    ),
+    uncreditedRecords: records.filter(({ isCredited }) => !isCredited),
+  };
 }
 
 /** The newest transactions, each with the `reason` that an operator gave, or null. */

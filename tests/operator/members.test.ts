@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { subMonths } from 'date-fns';
 
+import { getLegacyRecordPath } from '../../functions/src/legacy/records';
 import { getLotExpiryDate } from '../../src/domain/points/expiry';
 import { connectOperator } from '../support/operator';
 
@@ -11,6 +12,16 @@ const { runCommand, createProfile, readProfile, readPointBalance, readPointLots,
 
 const adjustPoints = (uid: string, points: string, reason = 'Ticket 4821') =>
   runCommand('members', 'adjust', uid, '--points', points, '--reason', reason);
+
+const createLegacyRecord = (memberId: string, uid: string | null) =>
+  operator.writeDocument(getLegacyRecordPath('program', memberId), {
+    source: 'program',
+    memberId,
+    passwordHash: 'hash',
+    pointBalance: 340,
+    uid,
+    isCredited: uid !== null,
+  });
 
 const getMonthsAgo = (monthCount: number) => subMonths(Date.now(), monthCount).getTime();
 
@@ -27,11 +38,19 @@ describe('members lookup', () => {
     expect((await runCommand('members', 'lookup', 'Hana@Example.com')).output).toContain(uid);
   });
 
-  it('finds a member by legacy member ID', async () => {
+  it('finds a member by a legacy member ID in another case and width', async () => {
     const uid = await createProfile();
-    await operator.updateDocument(`users/${uid}`, { legacyMemberId: '00123456' });
+    await createLegacyRecord('Ab0012', uid);
 
-    expect((await runCommand('members', 'lookup', '００１２３４５６')).output).toContain(uid);
+    expect((await runCommand('members', 'lookup', 'ａＢ００１２')).output).toContain(uid);
+  });
+
+  it('shows the imported balance of a legacy member who has not signed in', async () => {
+    await createLegacyRecord('P0099', null);
+
+    expect((await runCommand('members', 'lookup', 'P0099')).output).toBe(
+      'source=program memberId=P0099 has not completed sign-up; its imported pointBalance=340\n',
+    );
   });
 
   it('shows every member who has the e-mail address', async () => {
