@@ -1,13 +1,62 @@
-import { FieldValue, Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
+import { profileSchema, type Profile } from '../../../src/domain/accounts/schemas';
 import { createExpiryEntry, createRefundEntry } from '../../../src/domain/points/ledger';
 import { pointLotSchema } from '../../../src/domain/points/schemas';
-import { orderSchema, type CancelOrderRequest } from '../../../src/domain/rewards/schemas';
+import {
+  orderSchema,
+  type CancelOrderRequest,
+  type Order,
+} from '../../../src/domain/rewards/schemas';
 import { getJapanDate } from '../../../src/domain/time/calendar';
 import { writeLedgerEntries } from '../points/ledgerStore';
 import { parseDocument, parseOptionalDocument, requireProfile } from '../shared/documents';
 import { Refusal } from '../shared/refusal';
 import { runTransaction } from '../shared/transaction';
+
+/** Returns the new balance. */
+async function refundOrder(
+  firestore: Firestore,
+  transaction: Transaction,
+  now: number,
+  { id: orderId, lotSpends, prizeTitle, prizeTitleJa }: Order,
+  profile: Profile,
+): Promise<number> {
+  const lotSnapshots = await Promise.all(
+    lotSpends.map(({ lotId }) => transaction.get(firestore.doc(`pointLots/${lotId}`))),
+  );
+  const lots = lotSnapshots.map((snapshot) => parseDocument(pointLotSchema, snapshot));
+  const refundEntry = createRefundEntry(lots, lotSpends);
+  return writeLedgerEntries(firestore, transaction, now, profile, [
+    { ...refundEntry, details: { orderId, prizeTitle, prizeTitleJa } },
+    createExpiryEntry(refundEntry.changedLots, getJapanDate(now)),
+  ]);
+}
+
+/** Returns the balance after a refund, or null if there was none to make. */
+async function cancelOrder(
+  firestore: Firestore,
+  transaction: Transaction,
+  now: number,
+  order: Order,
+  profile: Profile | null,
+): Promise<number | null> {
+  if (order.state === 'cancelled') return null;
+  if (order.state !== 'placed') {
+    throw new Refusal('orderNotCancellable', `orderId=${order.id} has state=${order.state}`);
+  }
+
+  const prizeSnapshot = await transaction.get(firestore.doc(`prizes/${order.prizeId}`));
+  const pointBalance = profile && (await refundOrder(firestore, transaction, now, order, profile));
+  transaction.update(firestore.doc(`orders/${order.id}`), {
+    state: 'cancelled',
+    updatedAt: Timestamp.fromMillis(now),
+  });
+  if (prizeSnapshot.exists) {
+    transaction.update(prizeSnapshot.ref, { stock: FieldValue.increment(1) });
+  }
+  return pointBalance;
+}
 
 /** Refunds a placed order and restores its stock. Changes nothing if it is already cancelled. */
 export function handleCancelOrder(
@@ -16,38 +65,34 @@ export function handleCancelOrder(
   uid: string,
   { orderId }: CancelOrderRequest,
 ): Promise<{ pointBalance: number }> {
-  const orderRef = firestore.doc(`orders/${orderId}`);
-
   return runTransaction(firestore, async (transaction) => {
     const [profileSnapshot, orderSnapshot] = await transaction.getAll(
       firestore.doc(`users/${uid}`),
-      orderRef,
+      firestore.doc(`orders/${orderId}`),
     );
     const profile = requireProfile(profileSnapshot);
     const order = parseOptionalDocument(orderSchema, orderSnapshot);
     if (order?.userId !== uid) {
       throw new Refusal('orderNotFound', `uid=${uid} has no orderId=${orderId}`);
     }
-    if (order.state === 'cancelled') return { pointBalance: profile.pointBalance };
-    if (order.state !== 'placed') {
-      throw new Refusal('orderNotCancellable', `orderId=${orderId} has state=${order.state}`);
-    }
+    const newBalance = await cancelOrder(firestore, transaction, now, order, profile);
+    return { pointBalance: newBalance ?? profile.pointBalance };
+  });
+}
 
-    const [prizeSnapshot, ...lotSnapshots] = await transaction.getAll(
-      firestore.doc(`prizes/${order.prizeId}`),
-      ...order.lotSpends.map(({ lotId }) => firestore.doc(`pointLots/${lotId}`)),
-    );
-    const lots = lotSnapshots.map((snapshot) => parseDocument(pointLotSchema, snapshot));
-    const refundEntry = createRefundEntry(lots, order.lotSpends);
-    const { prizeTitle, prizeTitleJa } = order;
-    const pointBalance = writeLedgerEntries(firestore, transaction, now, profile, [
-      { ...refundEntry, details: { orderId, prizeTitle, prizeTitleJa } },
-      createExpiryEntry(refundEntry.changedLots, getJapanDate(now)),
-    ]);
-    transaction.update(orderRef, { state: 'cancelled', updatedAt: Timestamp.fromMillis(now) });
-    if (prizeSnapshot?.exists) {
-      transaction.update(prizeSnapshot.ref, { stock: FieldValue.increment(1) });
-    }
-    return { pointBalance };
+/** Cancels any member's order. `pointBalance` is null for a deleted account, which gets no refund. */
+export function handleOperatorCancelOrder(
+  firestore: Firestore,
+  now: number,
+  orderId: string,
+): Promise<{ pointBalance: number | null }> {
+  return runTransaction(firestore, async (transaction) => {
+    const orderSnapshot = await transaction.get(firestore.doc(`orders/${orderId}`));
+    const order = parseOptionalDocument(orderSchema, orderSnapshot);
+    if (!order) throw new Refusal('orderNotFound', `orderId=${orderId} is not found`);
+    const profileSnapshot = await transaction.get(firestore.doc(`users/${order.userId}`));
+    const profile = parseOptionalDocument(profileSchema, profileSnapshot);
+    const newBalance = await cancelOrder(firestore, transaction, now, order, profile);
+    return { pointBalance: newBalance ?? profile?.pointBalance ?? null };
   });
 }
