@@ -1,8 +1,8 @@
 rules_version = '2';
 
 // Whatever is not allowed here is denied. In particular, no client can read or write serials,
-// registrationCounters, accountDeletions, chatReviews, mapPresence or mapTallies. Cloud Functions
-// bypass these rules.
+// registrationCounters, accountDeletions, chatReviews, mapPresence, mapTallies, legacyMembers or
+// legacyAttempts. Cloud Functions bypass these rules.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isUser(uid) {

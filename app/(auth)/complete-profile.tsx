@@ -3,20 +3,42 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuthIntro } from '@/components/auth/AuthIntro';
+import { CarriedOverBalance } from '@/components/auth/CarriedOverBalance';
 import { CompleteProfileForm } from '@/components/auth/CompleteProfileForm';
 import { Column, FormBody, Screen } from '@/components/ui';
-import { useIsProfileMissing, useUid } from '@/hooks/auth/useSession';
+import {
+  useIsLegacySignUp,
+  useIsProfileMissing,
+  useProfile,
+  useUid,
+} from '@/hooks/auth/useSession';
 
 export default function CompleteProfileScreen() {
   const { t } = useTranslation();
   const uid = useUid();
   const isProfileMissing = useIsProfileMissing();
+  const profile = useProfile();
+  const isLegacySignUp = useIsLegacySignUp();
+  // A legacy member stays until the profile arrives, and then to see a balance above 0.
+  const showsBalance = isLegacySignUp && uid !== null && profile?.pointBalance !== 0;
+  const isFinished = !isProfileMissing && !showsBalance;
 
   useFocusEffect(
     useCallback(() => {
-      if (!isProfileMissing) router.dismissTo('/');
-    }, [isProfileMissing]),
+      if (isFinished) router.dismissTo('/');
+    }, [isFinished]),
   );
+
+  if (showsBalance && profile) {
+    return (
+      // The key discards the form's scroll offset.
+      <Screen key="balance" header={<Column height={16} />}>
+        <FormBody>
+          <CarriedOverBalance profile={profile} onDone={() => router.dismissTo('/')} />
+        </FormBody>
+      </Screen>
+    );
+  }
 
   return (
     <Screen header={<Column height={16} />}>
@@ -24,7 +46,7 @@ export default function CompleteProfileScreen() {
         <AuthIntro
           portraitSize={104}
           title={t('auth.completeTitle')}
-          message={t('auth.completeMessage')}
+          message={t(isLegacySignUp ? 'auth.legacyCompleteMessage' : 'auth.completeMessage')}
         />
         {uid && <CompleteProfileForm uid={uid} />}
       </FormBody>

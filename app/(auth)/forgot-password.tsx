@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuthIntro } from '@/components/auth/AuthIntro';
+import { LegacyPasswordHelp } from '@/components/auth/LegacyPasswordHelp';
 import { PasswordResetForm } from '@/components/auth/PasswordResetForm';
 import { goBack } from '@/components/navigation/goBack';
 import { EmptyState, FormBody, Screen, StackHeader } from '@/components/ui';
@@ -23,10 +24,12 @@ export default function ForgotPasswordScreen() {
           <>
             <AuthIntro
               pose="puzzled"
+              portraitSize={104}
               title={t('auth.forgotPassword')}
               message={t('auth.resetMessage')}
             />
             <PasswordResetForm onSent={setSentToEmail} />
+            <LegacyPasswordHelp />
           </>
         )}
       </FormBody>

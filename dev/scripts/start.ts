@@ -7,7 +7,7 @@ import { toString as renderQrCode } from 'qrcode';
 
 import { DEV_PORTS, PROJECT_ID } from '../emulatorConfig';
 import { seedEmulators } from '../seed';
-import { TEST_LOGINS, TEST_PASSWORD } from '../seed/samples';
+import { LEGACY_TEST_LOGINS, TEST_LOGINS, TEST_PASSWORD } from '../seed/samples';
 import { startEmulators, warmCallables } from './emulators';
 import {
   DEV_DIRECTORY,
@@ -76,6 +76,13 @@ runScript(async () => {
     printSection(
       `Test logins (password: ${TEST_PASSWORD})`,
       TEST_LOGINS.map(({ email, description }) => `${email.padEnd(28)}${description}`),
+    );
+    printSection(
+      'Legacy logins (same password)',
+      LEGACY_TEST_LOGINS.map(
+        ({ source, memberId, pointBalance }) =>
+          `${memberId.padEnd(28)}${source} member, ${pointBalance} points to carry over`,
+      ),
     );
     printSection(
       'Unused serials',

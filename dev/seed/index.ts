@@ -7,6 +7,7 @@ import { PROJECT_ID } from '../emulatorConfig';
 import { seedChat } from './chat';
 import { seedContent } from './content';
 import { seedDiapers } from './diapers';
+import { seedLegacyMembers } from './legacy';
 import { seedLogs } from './logs';
 import { seedMap } from './map';
 import { createMemberSeeder } from './members';
@@ -23,6 +24,7 @@ const AREA_SEEDERS: Record<string, AreaSeeder> = {
   serials: seedSerials,
   members: createMemberSeeder(['hana', 'zero', 'fifty', 'hundred']),
   twins: createMemberSeeder(['twins']),
+  legacy: seedLegacyMembers,
   logs: seedLogs,
   diapers: seedDiapers,
   content: seedContent,

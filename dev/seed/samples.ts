@@ -22,6 +22,11 @@ export const TEST_LOGINS: TestLogin[] = [
   { key: 'twins', email: 'twins@example.com', description: '60 points, twins with logs' },
 ];
 
+export const LEGACY_TEST_LOGINS = [
+  { source: 'program', memberId: 'DK100234', pointBalance: 1280 },
+  { source: 'partner', memberId: 'partner@example.com', pointBalance: 450 },
+] as const;
+
 export interface SampleSerial {
   code: string;
   /** The state right after seeding. An `unknown` serial has a valid check digit and no document. */

@@ -11,6 +11,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
 
 import { completeSignUpRequestSchema } from '../../src/domain/accounts/schemas';
+import { signInLegacyMemberRequestSchema } from '../../src/domain/legacy/schemas';
 import { registerSerialRequestSchema } from '../../src/domain/points/schemas';
 import { FUNCTIONS_REGION } from '../../src/domain/region';
 import {
@@ -23,18 +24,23 @@ import { handleDeleteAccount, handleResumeDeletions } from './accounts/deleteAcc
 import { handleReportCreated, reportSchema } from './chat/reports';
 import { handlePurgeChild } from './children/purgeChild';
 import { handleSyncPublication } from './content/syncPublication';
+import { handleSignInLegacyMember } from './legacy/signInLegacyMember';
 import { handleReconcilePresence, handleReviewPresence } from './map/reconcilePresence';
 import { handleUpdatePresence, updatePresenceRequestSchema } from './map/updatePresence';
 import { handleExpirePoints } from './points/expirePoints';
 import { handleRegisterSerial } from './points/registerSerial';
 import { handleCancelOrder } from './rewards/cancelOrder';
 import { handlePlaceOrder } from './rewards/placeOrder';
-import { createMemberCallable } from './shared/callable';
+import { createGuestCallable, createMemberCallable } from './shared/callable';
 import { parseDocument } from './shared/documents';
 
 initializeApp();
 setGlobalOptions({ region: FUNCTIONS_REGION });
 
+export const signInLegacyMember = createGuestCallable(
+  signInLegacyMemberRequestSchema,
+  (firestore, now, request) => handleSignInLegacyMember(firestore, getAuth(), now, request),
+);
 export const completeSignUp = createMemberCallable(
   completeSignUpRequestSchema,
   (firestore, now, uid, request, { email = '' }) =>

@@ -6,6 +6,8 @@ export const refusalReasonSchema = z.enum([
   'recentSignInRequired',
   'profileMissing',
   'accountDeleted',
+  'invalidCredentials',
+  'tooManyAttempts',
   'invalidRequest',
   'contention',
   'serialMalformed',

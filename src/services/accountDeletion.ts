@@ -13,6 +13,7 @@ import { isSignInRecent } from '@/domain/accounts/recentSignIn';
 
 import { callFunction } from './callables';
 import { AppError } from './failures';
+import { signInLegacyMember } from './legacySignIn';
 import type { Runtime } from './runtime';
 import { applyNetworkTimeout } from './timeout';
 import type { Services } from './types';
@@ -59,7 +60,18 @@ export async function hasRecentSignIn(services: Services): Promise<boolean> {
 }
 
 /** Renews the ID token's `auth_time`. */
-export async function reauthenticate(services: Services, password: string): Promise<void> {
+export async function reauthenticate(
+  { services, session }: Runtime,
+  password: string,
+): Promise<void> {
+  const { profile } = session.store.getState();
+  if (profile?.legacyMemberId) {
+    return signInLegacyMember(services, {
+      memberId: profile.legacyMemberId,
+      password,
+      expectedUid: profile.id,
+    });
+  }
   const request = requireUser(services).then((user) =>
     reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email ?? '', password)),
   );

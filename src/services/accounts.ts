@@ -10,15 +10,29 @@ import type { CompleteSignUpRequest, Credentials } from '@/domain/accounts/schem
 
 import { callFunction } from './callables';
 import { getFailureReason } from './failures';
+import { signInLegacyMember } from './legacySignIn';
 import type { Runtime } from './runtime';
 import { applyNetworkTimeout } from './timeout';
 import type { Services } from './types';
 
-export async function signIn(
+async function signInWithEmail(
   { firebase, clock }: Services,
   { loginId, password }: Credentials,
 ): Promise<void> {
   await applyNetworkTimeout(clock, signInWithEmailAndPassword(firebase.auth, loginId, password));
+}
+
+/** The partner service's IDs can be e-mail addresses, so Firebase's refusal is not final. */
+export async function signIn(services: Services, credentials: Credentials): Promise<void> {
+  const { loginId, password } = credentials;
+  if (loginId.includes('@')) {
+    try {
+      return await signInWithEmail(services, credentials);
+    } catch (error) {
+      if (getFailureReason(error) !== 'invalidCredentials') throw error;
+    }
+  }
+  await signInLegacyMember(services, { memberId: loginId, password });
 }
 
 /** Creates the Auth user. Repeating it after a lost response signs in to that same user. */
@@ -35,7 +49,9 @@ export async function createLogin(
     );
   } catch (error) {
     if (getFailureReason(error) !== 'emailInUse') throw error;
-    await signIn(services, { loginId: email, password }).catch(() => Promise.reject(error));
+    await signInWithEmail(services, { loginId: email, password }).catch(() =>
+      Promise.reject(error),
+    );
   }
 }
 

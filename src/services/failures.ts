@@ -8,9 +8,7 @@ import { type RefusalReason, refusalReasonSchema } from '@/domain/refusals';
 export type FailureReason =
   | RefusalReason
   | 'offline'
-  | 'invalidCredentials'
   | 'emailInUse'
-  | 'tooManyAttempts'
   | 'qrNotRecognized'
   | 'numberNotRecognized'
   | 'storageFailed'

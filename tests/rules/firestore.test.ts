@@ -18,6 +18,8 @@ const SERVER_COLLECTIONS = [
   'serials',
   'registrationCounters',
   'accountDeletions',
+  'legacyMembers',
+  'legacyAttempts',
   'undeclaredCollection',
 ];
 const ALL_COLLECTIONS = [

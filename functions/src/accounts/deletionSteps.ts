@@ -1,6 +1,7 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import { anonymizeChatData } from '../chat/anonymize';
+import { unlinkLegacyRecord } from '../legacy/links';
 import { removePresence } from '../map/reconcilePresence';
 import { deleteDocuments, WRITE_PAGE_SIZE, writeInPages } from '../shared/documents';
 
@@ -18,6 +19,7 @@ function anonymizeSerials(firstPageQuery: Query): Promise<void> {
 export const DELETION_STEPS: DeletionStep[] = [
   removePresence,
   anonymizeChatData,
+  unlinkLegacyRecord,
   (firestore, uid) =>
     deleteDocuments(
       firestore.collection('children').where('userId', '==', uid).limit(WRITE_PAGE_SIZE),

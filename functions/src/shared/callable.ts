@@ -13,6 +13,22 @@ type MemberHandler<Request, Response> = (
   token: DecodedIdToken,
 ) => Promise<Response>;
 
+function parseRequest<Request>(requestSchema: z.ZodType<Request>, data: unknown): Request {
+  const request = requestSchema.safeParse(data);
+  if (!request.success) throw new Refusal('invalidRequest', z.prettifyError(request.error));
+  return request.data;
+}
+
+/** A callable that needs no sign-in and hands the validated payload to `handleRequest`. */
+export function createGuestCallable<Request, Response>(
+  requestSchema: z.ZodType<Request>,
+  handleRequest: (firestore: Firestore, now: number, request: Request) => Promise<Response>,
+) {
+  return onCall<unknown>(({ data }) =>
+    handleRequest(getFirestore(), Date.now(), parseRequest(requestSchema, data)),
+  );
+}
+
 /** A callable that requires sign-in and hands the validated payload to `handleRequest`. */
 export function createMemberCallable<Request, Response>(
   requestSchema: z.ZodType<Request>,
@@ -21,8 +37,7 @@ export function createMemberCallable<Request, Response>(
 ) {
   return onCall<unknown>(options, ({ auth, data }) => {
     if (!auth) throw new Refusal('signInRequired', 'request.auth is missing');
-    const request = requestSchema.safeParse(data);
-    if (!request.success) throw new Refusal('invalidRequest', z.prettifyError(request.error));
-    return handleRequest(getFirestore(), Date.now(), auth.uid, request.data, auth.token);
+    const request = parseRequest(requestSchema, data);
+    return handleRequest(getFirestore(), Date.now(), auth.uid, request, auth.token);
   });
 }

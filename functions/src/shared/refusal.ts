@@ -7,6 +7,8 @@ const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
   recentSignInRequired: 'failed-precondition',
   profileMissing: 'failed-precondition',
   accountDeleted: 'failed-precondition',
+  invalidCredentials: 'permission-denied',
+  tooManyAttempts: 'resource-exhausted',
   invalidRequest: 'invalid-argument',
   contention: 'aborted',
   serialMalformed: 'invalid-argument',

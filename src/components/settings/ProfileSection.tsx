@@ -11,13 +11,15 @@ function ProfileRow({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const prefectureNames: Record<string, string> = t('prefectures', { returnObjects: true });
+  const { email, legacyMemberId } = profile;
+  const loginText = legacyMemberId ? t('settings.memberId', { memberId: legacyMemberId }) : email;
   const secondLine = isOnline ? prefectureNames[profile.prefecture] : t('settings.connectToChange');
 
   return (
     <ListRow
       leading={<IconBadge name="account-outline" tone="primary" />}
       title={profile.nickname}
-      detail={[profile.email, secondLine].filter(Boolean).join('\n')}
+      detail={[loginText, secondLine].filter(Boolean).join('\n')}
       onPress={isOnline ? () => router.navigate('/account/profile') : undefined}
     />
   );

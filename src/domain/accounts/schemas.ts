@@ -59,7 +59,9 @@ export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 /** `users/{uid}` */
 export const profileSchema = z.object({
   id: z.string(),
+  /** Empty for a legacy member. */
   email: z.string(),
+  legacyMemberId: z.string().nullable().default(null),
   nickname: z.string(),
   prefecture: z.string(),
   pointBalance: z.int().nonnegative(),

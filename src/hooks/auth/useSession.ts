@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/context/RuntimeProvider';
 import type { Profile } from '@/domain/accounts/schemas';
+import { isLegacyUser } from '@/services/legacySignIn';
 
 /** Null for a guest. */
 export function useUid(): string | null {
@@ -19,4 +21,12 @@ export function usePointBalance(): number | null {
 
 export function useIsProfileMissing(): boolean {
   return useStore(useRuntime().session.store, (state) => state.isProfileMissing);
+}
+
+/** Whether the component was mounted for a legacy member who had no profile yet. */
+export function useIsLegacySignUp(): boolean {
+  const { auth } = useRuntime().services.firebase;
+  const isProfileMissing = useIsProfileMissing();
+  const [isLegacySignUp] = useState(isProfileMissing && isLegacyUser(auth.currentUser));
+  return isLegacySignUp;
 }

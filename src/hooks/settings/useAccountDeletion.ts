@@ -36,7 +36,7 @@ export function useAccountDeletion(uid: string) {
 
   const deletion = useAction(
     async (password: string | null) => {
-      if (password !== null) await reauthenticate(runtime.services, password);
+      if (password !== null) await reauthenticate(runtime, password);
       await deleteAccount(runtime, uid);
     },
     {
