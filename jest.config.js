@@ -43,7 +43,7 @@ function createAppProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    ...['unit', 'rules', 'functions', 'browser'].map(createNodeProject),
+    ...['unit', 'rules', 'functions', 'operator', 'browser'].map(createNodeProject),
     ...['ios', 'android'].map(createAppProject),
   ],
 };

@@ -119,7 +119,7 @@ export const CONVERSATIONS: Conversation[] = [
       ],
       ['hana mama', 'Keeping the same order every evening helped a little: bath, feed, one song.'],
       ['ゆず', 'みなさん本当におつかれさまです。いまも抱っこでゆらゆら中です'],
-      ['Emily', 'Thank you. It helps just to know it isn’t only us 💛'],
+      ['Emily', 'Thank you. It helps just to know it isn’t only us.'],
     ],
   },
   {

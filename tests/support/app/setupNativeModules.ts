@@ -1,6 +1,15 @@
 import { XMLHttpRequest } from './firestoreTransport';
 
-Object.assign(globalThis, { XMLHttpRequest });
+const nodeFetch = globalThis.fetch;
+
+/** Loading the app blocks the thread for seconds, in which an emulator closes its idle sockets. */
+function fetchWithoutKeepAlive(input: RequestInfo, init?: RequestInit) {
+  const headers = new Headers(init?.headers);
+  headers.set('Connection', 'close');
+  return nodeFetch(input, { ...init, headers });
+}
+
+Object.assign(globalThis, { XMLHttpRequest, fetch: fetchWithoutKeepAlive });
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
