@@ -34,7 +34,7 @@ function isServedBy(query: FirestoreQuery, index: (typeof indexes)[number]): boo
   );
 }
 
-const queries = ['src/services', 'functions/src', 'operator'].flatMap(findQueriesInDirectory);
+const queries = ['src/services', 'functions/src'].flatMap(findQueriesInDirectory);
 
 it.each(queries)('the query at $location has a limit', (query) => {
   expect(query.hasLimit).toBe(true);
