@@ -73,8 +73,7 @@ runScript(async () => {
   await seedEmulators();
   process.env.TZ = await readLogTimeZone();
   const scenes = (await Promise.all(areas.map(loadScenes))).flat();
-  const appUrl =
-    options['app-url'] ?? (await serveWebBuild(`screenshots-${options.only ?? 'all'}`));
+  const appUrl = options['app-url'] ?? (await serveWebBuild('screenshots'));
   const browser = await launchBrowser();
   addCleanupTask(() => browser.close());
 

@@ -2,8 +2,8 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
-import { en } from '@/locales/en';
-import { ja } from '@/locales/ja';
+import en from '@/locales/en.json';
+import ja from '@/locales/ja.json';
 
 export type Language = 'en' | 'ja';
 

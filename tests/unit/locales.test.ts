@@ -1,5 +1,5 @@
-import { en } from '@/locales/en';
-import { ja } from '@/locales/ja';
+import en from '@/locales/en.json';
+import ja from '@/locales/ja.json';
 
 /** Pairs each dotted key, such as `scan.modes.camera`, with its text. */
 function listTexts(value: unknown, path: string[] = []): [string, string][] {

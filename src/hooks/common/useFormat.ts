@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/context/LanguageProvider';
 import { getLocalDayStart } from '@/domain/time/calendar';
-import type { en } from '@/locales/en';
+import type en from '@/locales/en.json';
 
 const DATE_LOCALES = { en: enUS, ja };
 

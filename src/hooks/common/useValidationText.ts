@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { en } from '@/locales/en';
+import en from '@/locales/en.json';
 
 function isValidationKey(message: string): message is keyof typeof en.validation {
   return message in en.validation;
