@@ -61,7 +61,7 @@ export async function completeSignUp(
 ): Promise<void> {
   await callFunction(services, 'completeSignUp', request, z.unknown());
   await care.pullChildren();
-  session.markProfileCreated();
+  await session.loadCreatedProfile();
   // Home is mounted below the form, and loaded the member's data before the profile existed.
   void queryClient.invalidateQueries({ queryKey: [session.store.getState().uid] });
 }

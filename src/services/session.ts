@@ -1,5 +1,5 @@
 import { onAuthStateChanged, signOut } from 'firebase/auth';
-import { doc, type DocumentSnapshot, onSnapshot } from 'firebase/firestore';
+import { doc, type DocumentSnapshot, onSnapshot, runTransaction } from 'firebase/firestore';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
@@ -14,6 +14,7 @@ import {
   readStoredValue,
   writeStoredValue,
 } from './storage';
+import { applyNetworkTimeout } from './timeout';
 import type { Services } from './types';
 
 const STORAGE_KEY = getStorageKey(DEVICE_OWNER, 'session');
@@ -38,13 +39,16 @@ export interface SessionState {
  * Who is signed in, with the live profile. The last known state is restored from storage first,
  * because Firebase Auth needs up to 30 seconds to restore its user on a stalled network.
  */
-export function createSession({ firebase, storage }: Services) {
+export function createSession({ firebase, storage, clock }: Services) {
   const store = createStore<SessionState>(() => ({
     uid: null,
     profile: null,
     isProfileMissing: false,
     isAccountDeleted: false,
   }));
+
+  /** From a sign-up until the listener has seen the new profile. Its "missing" is stale then. */
+  let isListenerBehind = false;
 
   async function restore(): Promise<void> {
     const stored = await readStoredValue(storage, STORAGE_KEY, storedSessionSchema);
@@ -83,16 +87,25 @@ export function createSession({ firebase, storage }: Services) {
   function applyUid(uid: string | null): void {
     const previousUid = store.getState().uid;
     if (uid === previousUid) return;
+    isListenerBehind = false;
     update({ uid, profile: null, isProfileMissing: false, isAccountDeleted: false });
     // Auth ends a session after a deletion and after a password reset alike, so the outbox stays.
     if (previousUid) removeStoredData(previousUid, { keepsOutbox: true }).catch(ignoreCacheFailure);
   }
 
-  function applyProfileSnapshot(snapshot: DocumentSnapshot): void {
-    if (snapshot.metadata.fromCache || snapshot.id !== store.getState().uid) return;
-    if (!snapshot.exists()) return void handleMissingProfile(snapshot.id).catch(ignoreCacheFailure);
+  function applyProfile(snapshot: DocumentSnapshot): void {
     const profile = profileSchema.safeParse({ ...snapshot.data(), id: snapshot.id }).data;
     if (profile) update({ profile, isProfileMissing: false });
+  }
+
+  function applyProfileSnapshot(snapshot: DocumentSnapshot): void {
+    if (snapshot.metadata.fromCache || snapshot.id !== store.getState().uid) return;
+    if (snapshot.exists()) {
+      isListenerBehind = false;
+      applyProfile(snapshot);
+    } else if (!isListenerBehind) {
+      handleMissingProfile(snapshot.id).catch(ignoreCacheFailure);
+    }
   }
 
   function start(): () => void {
@@ -115,10 +128,21 @@ export function createSession({ firebase, storage }: Services) {
     };
   }
 
-  /** Call after `completeSignUp`, whose profile reaches the listener a moment later. */
-  function markProfileCreated(): void {
+  /** Call after `completeSignUp`, so that Home has the profile before the listener reports it. */
+  async function loadCreatedProfile(): Promise<void> {
+    const { uid, profile } = store.getState();
+    if (uid === null || profile) return;
+    isListenerBehind = true;
+    // A plain read would share the listener's stale result.
+    const reference = doc(firebase.firestore, 'users', uid);
+    const read = runTransaction(firebase.firestore, (transaction) => transaction.get(reference), {
+      maxAttempts: 1,
+    });
+    // After a failed read, the listener delivers the profile later.
+    const snapshot = await applyNetworkTimeout(clock, read).catch(() => null);
+    if (snapshot && isListenerBehind) applyProfile(snapshot);
     store.setState({ isProfileMissing: false });
   }
 
-  return { store, restore, start, markProfileCreated, removeStoredData, endAfterDeletion };
+  return { store, restore, start, loadCreatedProfile, removeStoredData, endAfterDeletion };
 }
