@@ -6,7 +6,7 @@ import { LEGACY_SOURCES, legacyMemberIdSchema } from '../../src/domain/legacy/sc
 import { addCommand, type OperatorContext } from '../context';
 import { createChoiceCell, integerCell } from '../tables/cells';
 import { addImportOptions, writeInBatches } from '../tables/importCommand';
-import { assertNoErrors, type ImportOptions, readTable } from '../tables/readTable';
+import { type ImportOptions, readTable } from '../tables/readTable';
 
 const MAX_POINT_BALANCE = 1_000_000;
 
@@ -16,13 +16,10 @@ const SCIENTIFIC_NOTATION_PATTERN = /^\d(\.\d+)?E\+\d+$/i;
 
 const rowSchema = z.object({
   source: createChoiceCell(LEGACY_SOURCES),
-  memberId: legacyMemberIdSchema
-    .refine(
-      (text) => !SCIENTIFIC_NOTATION_PATTERN.test(text),
-      'was rounded by a spreadsheet. Format the column as text',
-    )
-    // An ID is unique only within its source. readTable takes each object as a distinct key.
-    .transform((text) => ({ text })),
+  memberId: legacyMemberIdSchema.refine(
+    (text) => !SCIENTIFIC_NOTATION_PATTERN.test(text),
+    'was rounded by a spreadsheet. Format the column as text',
+  ),
   // The message omits the value, which could be a plaintext password.
   passwordHash: z
     .string()
@@ -31,20 +28,13 @@ const rowSchema = z.object({
 });
 
 async function readMembers(filePath: string, encoding: string): Promise<ImportedLegacyMember[]> {
-  const rows = await readTable(filePath, encoding, { schema: rowSchema, keyColumn: 'memberId' });
-  const rowNumbersByPath = new Map<string, number>();
-  const errors: string[] = [];
-  for (const { rowNumber, value } of rows) {
-    const path = getLegacyRecordPath(value.source, value.memberId.text);
-    const firstRowNumber = rowNumbersByPath.get(path);
-    if (firstRowNumber) {
-      errors.push(`row ${rowNumber}, column memberId: repeats row ${firstRowNumber}`);
-    } else {
-      rowNumbersByPath.set(path, rowNumber);
-    }
-  }
-  assertNoErrors(filePath, errors);
-  return rows.map(({ value }) => ({ ...value, memberId: value.memberId.text }));
+  const rows = await readTable(filePath, encoding, {
+    schema: rowSchema,
+    keyColumn: 'memberId',
+    // An ID is unique only within its source.
+    getKey: ({ source, memberId }) => getLegacyRecordPath(source, memberId),
+  });
+  return rows.map(({ value }) => value);
 }
 
 async function importMembers(context: OperatorContext, filePath: string, options: ImportOptions) {

@@ -86,6 +86,8 @@ export interface TableFormat<Schema extends z.ZodObject> {
   schema: Schema;
   /** The column that identifies a row. Its values must be distinct. */
   keyColumn: keyof z.output<Schema> & string;
+  /** What must be distinct instead, where the key column alone may repeat. */
+  getKey?(value: z.output<Schema>): string;
   /** Accepts further columns, as a file that the CLI exported has. Otherwise one is taken as a typo. */
   allowsOtherColumns?: boolean;
 }
@@ -151,7 +153,7 @@ export async function readTable<Schema extends z.ZodObject>(
       }
       continue;
     }
-    const key = result.data[keyColumn];
+    const key = format.getKey?.(result.data) ?? result.data[keyColumn];
     const firstRowNumber = rowNumbersByKey.get(key);
     if (firstRowNumber)
       errors.push(`row ${rowNumber}, column ${keyColumn}: repeats row ${firstRowNumber}`);
