@@ -4,7 +4,11 @@ import { createTamagui } from 'tamagui';
 import { darkColors, lightColors } from './colors';
 
 const baseConfig = createV6Config({
-  themes: { light: lightColors, dark: darkColors },
+  // Tamagui's text components default to the key `color`.
+  themes: {
+    light: { ...lightColors, color: lightColors.text },
+    dark: { ...darkColors, color: darkColors.text },
+  },
   colorTokens: {},
 });
 

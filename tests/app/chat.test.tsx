@@ -300,8 +300,8 @@ describe('notices', () => {
 
   /** Posts until a banner shows, because a message before the first snapshot is not new. */
   async function openAppWithNotice() {
-    const app = await openApp({ path: '/parents' });
-    await waitForText('Your room');
+    const app = await openApp({ path: '/' });
+    await findControl(/Switch child/);
     app.clock.advance(4 * SECOND_MS);
     await waitFor(
       async () => {
@@ -319,6 +319,20 @@ describe('notices', () => {
     await press(new RegExp(NOTICE_TITLE));
 
     await waitForPath(`/chat/${ROOM_ID}`);
+  });
+
+  it('shows no banner once the chat toggle is off', async () => {
+    const { member } = await openAppWithNotice();
+    const notifications = { campaigns: true, chat: false, reminders: false };
+    await updateDocument(`users/${member.uid}`, { notifications, pointBalance: 1 });
+    await findControl(/^1 point/);
+
+    await createMessages(ROOM_ID, [{ nickname: 'Ken' }]);
+
+    // A later change on the same stream shows that the message would have arrived.
+    await updateDocument(`users/${member.uid}`, { pointBalance: 2 });
+    await findControl(/^2 points/);
+    expect(screen.queryByText('Ken in 3–5 months')).toBeNull();
   });
 
   it('shows no banner while the room is on screen', async () => {

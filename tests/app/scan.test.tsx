@@ -90,6 +90,20 @@ describe('camera', () => {
     expect(await findControl('Type number', 'tab')).toBeSelected();
   });
 
+  it('offers Retry when a screen throws while rendering', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const device = createDevice();
+    device.camera.View = function BrokenCamera() {
+      throw new Error('The camera view failed to render');
+    };
+    await renderApp({ member: await createMember(), path: '/scan', device });
+
+    await waitForText('Something went wrong');
+
+    expect(await findControl('Retry')).toBeEnabled();
+    consoleError.mockRestore();
+  });
+
   it('turns the torch on', async () => {
     const { camera } = await openScan();
     await camera.waitUntilStarted();

@@ -10,6 +10,9 @@ export function setUpBrowser() {
   const appUrl = process.env.APP_URL;
   if (!appUrl) throw new Error('APP_URL is not set: run the browser tests with `npm test`');
 
+  // As for the app tests: the Firestore emulator occasionally never tells a listener of a change.
+  jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
   let browser: Browser;
   beforeAll(async () => {
     browser = await launchBrowser();

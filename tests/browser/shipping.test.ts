@@ -29,14 +29,14 @@ async function runOperatorScript(...commandLine: string[]) {
 /** Resolves with the HTML of the sheet. */
 async function issueSticker(points: number): Promise<string> {
   const product = await createProduct();
-  const sheetPath = path.join(directory, 'batch.html');
+  const sheetPath = path.join(directory, `${product.id}.html`);
   await runOperatorScript(
     'serials',
     'issue',
     `--product=${product.id}`,
     `--points=${points}`,
     '--count=1',
-    `--output=${path.join(directory, 'batch.csv')}`,
+    `--output=${path.join(directory, `${product.id}.csv`)}`,
     `--sheet=${sheetPath}`,
   );
   return readFileSync(sheetPath, 'utf8');
