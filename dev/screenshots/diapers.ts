@@ -109,6 +109,7 @@ export const scenes: Scene[] = [
   {
     name: 'before-birth',
     launch: { ...launch, login: getTestLogin('zero') },
-    prepare: ({ page, t }) => page.getByText(t('children.lockedTitle')).waitFor(),
+    prepare: ({ page, t }) =>
+      page.getByRole('heading', { name: t('children.lockedTitle') }).waitFor(),
   },
 ];
