@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { assertFails, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { type RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import { type DocumentData, serverTimestamp, setLogLevel } from 'firebase/firestore';
 
 import { CHILD_NAME_MAX_LENGTH } from '@/domain/children/schemas';
@@ -14,6 +14,7 @@ import {
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 
 import { loadRules } from '../support/backendRules';
+import { expectDenied } from '../support/rulesProject';
 
 type Role = 'owner' | 'otherMember' | 'userWithoutProfile' | 'guest';
 
@@ -75,10 +76,6 @@ async function createDocument(collectionName: string, fields: DocumentData): Pro
 
 const expectAllowed = (request: Promise<unknown>) =>
   expect(request).resolves.not.toBeInstanceOf(Error);
-
-async function expectDenied(request: Promise<unknown>) {
-  expect(await assertFails(request)).toMatchObject({ code: 'permission-denied' });
-}
 
 beforeAll(async () => {
   // The SDK logs a warning for each denied write.

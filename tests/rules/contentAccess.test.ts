@@ -1,15 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { assertFails, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { type RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 
 import { loadRules } from '../support/backendRules';
+import { expectDenied } from '../support/rulesProject';
 
 let environment: RulesTestEnvironment;
-
-async function expectDenied(request: Promise<unknown>) {
-  expect(await assertFails(request)).toMatchObject({ code: 'permission-denied' });
-}
 
 beforeAll(async () => {
   // The SDK logs a warning for each denied write.

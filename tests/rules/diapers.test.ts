@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { assertFails, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { type RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import { type DocumentData, serverTimestamp, setLogLevel } from 'firebase/firestore';
 
 import { MAX_DIAPER_COUNT } from '@/domain/diapers/schemas';
 import { DAY_MS } from '@/domain/time/durations';
 
 import { loadRules } from '../support/backendRules';
+import { expectDenied } from '../support/rulesProject';
 
 let environment: RulesTestEnvironment;
 let ownerUid: string;
@@ -28,10 +29,6 @@ function writeStock(uid: string | null, fields: DocumentData = {}) {
     countedAt: serverTimestamp(),
     ...fields,
   });
-}
-
-async function expectDenied(request: Promise<unknown>) {
-  expect(await assertFails(request)).toMatchObject({ code: 'permission-denied' });
 }
 
 function createProfile(uid: string) {

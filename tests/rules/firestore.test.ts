@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  assertFails,
-  assertSucceeds,
-  type RulesTestEnvironment,
-} from '@firebase/rules-unit-testing';
+import { assertSucceeds, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 
 import { loadRules } from '../support/backendRules';
+import { expectDenied } from '../support/rulesProject';
 
 const ROLES = ['owner', 'otherMember', 'guest'] as const;
 type Role = (typeof ROLES)[number];
@@ -37,10 +34,6 @@ function connectClient(uid: string | null) {
   return (
     uid ? environment.authenticatedContext(uid) : environment.unauthenticatedContext()
   ).firestore();
-}
-
-async function expectDenied(request: Promise<unknown>) {
-  expect(await assertFails(request)).toMatchObject({ code: 'permission-denied' });
 }
 
 beforeAll(async () => {

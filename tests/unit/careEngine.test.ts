@@ -1,4 +1,5 @@
-import { getDay, isOpenSleep, isWeight } from '@/domain/sync/days';
+import { isOpenSleep } from '@/domain/log/sleep';
+import { getDay, isWeight } from '@/domain/sync/days';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 import { listPinnedEntries, memoizeEntries } from '@/services/care/entryQueries';
 

@@ -1,4 +1,5 @@
 import type { LogEntry, TimeRange } from '../log/schemas';
+import { isOpenSleep } from '../log/sleep';
 import { DAY_MS } from '../time/durations';
 
 // A "day" here is a count of UTC days since the epoch, so it does not depend on the time zone.
@@ -40,10 +41,6 @@ export function getBackfillPage(
 
 export function compareByStart(first: LogEntry, second: LogEntry): number {
   return first.startAt - second.startAt || (first.id < second.id ? -1 : 1);
-}
-
-export function isOpenSleep(entry: LogEntry): boolean {
-  return entry.type === 'sleep' && entry.endAt === null;
 }
 
 export function isWeight(entry: LogEntry): boolean {

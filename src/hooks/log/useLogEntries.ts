@@ -3,7 +3,8 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '@/context/RuntimeProvider';
 import type { LogEntry } from '@/domain/log/schemas';
-import { isOpenSleep, isWeight, listDays } from '@/domain/sync/days';
+import { isOpenSleep } from '@/domain/log/sleep';
+import { isWeight, listDays } from '@/domain/sync/days';
 import { addCalendarDays, getLocalDayStart } from '@/domain/time/calendar';
 import type { CareState } from '@/services/care';
 import { listEntries, listPinnedEntries, memoizeEntries } from '@/services/care/entryQueries';
