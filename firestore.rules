@@ -113,7 +113,7 @@ service cloud.firestore {
       function isValidChild(child) {
         return hasExactFields(child, [
             'userId', 'name', 'birthDate', 'dueDate', 'sex', 'isActive', 'deleted', 'updatedAt',
-            'syncedAt'
+            'syncedAt', 'caregiverIds', 'memberNicknames'
           ])
           && child.name is string && child.name.size() <= 20
           && isNullOrDate(child.birthDate)
@@ -142,10 +142,15 @@ service cloud.firestore {
       function isValidEntry(entry) {
         return hasExactFields(entry, [
             'userId', 'childId', 'type', 'startAt', 'endAt', 'amountMl', 'weightKg', 'diaperKind',
-            'leftSec', 'rightSec', 'lastSide', 'note', 'deleted', 'updatedAt', 'syncedAt'
+            'leftSec', 'rightSec', 'lastSide', 'temperatureC', 'heightCm', 'title', 'dose',
+            'reaction', 'note', 'supersedesEntryId', 'isAuthorRemoved', 'deleted', 'updatedAt',
+            'syncedAt'
           ])
           && entry.childId is string
-          && entry.type in ['sleep', 'milk', 'breast', 'diaper', 'bath', 'note', 'weight']
+          && entry.type in [
+            'sleep', 'milk', 'breast', 'diaper', 'bath', 'note', 'weight', 'temperature',
+            'medicine', 'vaccination', 'solids', 'pumping', 'height', 'milestone'
+          ]
           && entry.startAt is timestamp
           && (entry.endAt == null || (entry.endAt is timestamp
             && entry.endAt >= entry.startAt

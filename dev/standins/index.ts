@@ -16,6 +16,7 @@ import { BrowserVideoView } from './BrowserVideoView';
 import { camera, textRecognizer } from './camera';
 import { location } from './location';
 import { readSettings, writeSetting } from './settings';
+import { clipboard, printHtml, shareText } from './sharing';
 
 const connectivity: Connectivity = {
   subscribe(listener) {
@@ -52,6 +53,9 @@ export function createBrowserServices(): Services {
     MapView: OutlineMapView,
     DatePicker: BrowserDatePicker,
     ...createVideoServices(BrowserVideoView, window.location.origin),
+    shareText,
+    printHtml,
+    clipboard,
     push: createFakePushService(),
     reminders: createFakeReminderScheduler(),
     // A browser has no settings app, so this has the effect of granting the permissions there.

@@ -1,3 +1,4 @@
+import escapeHtml from 'escape-html';
 import QRCode from 'qrcode';
 
 import type { Product } from '../../src/domain/points/schemas';
@@ -31,10 +32,6 @@ body { color: #000; font-family: 'Hiragino Sans', 'Yu Gothic', 'Noto Sans CJK JP
   .page { height: 297mm; margin: 8mm auto; }
   .sticker { outline: 1px dashed #c4cac4; }
 }`;
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 async function renderSticker(code: string, label: string): Promise<string> {
   // 17 bare digits fit the smallest QR symbol at the highest level of error correction.

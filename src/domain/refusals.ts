@@ -25,5 +25,10 @@ export const refusalReasonSchema = z.enum([
   'orderNotCancellable',
   'mapOptInRequired',
   'childRequired',
+  'childNotFound',
+  'inviteInvalid',
+  'alreadyMember',
+  'caregiverLimitReached',
+  'importNotFound',
 ]);
 export type RefusalReason = z.infer<typeof refusalReasonSchema>;

@@ -7,6 +7,7 @@ import { createConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { phoneLocation } from './location';
 import { selectMapView } from './MapView';
+import { clipboard, printHtml, shareText } from './sharing';
 import { createTextRecognizer } from './textRecognizer';
 import { VideoView } from './VideoView';
 
@@ -25,5 +26,8 @@ export function createPhoneServices(
     location: phoneLocation,
     MapView: selectMapView(FallbackMapView),
     openSystemSettings: openSettings,
+    shareText,
+    printHtml,
+    clipboard,
   };
 }

@@ -136,6 +136,11 @@ export interface MapViewProps {
   onMarkerPress(markerId: string): void;
 }
 
+export interface Clipboard {
+  readText(): Promise<string>;
+  writeText(text: string): Promise<void>;
+}
+
 /** Everything that depends on the device or the backend. An entry point hands it to `Root`. */
 export interface Services {
   firebase: FirebaseHandles;
@@ -150,6 +155,11 @@ export interface Services {
   location: CoarseLocation;
   MapView: ComponentType<MapViewProps>;
   openSystemSettings(): Promise<void>;
+  /** Opens the share sheet. Resolves with false if the platform reports that it was dismissed. */
+  shareText(content: { title: string; message: string }): Promise<boolean>;
+  /** Opens the print dialog, which can also save a PDF. Cancelling it is not an error. */
+  printHtml(html: string): Promise<void>;
+  clipboard: Clipboard;
   push: PushService;
   reminders: ReminderScheduler;
   /** Fills its parent. */

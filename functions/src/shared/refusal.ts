@@ -26,6 +26,11 @@ const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
   orderNotCancellable: 'failed-precondition',
   mapOptInRequired: 'failed-precondition',
   childRequired: 'failed-precondition',
+  childNotFound: 'not-found',
+  inviteInvalid: 'not-found',
+  alreadyMember: 'already-exists',
+  caregiverLimitReached: 'resource-exhausted',
+  importNotFound: 'not-found',
 };
 
 /** An expected rejection. The app shows the text of `reason`; `message` is for developers. */

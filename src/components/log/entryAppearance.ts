@@ -10,6 +10,13 @@ export const ENTRY_BADGES: Record<EntryType, { name: IconName; tone: Tone }> = {
   bath: { name: 'bathtub-outline', tone: 'bath' },
   note: { name: 'note-edit-outline', tone: 'primary' },
   weight: { name: 'scale-bathroom', tone: 'primary' },
+  temperature: { name: 'thermometer', tone: 'breast' },
+  medicine: { name: 'pill', tone: 'milk' },
+  vaccination: { name: 'needle', tone: 'bath' },
+  solids: { name: 'silverware-spoon', tone: 'points' },
+  pumping: { name: 'water-plus-outline', tone: 'breast' },
+  height: { name: 'human-male-height', tone: 'primary' },
+  milestone: { name: 'flag-variant-outline', tone: 'sleep' },
 };
 
 export const WAKE_ICON: IconName = 'white-balance-sunny';

@@ -29,6 +29,10 @@ export const childSchema = z.object({
   dueDate: calendarDateSchema.nullable().default(null),
   sex: sexSchema.default('unset'),
   isActive: z.boolean(),
+  /** The members who share the child with its owner. Written only by the server. */
+  caregiverIds: z.array(z.string()).default([]),
+  /** The owner's and the caregivers' nicknames by uid. Written only by the server. */
+  memberNicknames: z.record(z.string(), z.string()).default({}),
   updatedAt: instantSchema.default(0),
   deleted: z.boolean().default(false),
 });

@@ -1,18 +1,8 @@
-const HTML_ENTITIES: Record<string, string> = {
-  '&': '&amp;',
-  '<': '&lt;',
-  '>': '&gt;',
-  '"': '&quot;',
-  "'": '&#39;',
-};
+import escapeHtml from 'escape-html';
 
 /** The page runs no script of its own. The `img-src` sources are for the system's video controls. */
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; media-src https: http:; img-src data: blob:; style-src 'unsafe-inline'";
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => HTML_ENTITIES[character] ?? '');
-}
 
 function parseUrl(text: string): URL | null {
   try {

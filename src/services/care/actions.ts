@@ -1,5 +1,10 @@
 import { type Child, childSchema } from '@/domain/children/schemas';
-import { type EntryDraft, entryFieldsSchema, type LogEntry } from '@/domain/log/schemas';
+import {
+  type EntryDraft,
+  entryFieldsSchema,
+  type LogEntry,
+  logEntrySchema,
+} from '@/domain/log/schemas';
 import { type ChildChange, type ChildPatch, getChildPatch } from '@/domain/sync/changes';
 import { getNextStamp } from '@/domain/sync/conflicts';
 
@@ -49,7 +54,8 @@ export function createEditActions(
 
   function createVersion(id: string, draft: EntryDraft, previous: LogEntry | null): LogEntry {
     const updatedAt = getNextStamp(serverClock.getNow(), previous);
-    return { ...entryFieldsSchema.parse(draft), id, userId: uid, updatedAt, deleted: false };
+    const fields = entryFieldsSchema.parse(draft);
+    return logEntrySchema.parse({ ...fields, id, userId: uid, updatedAt, deleted: false });
   }
 
   function commitEntries(...entries: LogEntry[]): Promise<void> {

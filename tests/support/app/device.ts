@@ -5,6 +5,7 @@ import type { Coordinates } from '@/domain/map/schemas';
 import type { PermissionState, Services } from '@/services/types';
 
 import { createTestCamera } from './camera';
+import { createTestClipboard } from './clipboard';
 import { createTestClock } from './clock';
 import { TestDatePicker } from './datePicker';
 import { createTestLocation } from './location';
@@ -45,6 +46,9 @@ export function createDevice({
     location: createTestLocation(locationPermission, position),
     MapView: OutlineMapView,
     openSystemSettings: jest.fn(async () => {}),
+    shareText: jest.fn(async (_content: { title: string; message: string }) => true),
+    printHtml: jest.fn(async (_html: string) => {}),
+    clipboard: createTestClipboard(),
     push: createTestPush(pushPermission),
     reminders: createTestReminders(),
     VideoView: TestVideoView,
