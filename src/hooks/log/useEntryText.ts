@@ -15,6 +15,10 @@ export interface EntryText {
   value?: string;
 }
 
+export function joinDetails(details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
 export function useEntryText() {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
@@ -38,14 +42,23 @@ export function useEntryText() {
   function describeBreastfeed({ leftSec, rightSec }: LogEntry): EntryText {
     const totalSec = (leftSec ?? 0) + (rightSec ?? 0);
     const sideTexts = [
-      leftSec && t('log.leftTime', { time: formatStopwatch(leftSec) }),
-      rightSec && t('log.rightTime', { time: formatStopwatch(rightSec) }),
+      leftSec ? t('log.leftTime', { time: formatStopwatch(leftSec) }) : null,
+      rightSec ? t('log.rightTime', { time: formatStopwatch(rightSec) }) : null,
     ];
     return {
       title: t('log.types.breast'),
-      detail: sideTexts.filter(Boolean).join(' · '),
+      detail: joinDetails(sideTexts),
       value: totalSec > 0 ? formatDuration(totalSec * SECOND_MS) : undefined,
     };
+  }
+
+  /** Undefined for an entry without a figure, which an import can create. */
+  function formatMeasurement({ amountMl, weightKg, heightCm, temperatureC }: LogEntry) {
+    if (amountMl) return t('log.milliliters', { amountMl });
+    if (weightKg) return t('log.kilograms', { weightKg });
+    if (heightCm) return t('log.centimeters', { heightCm });
+    if (temperatureC) return t('log.celsius', { temperatureC: temperatureC.toFixed(1) });
+    return undefined;
   }
 
   function describeEntry(entry: LogEntry, now: number): EntryText {
@@ -56,9 +69,24 @@ export function useEntryText() {
       case 'breast':
         return describeBreastfeed(entry);
       case 'milk':
-        return { title, value: t('log.milliliters', { amountMl: entry.amountMl }) };
+      case 'pumping':
       case 'weight':
-        return { title, value: t('log.kilograms', { weightKg: entry.weightKg }) };
+      case 'height':
+      case 'temperature':
+        return { title, value: formatMeasurement(entry) };
+      case 'medicine':
+        return { title, detail: joinDetails([entry.title, entry.dose]) };
+      case 'solids':
+        return {
+          title,
+          detail: joinDetails([
+            entry.title,
+            entry.reaction && t(`log.reactions.${entry.reaction}`),
+          ]),
+        };
+      case 'vaccination':
+      case 'milestone':
+        return { title, detail: entry.title ?? undefined };
       case 'diaper':
         return { title, detail: t(`log.diaperKinds.${entry.diaperKind ?? 'wet'}`) };
       case 'bath':
@@ -73,7 +101,8 @@ export function useEntryText() {
 
   function getSavedText(draft: EntryDraft): string {
     if (draft.diaperKind) return t(`log.diaperSaved.${draft.diaperKind}`);
-    if (draft.amountMl) return t('log.milkSaved', { amountMl: draft.amountMl });
+    if (draft.type === 'milk' && draft.amountMl)
+      return t('log.milkSaved', { amountMl: draft.amountMl });
     if (draft.type === 'sleep' && !draft.endAt) return t('log.sleepStarted');
     return t('log.saved', { type: t(`log.types.${draft.type}`) });
   }
