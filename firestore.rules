@@ -1,8 +1,8 @@
 rules_version = '2';
 
 // Whatever is not allowed here is denied. In particular, no client can read or write serials,
-// registrationCounters, accountDeletions, chatReviews, mapPresence, mapTallies, legacyMembers or
-// legacyAttempts. Cloud Functions bypass these rules.
+// registrationCounters, accountDeletions, chatReviews, mapPresence, mapTallies, legacyMembers,
+// legacyAttempts, caregiverInvites or inviteAttempts. Cloud Functions bypass these rules.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isUser(uid) {
@@ -23,6 +23,20 @@ service cloud.firestore {
 
     function isNullOrInRange(value, min, max) {
       return value == null || (value is number && value >= min && value <= max);
+    }
+
+    function isNullOrText(value, maxLength) {
+      return value == null || (value is string && value.size() <= maxLength);
+    }
+
+    function isChildMember(child) {
+      return request.auth != null
+        && (child.userId == request.auth.uid || request.auth.uid in child.caregiverIds);
+    }
+
+    function isMemberOfLiveChild(childId) {
+      let child = get(/databases/$(database)/documents/children/$(childId)).data;
+      return isChildMember(child) && child.deleted == false;
     }
 
     // An ID token outlives its account by up to an hour, so the profile must exist too.
@@ -123,21 +137,24 @@ service cloud.firestore {
           && child.isActive is bool;
       }
 
-      allow read: if isOwner();
+      // Only the server grants and revokes the caregiver role.
+      function keepsMembers(child) {
+        let previous = resource == null ? {} : resource.data;
+        return child.caregiverIds == previous.get('caregiverIds', [])
+          && child.memberNicknames == previous.get('memberNicknames', {});
+      }
+
+      allow read: if isChildMember(resource.data);
       // A push reads its document first, also before the document exists.
       allow get: if isMemberReadingMissingDocument();
       // A deletion is final, because the server removes the child's entries.
       allow create, update: if isSyncedWrite(request.resource.data)
         && isValidChild(request.resource.data)
+        && keepsMembers(request.resource.data)
         && (resource == null || resource.data.deleted == false);
     }
 
     match /logEntries/{entryId} {
-      function isOwnLiveChild(childId) {
-        let child = get(/databases/$(database)/documents/children/$(childId)).data;
-        return isUser(child.userId) && child.deleted == false;
-      }
-
       // The limits are those of src/domain/log/schemas.ts.
       function isValidEntry(entry) {
         return hasExactFields(entry, [
@@ -161,16 +178,46 @@ service cloud.firestore {
           && isNullOrInRange(entry.rightSec, 0, 86400)
           && entry.diaperKind in [null, 'wet', 'dirty', 'both']
           && entry.lastSide in [null, 'L', 'R']
-          && (entry.note == null || (entry.note is string && entry.note.size() <= 1000));
+          && isNullOrInRange(entry.temperatureC, 34, 43)
+          && isNullOrInRange(entry.heightCm, 20, 150)
+          && entry.reaction in [null, 'liked', 'neutral', 'disliked', 'symptoms']
+          && isNullOrText(entry.title, 60)
+          && isNullOrText(entry.dose, 30)
+          && isNullOrText(entry.note, 1000);
       }
 
-      allow read: if isOwner();
+      // Every version names the first one, so versions form no chain, no cycle and no link between
+      // children. The ID's pattern is that of src/domain/ids.ts.
+      function isFirstVersionOfChild(firstVersionId, childId) {
+        let firstVersion = get(/databases/$(database)/documents/logEntries/$(firstVersionId)).data;
+        return firstVersionId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}')
+          && firstVersion.childId == childId
+          && firstVersion.get('supersedesEntryId', null) == null;
+      }
+
+      function isValidCreation(entry) {
+        return entry.isAuthorRemoved == false
+          && (entry.supersedesEntryId == null
+            || isFirstVersionOfChild(entry.supersedesEntryId, entry.childId));
+      }
+
+      // Devices pull per child, so an entry that changed its child would stay in the old log. Only
+      // the server sets isAuthorRemoved; the entry's new owner keeps it or clears it.
+      function isValidUpdate(entry) {
+        return entry.childId == resource.data.childId
+          && entry.supersedesEntryId == resource.data.get('supersedesEntryId', null)
+          && entry.isAuthorRemoved in [false, resource.data.get('isAuthorRemoved', false)];
+      }
+
+      // Authorship grants no read, so that a removed caregiver's access ends at once.
+      allow read: if isMemberOfLiveChild(resource.data.childId);
       allow get: if isMemberReadingMissingDocument();
-      // Devices pull per child, so an entry that changed its child would stay in the old log.
       allow create, update: if isSyncedWrite(request.resource.data)
         && isValidEntry(request.resource.data)
-        && (resource == null || request.resource.data.childId == resource.data.childId)
-        && isOwnLiveChild(request.resource.data.childId);
+        && isMemberOfLiveChild(request.resource.data.childId)
+        && (resource == null
+          ? isValidCreation(request.resource.data)
+          : isValidUpdate(request.resource.data));
     }
 
     match /diaperStocks/{uid} {

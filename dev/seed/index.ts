@@ -4,9 +4,11 @@ import { z } from 'zod';
 
 import { getProcessTimeZone } from '../browser/timeZone';
 import { PROJECT_ID } from '../emulatorConfig';
+import { seedCaregivers } from './caregivers';
 import { seedChat } from './chat';
 import { seedContent } from './content';
 import { seedDiapers } from './diapers';
+import { seedHealth } from './health';
 import { seedLegacyMembers } from './legacy';
 import { seedLogs } from './logs';
 import { seedMap } from './map';
@@ -24,9 +26,12 @@ const AREA_SEEDERS: Record<string, AreaSeeder> = {
   serials: seedSerials,
   members: createMemberSeeder(['hana', 'zero', 'fifty', 'hundred']),
   twins: createMemberSeeder(['twins']),
+  papa: createMemberSeeder(['papa']),
   legacy: seedLegacyMembers,
   logs: seedLogs,
   diapers: seedDiapers,
+  health: seedHealth,
+  caregivers: seedCaregivers,
   content: seedContent,
   chat: seedChat,
   map: seedMap,

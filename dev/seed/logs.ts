@@ -23,6 +23,12 @@ export async function readChildren(firestore: Firestore, uid: string): Promise<C
   return docs.map((snapshot) => parseDocument(childSchema, snapshot));
 }
 
+/** Undefined if the child was renamed or deleted in the app. */
+export async function findSampleChild(firestore: Firestore, key: TestLoginKey, childName: string) {
+  const children = await readChildren(firestore, getSampleUid(key));
+  return children.find(({ name }) => name === childName);
+}
+
 function getEntryId({ childId, type, startAt }: EntryFields): string {
   return `${childId}-${type}-${startAt}`;
 }
@@ -36,6 +42,8 @@ export function writeEntries(firestore: Firestore, uid: string, entries: EntryFi
       fields: {
         ...entry,
         userId: uid,
+        supersedesEntryId: null,
+        isAuthorRemoved: false,
         startAt: Timestamp.fromMillis(entry.startAt),
         endAt: entry.endAt === null ? null : Timestamp.fromMillis(entry.endAt),
         updatedAt: savedAt,
@@ -49,8 +57,7 @@ export function writeEntries(firestore: Firestore, uid: string, entries: EntryFi
 
 export async function seedLogs(firestore: Firestore, now: number): Promise<void> {
   for (const { key, childName, weightKg } of SAMPLE_LOGS) {
-    const uid = getSampleUid(key);
-    const child = (await readChildren(firestore, uid)).find(({ name }) => name === childName);
+    const child = await findSampleChild(firestore, key, childName);
     // Existing development data may have been edited in the app.
     if (!child?.birthDate) continue;
     const ageMonths = getAge(child.birthDate, getLocalDate(now)).months;
@@ -58,6 +65,6 @@ export async function seedLogs(firestore: Firestore, now: number): Promise<void>
       { childId: child.id, seed: childName, ageMonths, weightKg, dayCount: LOGGED_DAY_COUNT },
       now,
     );
-    await writeEntries(firestore, uid, entries);
+    await writeEntries(firestore, child.userId, entries);
   }
 }

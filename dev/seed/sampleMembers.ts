@@ -71,6 +71,7 @@ export function createSampleMembers(today: string): Record<TestLoginKey, SampleM
       },
       history: HANA_HISTORY,
     },
+    papa: { signUp: { nickname: 'hana papa', prefecture: '13' }, history: [] },
     zero: {
       signUp: {
         nickname: 'sora',

@@ -2,7 +2,7 @@
 
 export const TEST_PASSWORD = 'dakko-test-1234';
 
-export type TestLoginKey = 'hana' | 'zero' | 'fifty' | 'hundred' | 'twins';
+export type TestLoginKey = 'hana' | 'papa' | 'zero' | 'fifty' | 'hundred' | 'twins';
 
 export interface TestLogin {
   key: TestLoginKey;
@@ -16,6 +16,7 @@ export const TEST_LOGINS: TestLogin[] = [
     email: 'hana@example.com',
     description: '340 points, a 4-month-old with logs, pack history and orders in every state',
   },
+  { key: 'papa', email: 'papa@example.com', description: '0 points, a caregiver of Hana' },
   { key: 'zero', email: 'zero@example.com', description: '0 points, expecting a baby' },
   { key: 'fifty', email: 'fifty@example.com', description: '50 points, a 3-month-old' },
   { key: 'hundred', email: 'hundred@example.com', description: '100 points, a 3-month-old' },

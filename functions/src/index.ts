@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -11,6 +13,12 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
 
 import { completeSignUpRequestSchema } from '../../src/domain/accounts/schemas';
+import {
+  acceptCaregiverInviteRequestSchema,
+  cancelCaregiverInviteRequestSchema,
+  createCaregiverInviteRequestSchema,
+  removeCaregiverRequestSchema,
+} from '../../src/domain/caregivers/schemas';
 import { signInLegacyMemberRequestSchema } from '../../src/domain/legacy/schemas';
 import { registerSerialRequestSchema } from '../../src/domain/points/schemas';
 import { FUNCTIONS_REGION } from '../../src/domain/region';
@@ -21,7 +29,13 @@ import {
 import { SECOND_MS } from '../../src/domain/time/durations';
 import { handleCompleteSignUp } from './accounts/completeSignUp';
 import { handleDeleteAccount, handleResumeDeletions } from './accounts/deleteAccount';
+import { handleAcceptCaregiverInvite } from './caregivers/acceptInvite';
+import { handleCancelCaregiverInvite, handleCreateCaregiverInvite } from './caregivers/invites';
+import { handleRemoveCaregiver } from './caregivers/removeCaregiver';
+import { handleSyncNickname } from './caregivers/syncNickname';
+import { handleTransferEntries } from './caregivers/transferEntries';
 import { handleReportCreated, reportSchema } from './chat/reports';
+import { getCaregiverIds } from './children/childStore';
 import { handlePurgeChild } from './children/purgeChild';
 import { handleSyncPublication } from './content/syncPublication';
 import { handleSignInLegacyMember } from './legacy/signInLegacyMember';
@@ -33,6 +47,8 @@ import { handleCancelOrder } from './rewards/cancelOrder';
 import { handlePlaceOrder } from './rewards/placeOrder';
 import { createGuestCallable, createMemberCallable } from './shared/callable';
 import { parseDocument } from './shared/documents';
+
+export * from './imports';
 
 initializeApp();
 setGlobalOptions({ region: FUNCTIONS_REGION });
@@ -65,6 +81,22 @@ export const updatePresence = createMemberCallable(
   updatePresenceRequestSchema,
   handleUpdatePresence,
 );
+export const createCaregiverInvite = createMemberCallable(
+  createCaregiverInviteRequestSchema,
+  handleCreateCaregiverInvite,
+);
+export const cancelCaregiverInvite = createMemberCallable(
+  cancelCaregiverInviteRequestSchema,
+  handleCancelCaregiverInvite,
+);
+export const acceptCaregiverInvite = createMemberCallable(
+  acceptCaregiverInviteRequestSchema,
+  handleAcceptCaregiverInvite,
+);
+export const removeCaregiver = createMemberCallable(
+  removeCaregiverRequestSchema,
+  handleRemoveCaregiver,
+);
 export const getServerTime = createMemberCallable(z.object({}), async (_firestore, now) => ({
   now,
 }));
@@ -74,6 +106,23 @@ export const purgeChild = onDocumentWritten(
   async ({ data, params }) => {
     const isNewlyDeleted = data?.after.get('deleted') === true && !data.before.get('deleted');
     if (isNewlyDeleted) await handlePurgeChild(getFirestore(), params.childId);
+  },
+);
+
+export const transferCaregiverEntries = onDocumentUpdated(
+  { document: 'children/{childId}', retry: true, timeoutSeconds: 540 },
+  async ({ data, params }) => {
+    const remainingIds = getCaregiverIds(data?.after);
+    const removedIds = getCaregiverIds(data?.before).filter((uid) => !remainingIds.includes(uid));
+    for (const uid of removedIds) await handleTransferEntries(getFirestore(), params.childId, uid);
+  },
+);
+
+export const syncMemberNickname = onDocumentUpdated(
+  { document: 'users/{uid}', retry: true },
+  async ({ data, params }) => {
+    const isRenamed = data?.before.get('nickname') !== data?.after.get('nickname');
+    if (isRenamed) await handleSyncNickname(getFirestore(), Date.now(), params.uid);
   },
 );
 
@@ -95,12 +144,16 @@ export const syncPresenceBand = onDocumentWritten(
   async ({ data }) => {
     // Only an account deletion removes the document, and it has a step for the presence.
     if (!data?.after.exists) return;
-    const canChangeBand = ['birthDate', 'isActive', 'deleted'].some(
-      (field) => data.before.get(field) !== data.after.get(field),
+    const canChangeBand = ['birthDate', 'isActive', 'deleted', 'caregiverIds'].some(
+      (field) => !isDeepStrictEqual(data.before.get(field), data.after.get(field)),
     );
     if (!canChangeBand) return;
-    const uid = z.string().parse(data.after.get('userId'));
-    await handleReconcilePresence(getFirestore(), Date.now(), uid);
+    const memberIds = new Set([
+      z.string().parse(data.after.get('userId')),
+      ...getCaregiverIds(data.before),
+      ...getCaregiverIds(data.after),
+    ]);
+    for (const uid of memberIds) await handleReconcilePresence(getFirestore(), Date.now(), uid);
   },
 );
 

@@ -62,6 +62,8 @@ export async function handleCompleteSignUp(
         dueDate: child.dueDate ?? null,
         sex: child.sex,
         isActive: true,
+        caregiverIds: [],
+        memberNicknames: {},
         updatedAt: createdAt,
         deleted: false,
       });

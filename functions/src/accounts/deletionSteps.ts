@@ -1,6 +1,11 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import { anonymizeChatData } from '../chat/anonymize';
+import {
+  deleteOwnedChildren,
+  leaveSharedChildren,
+  releaseAuthoredEntries,
+} from '../children/removeMemberData';
 import { unlinkLegacyRecord } from '../legacy/links';
 import { removePresence } from '../map/reconcilePresence';
 import { deleteDocuments, WRITE_PAGE_SIZE, writeInPages } from '../shared/documents';
@@ -20,14 +25,14 @@ export const DELETION_STEPS: DeletionStep[] = [
   removePresence,
   anonymizeChatData,
   unlinkLegacyRecord,
+  deleteOwnedChildren,
+  leaveSharedChildren,
+  releaseAuthoredEntries,
   (firestore, uid) =>
     deleteDocuments(
-      firestore.collection('children').where('userId', '==', uid).limit(WRITE_PAGE_SIZE),
+      firestore.collection('logImports').where('userId', '==', uid).limit(WRITE_PAGE_SIZE),
     ),
-  (firestore, uid) =>
-    deleteDocuments(
-      firestore.collection('logEntries').where('userId', '==', uid).limit(WRITE_PAGE_SIZE),
-    ),
+  (firestore, uid) => firestore.doc(`inviteAttempts/${uid}`).delete(),
   (firestore, uid) => firestore.doc(`diaperStocks/${uid}`).delete(),
   (firestore, uid) =>
     deleteDocuments(

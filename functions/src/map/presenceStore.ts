@@ -1,6 +1,6 @@
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
-import { childSchema, type Child } from '../../../src/domain/children/schemas';
+import type { Child } from '../../../src/domain/children/schemas';
 import { compareChildren, findActiveChild } from '../../../src/domain/children/selection';
 import {
   addToCell,
@@ -11,10 +11,9 @@ import {
   type MapTally,
   type MeshCounts,
 } from '../../../src/domain/map/publishing';
-import { parseDocument, parseOptionalDocument } from '../shared/documents';
+import { readMemberChildren } from '../children/childStore';
+import { parseOptionalDocument } from '../shared/documents';
 import { presenceSchema, serializePresence, type Presence } from './presence';
-
-const MAX_CHILD_COUNT = 50;
 
 interface TallyChange extends MapTally {
   previousCellCounts: MeshCounts;
@@ -35,14 +34,7 @@ export async function readActiveChild(
   transaction: Transaction,
   uid: string,
 ): Promise<Child | null> {
-  const { docs } = await transaction.get(
-    firestore
-      .collection('children')
-      .where('userId', '==', uid)
-      .where('deleted', '==', false)
-      .limit(MAX_CHILD_COUNT),
-  );
-  const children = docs.map((snapshot) => parseDocument(childSchema, snapshot));
+  const children = await readMemberChildren(firestore, transaction, uid);
   return findActiveChild(children.sort(compareChildren), null);
 }
 
