@@ -7,7 +7,7 @@ import type { Clock } from './types';
 const TOAST_DURATION_MS = 5 * SECOND_MS;
 
 export interface Toast {
-  kind: 'success' | 'error';
+  kind: 'success' | 'error' | 'info';
   message: string;
   action?: { label: string; onPress(): void };
 }

@@ -12,6 +12,12 @@ import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 
+const TOAST_ICONS = {
+  success: { name: 'check-circle', color: 'primary' },
+  error: { name: 'alert-circle', color: 'danger' },
+  info: { name: 'information-outline', color: 'muted' },
+} as const;
+
 /** Shows the current toast at the bottom of its parent. */
 export function ToastHost({ bottomInset }: { bottomInset: number }) {
   const { toasts } = useRuntime();
@@ -36,11 +42,7 @@ export function ToastHost({ bottomInset }: { bottomInset: number }) {
             backgroundColor="border"
             boxShadow={SHADOWS.floating}
           >
-            <Icon
-              name={kind === 'success' ? 'check-circle' : 'alert-circle'}
-              color={kind === 'success' ? 'primary' : 'danger'}
-              size={20}
-            />
+            <Icon {...TOAST_ICONS[kind]} size={20} />
             <Text flex={1} paddingVertical="2.5">
               {message}
             </Text>

@@ -6,7 +6,7 @@ import { useRuntime } from '@/context/RuntimeProvider';
 import { getFailureReason } from '@/services/failures';
 import type { Toast } from '@/services/toasts';
 
-export function playHaptic(kind: Toast['kind']): void {
+export function playHaptic(kind: 'success' | 'error'): void {
   const type =
     kind === 'success' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error;
   // A device without a haptic engine rejects, which changes nothing for the user.
