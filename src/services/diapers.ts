@@ -2,7 +2,6 @@ import {
   collection,
   doc,
   type Firestore,
-  getCountFromServer,
   getDocFromServer,
   limit,
   orderBy,
@@ -15,7 +14,6 @@ import {
 } from 'firebase/firestore';
 
 import {
-  MAX_DIAPER_COUNT,
   type RegisteredPack,
   registeredPackSchema,
   type StockAnchor,
@@ -28,8 +26,9 @@ import {
   getRolloverInstant,
   listStockIntervals,
 } from '@/domain/diapers/stock';
-import type { TimeRange } from '@/domain/log/schemas';
+import type { LogEntry, TimeRange } from '@/domain/log/schemas';
 import { type Product, productSchema } from '@/domain/points/schemas';
+import { startsInRange } from '@/domain/sync/days';
 
 import { fetchDocuments, parseDocument } from './documents';
 import { ignoreCacheFailure } from './storage';
@@ -70,34 +69,20 @@ export function fetchRecentPacks(firestore: Firestore, uid: string): Promise<Reg
   return fetchPacks(firestore, uid, 0, RECENT_PACK_COUNT);
 }
 
-/** An aggregation over every child of `uid`, which downloads no entry. */
-async function fetchChangeCount(firestore: Firestore, uid: string, range: TimeRange) {
-  const snapshot = await getCountFromServer(
-    query(
-      collection(firestore, 'logEntries'),
-      where('userId', '==', uid),
-      where('type', '==', 'diaper'),
-      where('deleted', '==', false),
-      where('startAt', '>=', Timestamp.fromMillis(range.startAt)),
-      where('startAt', '<', Timestamp.fromMillis(range.endAt)),
-      limit(MAX_DIAPER_COUNT),
-    ),
-  );
-  return snapshot.data().count;
-}
+type FetchChanges = (range: TimeRange) => Promise<LogEntry[]>;
 
 async function rollAnchorForward(
   firestore: Firestore,
   uid: string,
   basis: StockBasis,
   countedAt: number,
+  fetchChanges: FetchChanges,
 ): Promise<StockAnchor> {
-  const intervals = await Promise.all(
-    listStockIntervals(basis, countedAt).map(async (interval) => ({
-      addedCount: interval.addedCount,
-      changeCount: await fetchChangeCount(firestore, uid, interval),
-    })),
-  );
+  const changes = await fetchChanges({ startAt: basis.anchor.countedAt, endAt: countedAt });
+  const intervals = listStockIntervals(basis, countedAt).map((interval) => ({
+    addedCount: interval.addedCount,
+    changeCount: changes.filter((change) => startsInRange(change, interval)).length,
+  }));
   const remainingCount = countRemaining(intervals);
   // The write only saves the next fetch this work. The rules deny it after a later adjustment.
   setDoc(doc(firestore, 'diaperStocks', uid), {
@@ -113,6 +98,7 @@ export async function fetchStockBasis(
   firestore: Firestore,
   uid: string,
   now: number,
+  fetchChanges: FetchChanges,
 ): Promise<StockBasis | null> {
   const snapshot = await getDocFromServer(doc(firestore, 'diaperStocks', uid));
   const anchor = snapshot.exists() ? parseDocument(snapshot, stockAnchorSchema) : null;
@@ -121,7 +107,10 @@ export async function fetchStockBasis(
   if (!basis) return null;
   const rolloverAt = getRolloverInstant(basis.anchor, now);
   if (rolloverAt === null) return basis;
-  return createStockBasis(await rollAnchorForward(firestore, uid, basis, rolloverAt), packs);
+  return createStockBasis(
+    await rollAnchorForward(firestore, uid, basis, rolloverAt, fetchChanges),
+    packs,
+  );
 }
 
 /** Uses a transaction because it fails offline, where `setDoc` would apply the count later. */

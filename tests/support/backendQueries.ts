@@ -33,12 +33,16 @@ function getLiteralArgument(call: ts.CallExpression, index: number): string {
   throw new Error(`${getLocation(call)}: argument index=${index} must be a string literal`);
 }
 
+function expandDisjunction(call: ts.CallExpression): ts.CallExpression[] {
+  return getCallName(call) === 'or' ? call.arguments.filter(ts.isCallExpression) : [call];
+}
+
 /** The other arguments of a client `query(...)`, or the following calls of an admin chain. */
 function listConstraints(collectionCall: ts.CallExpression): ts.CallExpression[] {
   const { parent } = collectionCall;
   if (ts.isCallExpression(parent)) {
     return getCallName(parent) === 'query'
-      ? parent.arguments.slice(1).filter(ts.isCallExpression)
+      ? parent.arguments.slice(1).filter(ts.isCallExpression).flatMap(expandDisjunction)
       : [parent];
   }
   const calls: ts.CallExpression[] = [];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type Child, childSchema } from '../children/schemas';
 import { logEntrySchema } from '../log/schemas';
+import { getEntryId } from './versions';
 
 const childPatchSchema = z
   .object({
@@ -32,6 +33,11 @@ const entryChangeSchema = z.object({ kind: z.literal('entry'), document: logEntr
 /** A version of a document that the server has not confirmed yet. */
 export const changeSchema = z.discriminatedUnion('kind', [childChangeSchema, entryChangeSchema]);
 export type Change = z.infer<typeof changeSchema>;
+
+/** The ID of the child or entry that `change` concerns. All versions of an entry share it. */
+export function getSubjectId(change: Change): string {
+  return change.kind === 'child' ? change.document.id : getEntryId(change.document);
+}
 
 /** The fields of `fields` whose value differs from that of `child`. */
 export function getChildPatch(child: Child, fields: ChildPatch): ChildPatch {

@@ -33,15 +33,23 @@ export function getClockOffsetMs(sentAt: number, serverTime: number, receivedAt:
   return Math.round(serverTime - (sentAt + receivedAt) / 2);
 }
 
-/** The later `updatedAt` wins, and the server wins a tie. */
+/**
+ * `remote` is the document with the ID of `local`. The later `updatedAt` wins, and the server wins a
+ * tie. A restamped version stays ahead of `confirmed`, the winner that the device knows.
+ */
 export function decideEntryPush(
   local: LogEntry,
   remote: LogEntry | null,
+  confirmed: LogEntry | null,
   serverNow: number,
 ): PushDecision<LogEntry> {
-  if (remote && !isNewerVersion(local, remote)) return { action: 'adopt', document: remote };
+  if (remote && (remote.userId !== local.userId || !isNewerVersion(local, remote))) {
+    return { action: 'adopt', document: remote };
+  }
   const isInFuture = local.updatedAt > serverNow + CLOCK_TOLERANCE_MS;
-  const updatedAt = isInFuture ? getNextStamp(serverNow, remote) : local.updatedAt;
+  const updatedAt = isInFuture
+    ? Math.max(getNextStamp(serverNow, remote), getNextStamp(serverNow, confirmed))
+    : local.updatedAt;
   return { action: 'write', document: { ...local, updatedAt } };
 }
 

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
-import { useRuntime, useServices } from '@/context/RuntimeProvider';
+import { useRuntime } from '@/context/RuntimeProvider';
 import { stockBasisSchema } from '@/domain/diapers/schemas';
 import { type DiaperStock, getDiaperStock, getStockStartDate } from '@/domain/diapers/stock';
+import type { TimeRange } from '@/domain/log/schemas';
 import { useUid } from '@/hooks/auth/useSession';
 import { useCachedQuery } from '@/hooks/common/useCachedQuery';
 import { useToday } from '@/hooks/common/useClock';
@@ -21,12 +22,14 @@ const optionalBasisSchema = stockBasisSchema.nullable();
 export function useDiaperStockQuery() {
   const uid = useUid();
   const today = useToday();
-  const { clock } = useServices();
+  const { care, services } = useRuntime();
+  const fetchChanges = (range: TimeRange) => care.fetchHouseholdEntries('diaper', range);
   const basisQuery = useCachedQuery({
     ownerId: uid ?? DEVICE_OWNER,
     key: STOCK_QUERY_KEY,
     schema: optionalBasisSchema,
-    fetchData: async (firestore) => (uid ? fetchStockBasis(firestore, uid, clock.getNow()) : null),
+    fetchData: async (firestore) =>
+      uid ? fetchStockBasis(firestore, uid, services.clock.getNow(), fetchChanges) : null,
   });
   const basis = basisQuery.data;
   const startDate = basis ? getStockStartDate(basis.anchor, today) : null;

@@ -4,31 +4,47 @@ import { useStore } from 'zustand';
 import { useRuntime } from '@/context/RuntimeProvider';
 import type { LogEntry } from '@/domain/log/schemas';
 import { isOpenSleep } from '@/domain/log/sleep';
-import { isWeight, listDays } from '@/domain/sync/days';
+import { isWeight, listDays, type SparseType } from '@/domain/sync/days';
 import { addCalendarDays, getLocalDayStart } from '@/domain/time/calendar';
 import type { CareState } from '@/services/care';
-import { listEntries, listPinnedEntries, memoizeEntries } from '@/services/care/entryQueries';
+import type { ChildLog } from '@/services/care/childLog';
+import {
+  listEntries,
+  listEntriesOfType,
+  listPinnedEntries,
+  memoizeEntries,
+} from '@/services/care/entryQueries';
 
 export type LogStatus = 'loading' | 'ready' | 'error';
 
-/** Loads the days that are not in memory. A failed load is repeated after a reconnect. */
-function useDayLoader(childId: string, days: number[]) {
+interface LogRequest {
+  childId: string;
+  isLoaded(log: ChildLog): boolean;
+  load(log: ChildLog): Promise<void>;
+}
+
+/** Loads what `request` lacks in memory. A failed load is repeated after a reconnect. */
+function useLogLoader(request: LogRequest) {
   const { store } = useRuntime().care;
   const replica = useStore(store, (state) => state.replica);
   const isConnected = useStore(store, (state) => state.isConnected);
-  const isReady = useStore(store, (state) => state.replica?.getLog(childId).hasDays(days) ?? false);
+  const isReady = useStore(
+    store,
+    (state) => state.replica !== null && request.isLoaded(state.replica.getLog(request.childId)),
+  );
   const [retryCount, setRetryCount] = useState(0);
   const [failedAttempt, setFailedAttempt] = useState<object | null>(null);
   const attempt = useMemo(
-    () => ({ childId, days, isConnected, retryCount }),
-    [childId, days, isConnected, retryCount],
+    () => ({ ...request, isConnected, retryCount }),
+    [request, isConnected, retryCount],
   );
 
   useEffect(() => {
     if (isReady || !replica) return;
     let isCurrent = true;
-    const load = replica.getLog(attempt.childId).loadDays(attempt.days);
-    load.catch(() => isCurrent && setFailedAttempt(attempt));
+    attempt
+      .load(replica.getLog(attempt.childId))
+      .catch(() => isCurrent && setFailedAttempt(attempt));
     return () => {
       isCurrent = false;
     };
@@ -44,13 +60,18 @@ function useDayLoader(childId: string, days: number[]) {
  * holds what the device knows in every `status`, and keeps its identity while it is unchanged.
  */
 export function useLogEntries(childId: string, startDate: string, endDate: string) {
-  const { days, selectEntries } = useMemo(() => {
+  const { selectEntries, request } = useMemo(() => {
     const range = {
       startAt: getLocalDayStart(startDate),
       endAt: getLocalDayStart(addCalendarDays(endDate, 1)),
     };
+    const days = listDays(range);
     return {
-      days: listDays(range),
+      request: {
+        childId,
+        isLoaded: (log: ChildLog) => log.hasDays(days),
+        load: (log: ChildLog) => log.loadDays(days),
+      },
       selectEntries: memoizeEntries(({ replica }: CareState) =>
         replica ? listEntries(replica, childId, range) : [],
       ),
@@ -58,7 +79,27 @@ export function useLogEntries(childId: string, startDate: string, endDate: strin
   }, [childId, startDate, endDate]);
 
   const entries = useStore(useRuntime().care.store, selectEntries);
-  return { entries, ...useDayLoader(childId, days) };
+  return { entries, ...useLogLoader(request) };
+}
+
+/** `useLogEntries` for the entries of `type` of all time. Once loaded, they are stored. */
+export function useEntriesOfType(childId: string, type: SparseType) {
+  const { selectEntries, request } = useMemo(
+    () => ({
+      request: {
+        childId,
+        isLoaded: (log: ChildLog) => log.hasType(type),
+        load: (log: ChildLog) => log.loadType(type),
+      },
+      selectEntries: memoizeEntries(({ replica }: CareState) =>
+        replica ? listEntriesOfType(replica, childId, type) : [],
+      ),
+    }),
+    [childId, type],
+  );
+
+  const entries = useStore(useRuntime().care.store, selectEntries);
+  return { entries, ...useLogLoader(request) };
 }
 
 function useLatestPinnedEntry(childId: string, isMatch: (entry: LogEntry) => boolean) {

@@ -7,7 +7,9 @@ import {
 } from '@/domain/log/schemas';
 import { type ChildChange, type ChildPatch, getChildPatch } from '@/domain/sync/changes';
 import { getNextStamp } from '@/domain/sync/conflicts';
+import { applyEntryId, canEditInPlace, getEntryId } from '@/domain/sync/versions';
 
+import { AppError } from '../failures';
 import type { CareContext } from './careContext';
 import { findEntry } from './entryQueries';
 import type { Replica } from './replica';
@@ -22,6 +24,8 @@ export function createEditActions(
   replica: Replica,
   serverClock: ServerClock,
 ): EditActions {
+  const listOwnChildren = () => replica.getChildren().filter(({ userId }) => userId === uid);
+
   /** Empty when `fields` changes nothing. */
   function createChildChanges(child: Child, fields: ChildPatch): ChildChange[] {
     const patch = getChildPatch(child, fields);
@@ -34,28 +38,41 @@ export function createEditActions(
   }
 
   function createActivationChanges(activeChildId: string): ChildChange[] {
-    return replica
-      .getChildren()
-      .flatMap((child) => createChildChanges(child, { isActive: child.id === activeChildId }));
+    return listOwnChildren().flatMap((child) =>
+      createChildChanges(child, { isActive: child.id === activeChildId }),
+    );
   }
 
   /** Does nothing for a child that was deleted meanwhile. */
   async function patchChild(childId: string, fields: ChildPatch): Promise<void> {
     const child = replica.getChildren().find(({ id }) => id === childId);
+    if (child && child.userId !== uid) {
+      throw new AppError('childNotFound', `childId=${childId} is not owned by uid=${uid}`);
+    }
     const changes = child ? createChildChanges(child, fields) : [];
     if (changes.length > 0) await replica.commit(changes);
   }
 
   /** A caller can hold an entry that was changed since, here or on another device. */
-  function getCurrentEntry(entry: LogEntry): LogEntry {
-    const current = findEntry(replica, entry.childId, entry.id) ?? entry;
-    return current.deleted ? { ...entry, updatedAt: current.updatedAt } : current;
+  function getCurrentVersion(entry: LogEntry): LogEntry {
+    return findEntry(replica, entry.childId, getEntryId(entry)) ?? entry;
   }
 
-  function createVersion(id: string, draft: EntryDraft, previous: LogEntry | null): LogEntry {
-    const updatedAt = getNextStamp(serverClock.getNow(), previous);
+  function createFirstVersion(id: string, draft: EntryDraft): LogEntry {
     const fields = entryFieldsSchema.parse(draft);
+    const updatedAt = serverClock.getNow();
     return logEntrySchema.parse({ ...fields, id, userId: uid, updatedAt, deleted: false });
+  }
+
+  function createNextVersion(current: LogEntry, draft: EntryDraft): LogEntry {
+    const updatedAt = getNextStamp(serverClock.getNow(), current);
+    return canEditInPlace(current, uid)
+      ? { ...createFirstVersion(current.id, draft), updatedAt }
+      : {
+          ...createFirstVersion(createId(), draft),
+          updatedAt,
+          supersedesEntryId: getEntryId(current),
+        };
   }
 
   function commitEntries(...entries: LogEntry[]): Promise<void> {
@@ -64,8 +81,8 @@ export function createEditActions(
 
   /** Drops the recorded values, so that the rules accept the deletion of a refused entry too. */
   function createTombstone(current: LogEntry): LogEntry {
-    const { id, childId, type, startAt } = current;
-    return { ...createVersion(id, { childId, type, startAt }, current), deleted: true };
+    const { childId, type, startAt } = current;
+    return { ...createNextVersion(current, { childId, type, startAt }), deleted: true };
   }
 
   return {
@@ -82,29 +99,32 @@ export function createEditActions(
     updateChild: patchChild,
     deleteChild: (childId) => patchChild(childId, { deleted: true }),
     async selectChild(childId) {
-      const changes = createActivationChanges(childId);
+      const isOwnChild = listOwnChildren().some(({ id }) => id === childId);
+      const changes = isOwnChild ? createActivationChanges(childId) : [];
       if (changes.length > 0) await replica.commit(changes);
       await replica.selectChild(childId);
     },
     async addEntry(draft, entryId = createId()) {
-      const previous = findEntry(replica, draft.childId, entryId) ?? null;
-      const entry = createVersion(entryId, draft, previous);
-      await commitEntries(entry);
-      return entry;
+      const current = findEntry(replica, draft.childId, entryId);
+      const added = current
+        ? createNextVersion(current, draft)
+        : createFirstVersion(entryId, draft);
+      await commitEntries(added);
+      return applyEntryId(added);
     },
     async updateEntry(entry, changes) {
-      const current = getCurrentEntry(entry);
-      const fields = { ...current, ...changes };
+      const current = getCurrentVersion(entry);
+      const fields = { ...(current.deleted ? entry : current), ...changes };
       if (fields.childId === current.childId) {
-        const updated = createVersion(current.id, fields, current);
+        const updated = createNextVersion(current, fields);
         await commitEntries(updated);
-        return updated;
+        return applyEntryId(updated);
       }
-      const moved = createVersion(createId(), fields, null);
+      const moved = createFirstVersion(createId(), fields);
       await commitEntries(moved, createTombstone(current));
       return moved;
     },
-    deleteEntry: (entry) => commitEntries(createTombstone(getCurrentEntry(entry))),
-    restoreEntry: (entry) => commitEntries(createVersion(entry.id, entry, getCurrentEntry(entry))),
+    deleteEntry: (entry) => commitEntries(createTombstone(getCurrentVersion(entry))),
+    restoreEntry: (entry) => commitEntries(createNextVersion(getCurrentVersion(entry), entry)),
   };
 }

@@ -1,184 +1,177 @@
 import type { LogEntry } from '@/domain/log/schemas';
-import { isNewerVersion } from '@/domain/sync/conflicts';
 import {
-  type DayRange,
-  getDay,
+  ALL_TIME,
+  getBackfillPage,
+  getTimeRange,
   listDays,
-  listPinnedDays,
   RECENT_DAY_COUNT,
-  STORED_DAY_COUNT,
+  type SparseType,
+  sparseTypeSchema,
 } from '@/domain/sync/days';
+import { getEntryId, selectWinners } from '@/domain/sync/versions';
 import { DAY_MS } from '@/domain/time/durations';
 
 import type { CareContext } from './careContext';
-import { createLogStorage, INITIAL_PROGRESS, type LogProgress } from './logStorage';
+import { createDayCache } from './dayCache';
+import type { EntryBatch } from './remote';
 import { createTaskQueue } from './tasks';
 
-/** One child's entries as the server confirmed them, tombstones included, cached by day. */
+/** One child's confirmed entries: fills the day cache from storage and from the server. */
 export function createChildLog(context: CareContext, childId: string) {
   const { clock, remote, notify } = context;
-  const logStorage = createLogStorage(context, childId);
-  const enqueue = createTaskQueue();
-  const firstStoredDay = getDay(clock.getNow()) - STORED_DAY_COUNT;
-  const entriesByDay = new Map<number, LogEntry[]>();
-  const entriesById = new Map<string, LogEntry>();
-  /** Days before `firstCompleteDay` that were fetched on demand since the app started. */
+  const cache = createDayCache(context, childId);
+  const { firstStoredDay, getProgress } = cache;
+  const enqueueCacheTask = createTaskQueue();
+  const enqueueRequest = createTaskQueue();
+  /** Days before the first complete one that were fetched on demand since the app started. */
   const fetchedDays = new Set<number>();
-  let progress = INITIAL_PROGRESS;
-  let isFullyRead = false;
   let isRemoved = false;
 
-  const getDayEntries = (day: number) => entriesByDay.get(day) ?? [];
-  const isDayRead = (day: number) => isFullyRead || entriesByDay.has(day);
-  const isDayComplete = (day: number) =>
-    day >= (progress.firstCompleteDay ?? Infinity) || fetchedDays.has(day);
-  const isUnseen = (entry: LogEntry) => isNewerVersion(entry, entriesById.get(entry.id));
+  const getFirstCompleteDay = () =>
+    Math.max(firstStoredDay, getProgress().firstCompleteDay ?? Infinity);
+  const isDayComplete = (day: number) => day >= getFirstCompleteDay() || fetchedDays.has(day);
+  const isTypeComplete = (type: SparseType) => getProgress().completeTypes.includes(type);
+  const getNextPage = () => getBackfillPage(getProgress().firstCompleteDay, firstStoredDay);
 
-  function cacheDay(day: number, entries: LogEntry[]): void {
-    for (const { id } of getDayEntries(day)) entriesById.delete(id);
-    for (const entry of entries) entriesById.set(entry.id, entry);
-    entriesByDay.set(day, entries);
-  }
-
-  async function updateProgress(changes: Partial<LogProgress>): Promise<void> {
-    const nextProgress = { ...progress, ...changes };
-    if (isRemoved || JSON.stringify(nextProgress) === JSON.stringify(progress)) return;
-    await logStorage.writeProgress(nextProgress);
-    progress = nextProgress;
-  }
-
-  async function markIncompleteBefore(day: number): Promise<void> {
-    if (day > (progress.firstCompleteDay ?? Infinity)) {
-      await updateProgress({ firstCompleteDay: day });
-    }
-  }
-
-  async function readDays(days: number[]): Promise<void> {
-    const unreadDays = days.filter((day) => !isDayRead(day));
-    if (unreadDays.length === 0) return;
-    for (const { day, entries } of await logStorage.readDays(unreadDays)) {
-      if (entries === null) {
-        await markIncompleteBefore(day + 1);
-        await logStorage.removeDays([day]);
-      }
-      cacheDay(day, entries ?? []);
-    }
-  }
-
-  /** Reads every stored day, after evicting those that have left the stored months. */
-  async function readAllDays(): Promise<void> {
-    if (isFullyRead) return;
-    const storedDays = await logStorage.listStoredDays();
-    const isExpired = (day: number) => day < firstStoredDay && !progress.pinnedDays.includes(day);
-    await markIncompleteBefore(firstStoredDay);
-    await logStorage.removeDays(storedDays.filter(isExpired));
-    await readDays(storedDays.filter((day) => !isExpired(day)));
-    isFullyRead = true;
-  }
-
-  async function storeEntries(received: LogEntry[]): Promise<void> {
-    await readDays([...new Set(received.map((entry) => getDay(entry.startAt)))]);
-    if (isRemoved || !received.some(isUnseen)) return;
-    // An edit can change an entry's day, so its previous version can be in any stored day.
-    await readAllDays();
-    const unseenById = new Map<string, LogEntry>();
-    for (const entry of received.filter(isUnseen)) {
-      if (isNewerVersion(entry, unseenById.get(entry.id))) unseenById.set(entry.id, entry);
-    }
-    const unseenEntries = [...unseenById.values()];
-    const isKept = (entry: LogEntry) => !unseenById.has(entry.id);
-
-    const previousPinnedDays = progress.pinnedDays;
-    const nextEntries = [...entriesById.values()].filter(isKept).concat(unseenEntries);
-    const pinnedDays = listPinnedDays(nextEntries, firstStoredDay);
-    await updateProgress({ pinnedDays });
-
-    async function replaceDay(day: number, entries: LogEntry[]): Promise<void> {
-      const isPinned = pinnedDays.includes(day) || previousPinnedDays.includes(day);
-      if (day >= firstStoredDay || isPinned) await logStorage.writeDay(day, entries);
-      cacheDay(day, entries);
-    }
-
-    // A moved entry leaves its old day first. A kill then leaves it missing until the pull repeats,
-    // whereas a second copy would stay.
-    for (const { id, startAt } of unseenEntries) {
-      const previousDay = getDay(entriesById.get(id)?.startAt ?? startAt);
-      if (previousDay === getDay(startAt)) continue;
-      const otherEntries = getDayEntries(previousDay).filter((entry) => entry.id !== id);
-      await replaceDay(previousDay, otherEntries);
-    }
-    const changedDays = new Set([
-      ...unseenEntries.map((entry) => getDay(entry.startAt)),
-      ...pinnedDays.filter((day) => !previousPinnedDays.includes(day)),
-    ]);
-    for (const day of changedDays) {
-      const addedEntries = unseenEntries.filter((entry) => getDay(entry.startAt) === day);
-      await replaceDay(day, getDayEntries(day).filter(isKept).concat(addedEntries));
-    }
-  }
-
-  /** Runs `task` after the earlier ones, and then lets the screens read the result. */
-  function runTask(task: () => Promise<void>): Promise<void> {
-    return enqueue(task).finally(notify);
+  function runCacheTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    return enqueueCacheTask(() => {
+      if (isRemoved) throw new Error(`The log of childId=${childId} was removed`);
+      return task();
+    });
   }
 
   // An unreadable log starts empty. The first task that needs a stored day reports the failure.
-  const restored = runTask(async () => {
-    progress = await logStorage.readProgress();
+  const restored = runCacheTask(async () => {
+    await cache.restoreProgress();
     const now = clock.getNow();
     const recentDays = listDays({ startAt: now - RECENT_DAY_COUNT * DAY_MS, endAt: now + DAY_MS });
-    await readDays([...new Set([...recentDays, ...progress.pinnedDays])]);
-  }).catch(() => undefined);
+    await cache.readDays([...recentDays, ...getProgress().pinnedDays]);
+  })
+    .catch(() => undefined)
+    .finally(notify);
 
-  /** Stores entries from the server. `cursor` advances only once all of them are stored. */
-  function acceptEntries(entries: LogEntry[], cursor?: number): Promise<void> {
-    return runTask(async () => {
-      await storeEntries(entries);
-      if (cursor === undefined) return;
-      await updateProgress({ cursor: Math.max(cursor, progress.cursor ?? 0) });
+  /** The cursor is taken before any entry is pulled, so that no change falls between the two. */
+  async function ensureCursor(): Promise<number> {
+    await restored;
+    const cursor = getProgress().cursor ?? (await remote.fetchCursor(childId));
+    await runCacheTask(() => cache.updateProgress({ cursor }));
+    return cursor;
+  }
+
+  /**
+   * Requests run one at a time, each with the storing of its answer. An answer that was stored late
+   * could otherwise restore a version whose successor the cache has seen and not kept.
+   */
+  function runRequest(request: () => Promise<void>): Promise<void> {
+    return enqueueRequest(() => ensureCursor().then(request)).finally(notify);
+  }
+
+  /**
+   * A cached version was the winner when it arrived, so comparing with it is enough. For any other
+   * entry the winner can be in a day that the device lacks, so the server is asked for it.
+   */
+  async function storeVersions(versions: LogEntry[]): Promise<void> {
+    const unseen = await runCacheTask(() => cache.selectUnseen(selectWinners(versions)));
+    const unknown = unseen.filter(
+      (version) => cache.belongsInMemory(version) && !cache.findEntry(getEntryId(version)),
+    );
+    const otherVersions = await remote.fetchOtherVersions(childId, unknown);
+    await runCacheTask(() => cache.storeWinners(selectWinners([...unseen, ...otherVersions])));
+  }
+
+  /** The cursor advances only once all entries of the batch are stored. */
+  function acceptBatch({ entries, cursor }: EntryBatch): Promise<void> {
+    return runRequest(async () => {
+      await storeVersions(entries);
+      const nextCursor = Math.max(cursor, getProgress().cursor ?? 0);
+      await runCacheTask(() => cache.updateProgress({ cursor: nextCursor }));
     });
   }
 
-  function acceptBackfillPage({ firstDay, endDay }: DayRange, entries: LogEntry[]): Promise<void> {
-    return runTask(async () => {
-      await storeEntries(entries);
-      // A corrupt day that was found meanwhile leaves a gap between the page and the complete days.
-      if (progress.firstCompleteDay !== endDay) return;
-      await updateProgress({ firstCompleteDay: firstDay });
+  function pullType(type: SparseType): Promise<void> {
+    return runRequest(async () => {
+      if (isTypeComplete(type)) return;
+      await storeVersions(await remote.fetchEntriesOfType(childId, type, ALL_TIME));
+      await runCacheTask(() =>
+        cache.updateProgress({ completeTypes: [...getProgress().completeTypes, type] }),
+      );
     });
+  }
+
+  /** Pulls the next incomplete days. The weights follow the recent days, since Home needs both. */
+  async function pullBackfillPage(): Promise<void> {
+    await runRequest(async () => {
+      const page = getNextPage();
+      if (!page) return;
+      await storeVersions(await remote.fetchEntries(childId, getTimeRange(page)));
+      await runCacheTask(async () => {
+        // A corrupt day that was found meanwhile leaves a gap between the page and the complete days.
+        if (getProgress().firstCompleteDay !== page.endDay) return;
+        await cache.updateProgress({ firstCompleteDay: page.firstDay });
+      });
+    });
+    if (!isTypeComplete('weight')) await pullType('weight');
   }
 
   /** Reads consecutive `days` from storage, and fetches those that the device does not hold. */
   async function loadDays(days: number[]): Promise<void> {
-    await runTask(() => readDays(days));
-    const missingDays = days.filter((day) => !isDayComplete(day));
-    if (missingDays.length === 0) return;
-    const range = { firstDay: Math.min(...missingDays), endDay: Math.max(...missingDays) + 1 };
-    const entries = await remote.fetchEntries(childId, range);
-    await runTask(async () => {
-      await storeEntries(entries);
+    const listMissingDays = () => days.filter((day) => !isDayComplete(day));
+    await runCacheTask(() => cache.readDays(days)).finally(notify);
+    if (listMissingDays().length === 0) return;
+    await runRequest(async () => {
+      const missingDays = listMissingDays();
+      if (missingDays.length === 0) return;
+      const range = { firstDay: Math.min(...missingDays), endDay: Math.max(...missingDays) + 1 };
+      const versions = await remote.fetchEntries(childId, getTimeRange(range));
+      cache.keepDays(missingDays);
+      await storeVersions(versions);
       for (const day of missingDays) fetchedDays.add(day);
     });
   }
 
+  const loadStoredDays = () => runCacheTask(cache.readAllDays).finally(notify);
+
+  async function loadType(type: SparseType): Promise<void> {
+    await loadStoredDays();
+    if (!isTypeComplete(type)) await pullType(type);
+  }
+
+  /** For a child created on this device, whose log is known to be empty without a pull. */
+  function markEmpty(): Promise<void> {
+    const completeTypes = sparseTypeSchema.options;
+    return runCacheTask(() =>
+      cache.updateProgress({ cursor: 0, firstCompleteDay: firstStoredDay, completeTypes }),
+    );
+  }
+
   function remove(): Promise<void> {
     isRemoved = true;
-    return enqueue(logStorage.removeAll);
+    return enqueueCacheTask(cache.removeAll);
   }
 
   return {
     childId,
     firstStoredDay,
     restored,
-    getProgress: () => progress,
-    getDayEntries,
-    findEntry: (entryId: string) => entriesById.get(entryId),
-    hasDays: (days: number[]) => days.every((day) => isDayRead(day) && isDayComplete(day)),
+    getProgress,
+    getDayEntries: cache.getDayEntries,
+    findEntry: cache.findEntry,
+    listEntries: cache.listEntries,
+    /** The device holds every entry that starts from this instant on. Infinity before any pull. */
+    getCompleteStartAt: () => getFirstCompleteDay() * DAY_MS,
+    hasDays: (days: number[]) => days.every((day) => cache.isDayRead(day) && isDayComplete(day)),
+    hasType: (type: SparseType) => cache.isFullyRead() && isTypeComplete(type),
     loadDays,
-    acceptEntries,
-    acceptBackfillPage,
-    /** For a child created on this device, whose log is known to be empty without a pull. */
-    markEmpty: () => runTask(() => updateProgress({ cursor: 0, firstCompleteDay: firstStoredDay })),
+    loadStoredDays,
+    loadType,
+    loadCursor: () => enqueueRequest(ensureCursor),
+    acceptBatch,
+    /** Runs `push`, and stores the version that the server then holds. */
+    acceptPush: (push: () => Promise<LogEntry>) =>
+      runRequest(async () => storeVersions([await push()])),
+    needsBackfill: () => getNextPage() !== null || !isTypeComplete('weight'),
+    pullBackfillPage,
+    markEmpty,
     remove,
   };
 }

@@ -2,6 +2,7 @@ import { AppError } from '../failures';
 import type { KeyValueStorage } from '../types';
 import { createEditActions, type EditActions } from './actions';
 import type { CareContext } from './careContext';
+import { createEntryReader } from './entryReader';
 import { createPuller } from './puller';
 import { createPusher } from './pusher';
 import { createReplica } from './replica';
@@ -31,6 +32,7 @@ function guardWrites(storage: KeyValueStorage, isClosed: () => boolean): KeyValu
 export function createCareEngine(options: CareContext) {
   let isClosed = false;
   let isRestored = false;
+  let revokedShareCount = 0;
   let conditions: SyncConditions = { isConnected: false, isForeground: true };
 
   const storage = guardWrites(options.storage, () => isClosed);
@@ -44,6 +46,10 @@ export function createCareEngine(options: CareContext) {
 
   function notify(): void {
     if (isClosed || !isRestored) return;
+    const previousCount = revokedShareCount;
+    revokedShareCount = replica.getRevokedShares().length;
+    // A new invitation makes the entries of a revoked share sendable again.
+    if (revokedShareCount !== previousCount) pusher.retry();
     puller.refresh();
     options.notify();
   }
@@ -96,7 +102,10 @@ export function createCareEngine(options: CareContext) {
     setConditions,
     retrySync: pusher.retry,
     countRefused: pusher.countRefused,
-    pullChildren: async () => replica.acceptChildren(await options.remote.fetchChildren()),
+    reader: createEntryReader(context, replica),
+    flushChild: (childId: string) =>
+      enqueueAction(restoreOnce).then(() => pusher.flushChild(childId)),
+    pullChildren: () => enqueueAction(restoreOnce).then(replica.pullChildren),
     close,
   };
 }

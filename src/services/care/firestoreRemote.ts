@@ -3,9 +3,11 @@ import {
   collection,
   doc,
   type DocumentData,
+  documentId,
   getDocsFromServer,
   limit,
   onSnapshot,
+  or,
   orderBy,
   type Query,
   query,
@@ -19,9 +21,13 @@ import {
 import { z } from 'zod';
 
 import { type Child, childSchema } from '@/domain/children/schemas';
-import { type LogEntry, logEntrySchema } from '@/domain/log/schemas';
-import type { DayRange } from '@/domain/sync/days';
-import { DAY_MS } from '@/domain/time/durations';
+import {
+  type EntryType,
+  type LogEntry,
+  logEntrySchema,
+  type TimeRange,
+} from '@/domain/log/schemas';
+import { getEntryId } from '@/domain/sync/versions';
 import { instantSchema } from '@/domain/time/schemas';
 
 import { callFunction } from '../callables';
@@ -38,7 +44,8 @@ import {
 
 const CHILD_LIMIT = 100;
 const ENTRY_PAGE_SIZE = 250;
-const MAX_INSTANT = Date.UTC(9999, 0);
+/** Firestore's limit for an `in` filter. */
+const MAX_FILTER_VALUE_COUNT = 30;
 
 const syncedAtSchema = z.object({ syncedAt: instantSchema });
 const serverTimeSchema = z.object({ now: z.number() });
@@ -58,6 +65,15 @@ function encodeEntry({ id, ...entry }: LogEntry): DocumentData {
 
 function getCursor(snapshot: QuerySnapshot): number {
   return Math.max(0, ...parseDocuments(snapshot, syncedAtSchema).map(({ syncedAt }) => syncedAt));
+}
+
+function splitFilterValues(values: string[]): string[][] {
+  const uniqueValues = [...new Set(values)];
+  return Array.from(
+    { length: Math.ceil(uniqueValues.length / MAX_FILTER_VALUE_COUNT) },
+    (_, index) =>
+      uniqueValues.slice(index * MAX_FILTER_VALUE_COUNT, (index + 1) * MAX_FILTER_VALUE_COUNT),
+  );
 }
 
 /** Null when `snapshot` is the last page of `firstPageQuery`. */
@@ -85,7 +101,11 @@ export function createFirestoreRemote(
   const { firestore } = services.firebase;
 
   function getChildrenQuery(maxCount: number): Query {
-    return query(collection(firestore, 'children'), where('userId', '==', uid), limit(maxCount));
+    return query(
+      collection(firestore, 'children'),
+      or(where('userId', '==', uid), where('caregiverIds', 'array-contains', uid)),
+      limit(maxCount),
+    );
   }
 
   function fetchSnapshot(fetchedQuery: Query): Promise<QuerySnapshot> {
@@ -118,17 +138,7 @@ export function createFirestoreRemote(
     }
   }
 
-  async function fetchEntries(childId: string, { firstDay, endDay }: DayRange) {
-    const endAt = endDay === null ? MAX_INSTANT : endDay * DAY_MS;
-    const firstPageQuery = query(
-      collection(firestore, 'logEntries'),
-      where('userId', '==', uid),
-      where('childId', '==', childId),
-      where('startAt', '>=', Timestamp.fromMillis(firstDay * DAY_MS)),
-      where('startAt', '<', Timestamp.fromMillis(endAt)),
-      orderBy('startAt'),
-      limit(ENTRY_PAGE_SIZE),
-    );
+  async function fetchAllPages(firstPageQuery: Query): Promise<LogEntry[]> {
     const entries: LogEntry[] = [];
     let pageQuery: Query | null = firstPageQuery;
     while (pageQuery) {
@@ -139,23 +149,92 @@ export function createFirestoreRemote(
     return entries;
   }
 
-  async function fetchLastWeight(childId: string) {
-    const lastWeightQuery = query(
+  function fetchEntries(childId: string, { startAt, endAt }: TimeRange) {
+    return fetchAllPages(
+      query(
+        collection(firestore, 'logEntries'),
+        where('childId', '==', childId),
+        where('startAt', '>=', Timestamp.fromMillis(startAt)),
+        where('startAt', '<', Timestamp.fromMillis(endAt)),
+        orderBy('startAt'),
+        limit(ENTRY_PAGE_SIZE),
+      ),
+    );
+  }
+
+  function fetchEntriesOfType(childId: string, type: EntryType, { startAt, endAt }: TimeRange) {
+    return fetchAllPages(
+      query(
+        collection(firestore, 'logEntries'),
+        where('childId', '==', childId),
+        where('type', '==', type),
+        where('startAt', '>=', Timestamp.fromMillis(startAt)),
+        where('startAt', '<', Timestamp.fromMillis(endAt)),
+        orderBy('startAt'),
+        limit(ENTRY_PAGE_SIZE),
+      ),
+    );
+  }
+
+  async function hasCorrections(childId: string): Promise<boolean> {
+    const correctionQuery = query(
       collection(firestore, 'logEntries'),
-      where('userId', '==', uid),
       where('childId', '==', childId),
-      where('type', '==', 'weight'),
-      where('deleted', '==', false),
-      orderBy('startAt', 'desc'),
+      where('supersedesEntryId', '>', ''),
       limit(1),
     );
-    return parseDocuments(await fetchSnapshot(lastWeightQuery), logEntrySchema);
+    return !(await fetchSnapshot(correctionQuery)).empty;
+  }
+
+  function fetchCorrections(childId: string, entryIds: string[]) {
+    return fetchAllPages(
+      query(
+        collection(firestore, 'logEntries'),
+        where('childId', '==', childId),
+        where('supersedesEntryId', 'in', entryIds),
+        limit(ENTRY_PAGE_SIZE),
+      ),
+    );
+  }
+
+  function fetchFirstVersions(childId: string, entryIds: string[]) {
+    return fetchAllPages(
+      query(
+        collection(firestore, 'logEntries'),
+        where('childId', '==', childId),
+        where(documentId(), 'in', entryIds),
+        limit(ENTRY_PAGE_SIZE),
+      ),
+    );
+  }
+
+  async function fetchOtherVersions(childId: string, versions: LogEntry[]) {
+    const entryIdGroups = splitFilterValues(versions.map(getEntryId));
+    // One query replaces many for a log that has no corrections.
+    if (entryIdGroups.length > 1 && !(await hasCorrections(childId))) return [];
+    const supersededIds = versions.flatMap(({ supersedesEntryId }) => supersedesEntryId ?? []);
+    const results = await Promise.all([
+      ...entryIdGroups.map((entryIds) => fetchCorrections(childId, entryIds)),
+      ...splitFilterValues(supersededIds).map((entryIds) => fetchFirstVersions(childId, entryIds)),
+    ]);
+    return results.flat();
+  }
+
+  async function fetchFirstStartAt(childId: string, minStartAt: number) {
+    const firstEntryQuery = query(
+      collection(firestore, 'logEntries'),
+      where('childId', '==', childId),
+      where('deleted', '==', false),
+      where('startAt', '>=', Timestamp.fromMillis(minStartAt)),
+      orderBy('startAt'),
+      limit(1),
+    );
+    return parseDocuments(await fetchSnapshot(firstEntryQuery), logEntrySchema)[0]?.startAt ?? null;
   }
 
   async function fetchCursor(childId: string) {
     const lastSyncedQuery = query(
       collection(firestore, 'logEntries'),
-      where('userId', '==', uid),
       where('childId', '==', childId),
       orderBy('syncedAt', 'desc'),
       limit(1),
@@ -167,7 +246,6 @@ export function createFirestoreRemote(
   function watchEntries(childId: string, since: number, observer: Observer<EntryBatch>) {
     const firstPageQuery = query(
       collection(firestore, 'logEntries'),
-      where('userId', '==', uid),
       where('childId', '==', childId),
       where('syncedAt', '>=', Timestamp.fromMillis(Math.max(0, since))),
       orderBy('syncedAt'),
@@ -200,7 +278,9 @@ export function createFirestoreRemote(
     fetchChildren: async () =>
       parseDocuments(await fetchSnapshot(getChildrenQuery(CHILD_LIMIT + 1)), childSchema),
     fetchEntries,
-    fetchLastWeight,
+    fetchEntriesOfType,
+    fetchOtherVersions,
+    fetchFirstStartAt,
     fetchCursor,
     watchChildren: ({ onValue, onError }) =>
       watchServer(getChildrenQuery(CHILD_LIMIT), {

@@ -2,6 +2,7 @@ import { onAuthStateChanged } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 
 import type { Child } from '@/domain/children/schemas';
+import type { EntryType, TimeRange } from '@/domain/log/schemas';
 
 import { AppError } from '../failures';
 import type { createNetworkMonitor } from '../network';
@@ -12,7 +13,10 @@ import type { EditActions } from './actions';
 import { type CareEngine, createCareEngine } from './engine';
 import { createFirestoreRemote } from './firestoreRemote';
 import type { DroppedNotice, Replica } from './replica';
+import type { RevokedShare } from './revokedShares';
 import type { CareActions } from './types';
+
+export type { RevokedShare };
 
 /** Replaced after every change of the replica, so that selectors of entries run again too. */
 export interface CareState {
@@ -26,6 +30,7 @@ export interface CareState {
   pendingCount: number;
   refusedCount: number;
   droppedNotice: DroppedNotice | null;
+  revokedShares: RevokedShare[];
 }
 
 const GUEST_STATE: CareState = {
@@ -37,6 +42,7 @@ const GUEST_STATE: CareState = {
   pendingCount: 0,
   refusedCount: 0,
   droppedNotice: null,
+  revokedShares: [],
 };
 
 /** The signed-in member's children and logs. Runs one engine for the session's uid. */
@@ -61,9 +67,12 @@ export function createCare(
       children,
       activeChild: replica.getActiveChild(),
       isLoaded: replica.isLoaded(),
-      pendingCount: replica.outbox.listChanges().length,
+      pendingCount: replica.outbox
+        .listChanges()
+        .filter((change) => !replica.isRevokedChange(change)).length,
       refusedCount: engine.countRefused(),
       droppedNotice: replica.getDroppedNotice(),
+      revokedShares: replica.getRevokedShares(),
     });
     for (const { id } of previousChildren) {
       if (children.some((child) => child.id === id)) continue;
@@ -119,9 +128,13 @@ export function createCare(
     };
   }
 
-  async function runAction<Result>(action: (edits: EditActions) => Promise<Result>) {
+  function getEngine(): CareEngine {
     if (!engine) throw new AppError('signInRequired', 'A care action was called with uid=null');
-    return engine.runAction(action);
+    return engine;
+  }
+
+  async function runAction<Result>(action: (edits: EditActions) => Promise<Result>) {
+    return getEngine().runAction(action);
   }
 
   const actions: CareActions = {
@@ -136,7 +149,7 @@ export function createCare(
     retrySync: () => engine?.retrySync(),
   };
 
-  /** Calls `listener` when a child is deleted, here or on another device. */
+  /** Calls `listener` when a child is deleted, here or on another device, or access to it ends. */
   function onChildRemoved(listener: (childId: string) => void): () => void {
     removalListeners.add(listener);
     return () => void removalListeners.delete(listener);
@@ -151,6 +164,15 @@ export function createCare(
     onChildRemoved,
     /** Fetches the children now. After a failure, the listener delivers them later. */
     pullChildren: async () => engine?.pullChildren().catch(ignoreCacheFailure),
+    readEntries: async (childId: string, range: TimeRange) =>
+      getEngine().reader.readEntries(childId, range),
+    findFirstEntryAt: async (childId: string) => getEngine().reader.findFirstEntryAt(childId),
+    fetchHouseholdEntries: async (type: EntryType, range: TimeRange) =>
+      getEngine().reader.fetchHouseholdEntries(type, range),
+    /** Resolves once the server has all of the child's entries, and rejects if it cannot get them. */
+    flushChild: async (childId: string) => getEngine().flushChild(childId),
+    dismissRevokedShare: async (childId: string) =>
+      getEngine().replica.dismissRevokedShare(childId),
     dismissDroppedNotice: () => engine?.replica.dismissDroppedNotice(),
   };
 }

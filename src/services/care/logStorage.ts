@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type LogEntry, logEntrySchema } from '@/domain/log/schemas';
+import { sparseTypeSchema } from '@/domain/sync/days';
 
 import { listStorageKeys, parseStoredText, readStoredValue, writeStoredValue } from '../storage';
 import { type CareContext, getLogKeyPrefix } from './careContext';
@@ -10,6 +11,8 @@ const progressSchema = z.object({
   cursor: z.number().nullable(),
   /** Every day from this one on has been pulled. Null before the first pull. */
   firstCompleteDay: z.number().nullable(),
+  /** The types whose entries of all time have been pulled. */
+  completeTypes: z.array(sparseTypeSchema),
   pinnedDays: z.array(z.number()),
 });
 export type LogProgress = z.infer<typeof progressSchema>;
@@ -17,14 +20,19 @@ export type LogProgress = z.infer<typeof progressSchema>;
 export const INITIAL_PROGRESS: LogProgress = {
   cursor: null,
   firstCompleteDay: null,
+  completeTypes: [],
   pinnedDays: [],
 };
 
-const storedDaySchema = logEntrySchema.omit({ userId: true, childId: true }).array();
+const storedDaySchema = logEntrySchema.omit({ childId: true }).partial({ userId: true }).array();
 
-/** Omits null fields and the IDs that the key holds, which halves the stored size. */
-function compactEntry({ userId, childId, ...fields }: LogEntry) {
-  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null));
+/** Omits default values and the IDs that the key holds, which halves the stored size. */
+function compactEntry({ childId, userId, isAuthorRemoved, ...fields }: LogEntry, uid: string) {
+  return {
+    ...Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null)),
+    ...(userId !== uid && { userId }),
+    ...(isAuthorRemoved && { isAuthorRemoved }),
+  };
 }
 
 /** The storage keys of one child's confirmed entries: one per day, and the pull's progress. */
@@ -40,7 +48,8 @@ export function createLogStorage({ uid, storage }: CareContext, childId: string)
     const rows = await storage.multiGet(days.map(getDayKey));
     return rows.map(([key, text]) => {
       const storedEntries = text === null ? [] : parseStoredText(text, storedDaySchema);
-      const entries = storedEntries?.map((entry) => ({ ...entry, userId: uid, childId })) ?? null;
+      const entries =
+        storedEntries?.map((entry) => ({ ...entry, userId: entry.userId ?? uid, childId })) ?? null;
       return { day: parseDayKey(key), entries };
     });
   }
@@ -52,10 +61,13 @@ export function createLogStorage({ uid, storage }: CareContext, childId: string)
     listStoredDays: async () => (await listStorageKeys(storage, dayKeyPrefix)).map(parseDayKey),
     readDays,
     writeDay: (day: number, entries: LogEntry[]) =>
-      writeStoredValue(storage, getDayKey(day), entries.map(compactEntry)),
-    async removeDays(days: number[]) {
-      if (days.length > 0) await storage.multiRemove(days.map(getDayKey));
-    },
+      entries.length === 0
+        ? storage.removeItem(getDayKey(day))
+        : writeStoredValue(
+            storage,
+            getDayKey(day),
+            entries.map((entry) => compactEntry(entry, uid)),
+          ),
     async removeAll() {
       const keys = await listStorageKeys(storage, keyPrefix);
       if (keys.length > 0) await storage.multiRemove(keys);

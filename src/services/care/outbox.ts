@@ -1,4 +1,4 @@
-import { type Change, changeSchema } from '@/domain/sync/changes';
+import { type Change, changeSchema, getSubjectId } from '@/domain/sync/changes';
 
 import { listStorageKeys, parseStoredText, writeStoredValue } from '../storage';
 import { type CareContext, getOutboxKeyPrefix } from './careContext';
@@ -19,7 +19,7 @@ export function createOutbox({ uid, storage }: CareContext) {
 
   function addRecord(sequence: number, changes: Change[]): void {
     recordsBySequence.set(sequence, changes);
-    for (const change of changes) latestChangesById.set(change.document.id, change);
+    for (const change of changes) latestChangesById.set(getSubjectId(change), change);
   }
 
   async function restore(): Promise<void> {
@@ -53,15 +53,15 @@ export function createOutbox({ uid, storage }: CareContext) {
   }
 
   /**
-   * Removes `change` and the earlier versions of its document, and keeps later ones. The oldest
+   * Removes `change` and the earlier versions of its subject, and keeps later ones. The oldest
    * goes first, so that a kill cannot leave an outdated version as the latest.
    */
   function remove(change: Change): Promise<void> {
-    const { id } = change.document;
+    const id = getSubjectId(change);
     return enqueueRemoval(async () => {
       const versions = [...recordsBySequence].flatMap(([sequence, changes]) =>
         changes
-          .filter(({ document }) => document.id === id)
+          .filter((stored) => getSubjectId(stored) === id)
           .map((stored) => ({ sequence, stored })),
       );
       const removedCount = versions.findIndex(({ stored }) => stored === change) + 1;
@@ -78,7 +78,7 @@ export function createOutbox({ uid, storage }: CareContext) {
     restore,
     append,
     remove,
-    findChange: (documentId: string) => latestChangesById.get(documentId),
+    findChange: (subjectId: string) => latestChangesById.get(subjectId),
     listChanges,
     listChildChanges: () => listChanges().filter((change) => change.kind === 'child'),
     listEntryChanges: (childId: string) =>

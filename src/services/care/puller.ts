@@ -1,50 +1,36 @@
 import { CURSOR_OVERLAP_MS } from '@/domain/sync/conflicts';
-import { getBackfillPage } from '@/domain/sync/days';
 
 import type { ChildLog } from './childLog';
 import type { CareContext } from './careContext';
 import type { CareRemote } from './remote';
 import type { Replica } from './replica';
-import { createRetryTimer } from './tasks';
+import { keepRunning } from './tasks';
 
 /** Keeps one child's log up to date until `stop` or the first failure. */
 function startLogPull(remote: CareRemote, log: ChildLog, onError: () => void) {
-  const { childId, firstStoredDay } = log;
   let unsubscribe: (() => void) | undefined;
   let isStopped = false;
   let isBackfilling = false;
 
-  const getNextPage = () => getBackfillPage(log.getProgress().firstCompleteDay, firstStoredDay);
-
   async function pullPages(): Promise<void> {
-    for (let page = getNextPage(); page && !isStopped; page = getNextPage()) {
-      const isFirstPage = page.endDay === null;
-      const results = await Promise.all([
-        remote.fetchEntries(childId, page),
-        isFirstPage ? remote.fetchLastWeight(childId) : [],
-      ]);
-      await log.acceptBackfillPage(page, results.flat());
-    }
+    while (log.needsBackfill() && !isStopped) await log.pullBackfillPage();
   }
 
   /** Pulls the stored days that are incomplete, on a new device or after a corrupt day. */
   function backfill(): void {
-    if (!unsubscribe || isBackfilling || !getNextPage()) return;
+    if (!unsubscribe || isBackfilling || !log.needsBackfill()) return;
     isBackfilling = true;
     pullPages().then(() => (isBackfilling = false), onError);
   }
 
   async function listen(): Promise<void> {
-    await log.restored;
-    // The cursor is taken before any day is pulled, so that no change falls between the two.
-    const cursor = log.getProgress().cursor ?? (await remote.fetchCursor(childId));
-    await log.acceptEntries([], cursor);
+    const cursor = await log.loadCursor();
     if (isStopped) return;
     // A failed batch rejects the chain, so no later batch moves the cursor past it.
     let lastBatch = Promise.resolve();
-    unsubscribe = remote.watchEntries(childId, cursor - CURSOR_OVERLAP_MS, {
+    unsubscribe = remote.watchEntries(log.childId, cursor - CURSOR_OVERLAP_MS, {
       onValue(batch) {
-        lastBatch = lastBatch.then(() => log.acceptEntries(batch.entries, batch.cursor));
+        lastBatch = lastBatch.then(() => log.acceptBatch(batch));
         lastBatch.catch(onError);
       },
       onError,
@@ -61,64 +47,43 @@ function startLogPull(remote: CareRemote, log: ChildLog, onError: () => void) {
   return { backfill, stop };
 }
 
-/** Listens to the member's children and to each child's entries. A failure restarts all of them. */
+/** Listens to the member's children and to each child's entries. Each listener restarts alone. */
 export function createPuller({ clock, remote }: CareContext, replica: Replica) {
-  const retryTimer = createRetryTimer(clock, connect);
-  let connection: ReturnType<typeof openConnection> | null = null;
-  let isEnabled = false;
+  const logPullsByChildId = new Map<string, ReturnType<typeof keepLogPulled>>();
+  let childrenPull: ReturnType<typeof keepChildrenPulled> | null = null;
 
-  function openConnection() {
-    const pullsByChildId = new Map<string, ReturnType<typeof startLogPull>>();
-    let isClosed = false;
-    const unsubscribeChildren = remote.watchChildren({
-      onValue: (children) => void replica.acceptChildren(children).catch(handleError),
-      onError: handleError,
-    });
+  function keepLogPulled(childId: string) {
+    return keepRunning(clock, (onError) => startLogPull(remote, replica.getLog(childId), onError));
+  }
 
-    function handleError(): void {
-      if (isClosed) return;
-      disconnect();
-      retryTimer.schedule();
+  function keepChildrenPulled() {
+    return keepRunning(clock, (onError) => ({
+      stop: remote.watchChildren({
+        onValue: (children) => void replica.acceptChildList(children).catch(onError),
+        onError,
+      }),
+    }));
+  }
+
+  /** Follows a change of the children or of a log's progress. */
+  function refresh(): void {
+    const children = childrenPull ? replica.getChildren() : [];
+    const childIds = children.map(({ id }) => id).filter(replica.isConfirmed);
+    for (const [childId, pull] of logPullsByChildId) {
+      if (childIds.includes(childId)) pull.getCurrent()?.backfill();
+      else if (logPullsByChildId.delete(childId)) pull.stop();
     }
-
-    function refresh(): void {
-      const childIds = replica.getChildren().map(({ id }) => id);
-      for (const [childId, pull] of pullsByChildId) {
-        if (childIds.includes(childId)) pull.backfill();
-        else if (pullsByChildId.delete(childId)) pull.stop();
-      }
-      for (const childId of childIds.filter((id) => !pullsByChildId.has(id))) {
-        pullsByChildId.set(childId, startLogPull(remote, replica.getLog(childId), handleError));
-      }
+    for (const childId of childIds.filter((id) => !logPullsByChildId.has(id))) {
+      logPullsByChildId.set(childId, keepLogPulled(childId));
     }
-
-    function close(): void {
-      isClosed = true;
-      unsubscribeChildren();
-      pullsByChildId.forEach((pull) => pull.stop());
-    }
-
-    return { refresh, close };
   }
 
-  function connect(): void {
-    connection = openConnection();
-    connection.refresh();
+  function setEnabled(isEnabled: boolean): void {
+    if (isEnabled === (childrenPull !== null)) return;
+    childrenPull?.stop();
+    childrenPull = isEnabled ? keepChildrenPulled() : null;
+    refresh();
   }
 
-  function disconnect(): void {
-    connection?.close();
-    connection = null;
-  }
-
-  function setEnabled(value: boolean): void {
-    if (value === isEnabled) return;
-    isEnabled = value;
-    retryTimer.reset();
-    if (isEnabled) connect();
-    else disconnect();
-  }
-
-  /** `refresh` follows a change of the children or of a log's progress. */
-  return { setEnabled, refresh: () => connection?.refresh() };
+  return { setEnabled, refresh };
 }

@@ -1,7 +1,9 @@
-import type { Change } from '@/domain/sync/changes';
-import { decideChildPush, decideEntryPush } from '@/domain/sync/conflicts';
+import type { LogEntry } from '@/domain/log/schemas';
+import { type Change, getSubjectId } from '@/domain/sync/changes';
+import { decideChildPush, decideEntryPush, isNewerVersion } from '@/domain/sync/conflicts';
+import { getEntryId } from '@/domain/sync/versions';
 
-import { getFailureReason } from '../failures';
+import { AppError, getFailureReason } from '../failures';
 import type { CareContext } from './careContext';
 import { PushDeniedError } from './remote';
 import type { Replica } from './replica';
@@ -10,7 +12,7 @@ import { createRetryTimer, createTaskQueue } from './tasks';
 
 /** Sends the outbox to the server, children first. */
 export function createPusher(
-  { clock, remote, notify }: CareContext,
+  { clock, remote, createId, notify }: CareContext,
   replica: Replica,
   serverClock: ServerClock,
 ) {
@@ -21,21 +23,31 @@ export function createPusher(
   let isEnabled = false;
   let isFlushQueued = false;
 
-  const isLatest = (change: Change) => outbox.findChange(change.document.id) === change;
+  const isPending = (change: Change) =>
+    outbox.findChange(getSubjectId(change)) === change && !replica.isRevokedChange(change);
   const isSendable = (change: Change) =>
-    isEnabled && isLatest(change) && !refusedChanges.has(change);
+    isEnabled && isPending(change) && !refusedChanges.has(change);
+
+  async function pushVersion(version: LogEntry): Promise<LogEntry> {
+    const entryId = getEntryId(version);
+    const confirmed = replica.getLog(version.childId).findEntry(entryId) ?? null;
+    const stored = await remote.pushEntry(version.id, (remoteVersion) =>
+      decideEntryPush(version, remoteVersion, confirmed, serverClock.getNow()),
+    );
+    if (stored.userId === version.userId || !isNewerVersion(version, stored)) return stored;
+    // The document passed to the child's owner before this member was invited again.
+    return pushVersion({ ...version, id: createId(), supersedesEntryId: entryId });
+  }
 
   async function send(change: Change): Promise<void> {
     if (change.kind === 'child') {
       const child = await remote.pushChild(change.document.id, (remoteChild) =>
         decideChildPush(change, remoteChild, serverClock.getNow()),
       );
-      await replica.acceptChildren([child]);
+      await replica.acceptChild(child);
     } else {
-      const entry = await remote.pushEntry(change.document.id, (remoteEntry) =>
-        decideEntryPush(change.document, remoteEntry, serverClock.getNow()),
-      );
-      await replica.getLog(entry.childId).acceptEntries([entry]);
+      const { document } = change;
+      await replica.getLog(document.childId).acceptPush(() => pushVersion(document));
     }
     await replica.dequeue(change);
   }
@@ -51,10 +63,10 @@ export function createPusher(
     }
   }
 
-  /** A denial can mean a lost race, a wrong clock or a deleted child, so it is checked once. */
+  /** A denial can mean a lost race, a wrong clock or the end of access, so it is checked once. */
   async function pushChange(change: Change): Promise<void> {
     if (await trySend(change)) return;
-    await replica.acceptChildren(await remote.fetchChildren());
+    await replica.pullChildren();
     if (!isSendable(change)) return;
     await serverClock.measureOffset();
     if (await trySend(change)) return;
@@ -97,6 +109,19 @@ export function createPusher(
     flush();
   }
 
+  /** Sends the outbox now, and rejects if an entry of `childId` stays in it. */
+  async function flushChild(childId: string): Promise<void> {
+    retry();
+    // Resolves after the flush that `retry` queued.
+    await enqueue(() => Promise.resolve());
+    const changes = outbox.listEntryChanges(childId);
+    if (changes.length === 0) return;
+    const message = `childId=${childId} has unsent changeCount=${changes.length}`;
+    if (changes.some(replica.isRevokedChange)) throw new AppError('childNotFound', message);
+    const isRefused = changes.every((change) => refusedChanges.has(change));
+    throw new AppError(isRefused ? 'unexpected' : 'offline', message);
+  }
+
   function setEnabled(value: boolean): void {
     if (value === isEnabled) return;
     isEnabled = value;
@@ -109,8 +134,9 @@ export function createPusher(
 
   return {
     flush,
+    flushChild,
     retry,
     setEnabled,
-    countRefused: () => [...refusedChanges].filter(isLatest).length,
+    countRefused: () => [...refusedChanges].filter(isPending).length,
   };
 }

@@ -1,7 +1,6 @@
 import type { Child } from '@/domain/children/schemas';
-import type { LogEntry } from '@/domain/log/schemas';
+import type { EntryType, LogEntry, TimeRange } from '@/domain/log/schemas';
 import type { PushDecision } from '@/domain/sync/conflicts';
-import type { DayRange } from '@/domain/sync/days';
 
 /** The server refused a write. Sending it again unchanged is unlikely to help. */
 export class PushDeniedError extends Error {}
@@ -20,16 +19,22 @@ export interface EntryBatch {
   cursor: number;
 }
 
-/** One member's children and entries on the server. Reads include tombstones unless noted. */
+/**
+ * The children that one member owns or shares, and their entries, on the server. Reads include
+ * tombstones and superseded versions unless noted.
+ */
 export interface CareRemote {
   fetchServerTime(): Promise<number>;
   /** Runs `decide` in a transaction, and resolves with the document that the server then holds. */
   pushChild(childId: string, decide: DecidePush<Child>): Promise<Child>;
   pushEntry(entryId: string, decide: DecidePush<LogEntry>): Promise<LogEntry>;
   fetchChildren(): Promise<Child[]>;
-  fetchEntries(childId: string, range: DayRange): Promise<LogEntry[]>;
-  /** The latest weight that is not deleted, as a list of at most one entry. */
-  fetchLastWeight(childId: string): Promise<LogEntry[]>;
+  fetchEntries(childId: string, range: TimeRange): Promise<LogEntry[]>;
+  fetchEntriesOfType(childId: string, type: EntryType, range: TimeRange): Promise<LogEntry[]>;
+  /** The other versions of the entries that `versions` belong to. May repeat some of `versions`. */
+  fetchOtherVersions(childId: string, versions: LogEntry[]): Promise<LogEntry[]>;
+  /** The earliest `startAt` from `minStartAt` on, among the versions that are not tombstones. */
+  fetchFirstStartAt(childId: string, minStartAt: number): Promise<number | null>;
   /** The latest `syncedAt` among the child's entries, or 0. */
   fetchCursor(childId: string): Promise<number>;
   watchChildren(observer: Observer<Child[]>): () => void;

@@ -9,6 +9,7 @@ import { getStorageKey, ignoreCacheFailure, readStoredValue, writeStoredValue } 
 import { type ChildLog, createChildLog } from './childLog';
 import type { CareContext } from './careContext';
 import { createOutbox } from './outbox';
+import { createRevokedShares } from './revokedShares';
 import { createTaskQueue } from './tasks';
 
 export interface DroppedNotice {
@@ -18,15 +19,17 @@ export interface DroppedNotice {
 
 /** One member's data on this device: what the server confirmed, with the outbox on top. */
 export function createReplica(context: CareContext) {
-  const { uid, storage, notify } = context;
+  const { uid, storage, remote, notify } = context;
   const childrenKey = getStorageKey(uid, 'children');
   const selectionKey = getStorageKey(uid, 'selectedChild');
   const outbox = createOutbox(context);
+  const revokedShares = createRevokedShares(context, outbox);
   const logsByChildId = new Map<string, ChildLog>();
   const enqueueChildrenUpdate = createTaskQueue();
   /** Null until the first pull. */
   let confirmedChildren: Child[] | null = null;
   let children: Child[] = [];
+  let acceptedListCount = 0;
   let selectedChildId: string | null = null;
   let droppedNotice: DroppedNotice | null = null;
 
@@ -64,6 +67,12 @@ export function createReplica(context: CareContext) {
     }
   }
 
+  /** A later invitation starts with a new log. */
+  async function removeLog(childId: string): Promise<void> {
+    await getLog(childId).remove();
+    logsByChildId.delete(childId);
+  }
+
   function noteDroppedEntries(deletedChild: Child): void {
     const changes = outbox.listEntryChanges(deletedChild.id);
     const entryCount = changes.filter(({ document }) => !document.deleted).length;
@@ -80,6 +89,7 @@ export function createReplica(context: CareContext) {
       readStoredValue(storage, selectionKey, z.string()),
       outbox.restore(),
     ]);
+    await revokedShares.restore();
     refreshChildren();
     await Promise.all(children.map((child) => getLog(child.id).restored));
   }
@@ -87,26 +97,60 @@ export function createReplica(context: CareContext) {
   /** Stores `changes` atomically and shows them. */
   async function commit(changes: Change[]): Promise<void> {
     await outbox.append(changes);
+    revokedShares.refreshEntries();
     if (changes.every((change) => change.kind === 'entry')) return notify();
     refreshChildren();
     // The next pull of the children repeats an interrupted removal.
     await removeDeletedChildrenData().catch(ignoreCacheFailure);
   }
 
-  /** Shows children from the server even if they cannot be stored, and rejects in that case. */
-  function acceptChildren(received: Child[]): Promise<void> {
-    return enqueueChildrenUpdate(async () => {
-      received.filter((child) => child.deleted).forEach(noteDroppedEntries);
-      confirmedChildren = mergeChildren(confirmedChildren ?? [], received);
-      refreshChildren();
-      await removeDeletedChildrenData();
-      await writeStoredValue(storage, childrenKey, confirmedChildren);
+  /** Shows `nextChildren` even if they cannot be stored, and rejects in that case. */
+  async function confirmChildren(nextChildren: Child[]): Promise<void> {
+    nextChildren.filter((child) => child.deleted).forEach(noteDroppedEntries);
+    confirmedChildren = nextChildren;
+    refreshChildren();
+    // The children are stored last, so that the next pull repeats an interrupted removal.
+    await removeDeletedChildrenData();
+    for (const { childId } of revokedShares.list()) await removeLog(childId);
+    await revokedShares.save();
+    await writeStoredValue(storage, childrenKey, confirmedChildren);
+  }
+
+  function acceptChild(child: Child): Promise<void> {
+    return enqueueChildrenUpdate(() =>
+      confirmChildren(mergeChildren(confirmedChildren ?? [], [child])),
+    );
+  }
+
+  /** `received` is all that the member can read, so access to any other shared child has ended. */
+  function acceptChildList(received: Child[]): Promise<void> {
+    acceptedListCount += 1;
+    return enqueueChildrenUpdate(() => {
+      const isAccessible = ({ id, userId }: Child) =>
+        userId === uid || received.some((child) => child.id === id && !child.deleted);
+      const nextChildren = mergeChildren(confirmedChildren ?? [], received).filter(isAccessible);
+      revokedShares.update(children, applyChildChanges(nextChildren, outbox.listChildChanges()));
+      return confirmChildren(nextChildren);
     });
+  }
+
+  async function pullChildren(): Promise<void> {
+    const previousListCount = acceptedListCount;
+    const received = await remote.fetchChildren();
+    // A list that arrived meanwhile can be newer, and this one would then end a new share.
+    if (acceptedListCount !== previousListCount) return pullChildren();
+    await acceptChildList(received);
+  }
+
+  /** Discards the unsynced entries of a child whose access has ended. */
+  function dismissRevokedShare(childId: string): Promise<void> {
+    return enqueueChildrenUpdate(() => revokedShares.dismiss(childId).finally(notify));
   }
 
   /** Call once the server's answer to `change` is stored. */
   async function dequeue(change: Change): Promise<void> {
     await outbox.remove(change);
+    revokedShares.refreshEntries();
     if (change.kind === 'child') refreshChildren();
     else notify();
   }
@@ -121,12 +165,19 @@ export function createReplica(context: CareContext) {
     restore,
     commit,
     dequeue,
-    acceptChildren,
+    acceptChild,
+    acceptChildList,
+    pullChildren,
     selectChild,
     getLog,
     getChildren: () => children,
     getActiveChild: () => findActiveChild(children, selectedChildId),
     isLoaded: () => confirmedChildren !== null || children.length > 0,
+    /** The server denies every read of a child's entries until it has the child. */
+    isConfirmed: (childId: string) => confirmedChildren?.some(({ id }) => id === childId) ?? false,
+    getRevokedShares: revokedShares.list,
+    isRevokedChange: revokedShares.hasChange,
+    dismissRevokedShare,
     getDroppedNotice: () => droppedNotice,
     dismissDroppedNotice,
   };

@@ -33,3 +33,34 @@ export function createRetryTimer(clock: Clock, retry: () => void) {
 
   return { schedule, reset };
 }
+
+/** Calls `start`, and again with a backoff after each job that reports an error, until `stop`. */
+export function keepRunning<Job extends { stop(): void }>(
+  clock: Clock,
+  start: (onError: () => void) => Job,
+) {
+  const retryTimer = createRetryTimer(clock, startJob);
+  let currentJob: Job | null = null;
+
+  function stopJob(): void {
+    currentJob?.stop();
+    currentJob = null;
+  }
+
+  function startJob(): void {
+    const job = start(() => {
+      if (job !== currentJob) return;
+      stopJob();
+      retryTimer.schedule();
+    });
+    currentJob = job;
+  }
+
+  function stop(): void {
+    retryTimer.reset();
+    stopJob();
+  }
+
+  startJob();
+  return { getCurrent: () => currentJob, stop };
+}
