@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import { DEFAULT_QUICK_BUTTONS, quickButtonsSchema } from '@/domain/log/quickButtons';
+
 import { DEVICE_OWNER, getStorageKey, readStoredValue, writeStoredValue } from './storage';
 import type { KeyValueStorage } from './types';
 
@@ -9,6 +11,7 @@ const STORAGE_KEY = getStorageKey(DEVICE_OWNER, 'preferences');
 const preferencesSchema = z.object({
   language: z.enum(['system', 'en', 'ja']).default('system'),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
+  quickButtons: quickButtonsSchema.catch(DEFAULT_QUICK_BUTTONS),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

@@ -232,6 +232,7 @@ describe('the editor', () => {
 
   it('saves a weight typed in grams', async () => {
     await openApp();
+    await press('More');
     await press('Weight');
 
     await fillField('Weight (kg or g)', '3240');

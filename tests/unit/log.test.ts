@@ -1,9 +1,23 @@
 import fc from 'fast-check';
 
-import { parseMilkMl, parseMinutes, parseWeightKg } from '@/domain/log/amounts';
-import { getDayEntries, getDayRange } from '@/domain/log/day';
+import {
+  parseHeightCm,
+  parseMilkMl,
+  parseMinutes,
+  parseTemperatureC,
+  parseWeightKg,
+} from '@/domain/log/amounts';
+import { getDayEntries, getDayRange, isFeed } from '@/domain/log/day';
 import { createEntryFormSchema, getChangedFields, getFormValues } from '@/domain/log/entryForm';
 import { resolveEndTime, resolveStartTime } from '@/domain/log/entryTimes';
+import {
+  hasName,
+  listNameUsages,
+  listSuggestedNames,
+  splitNames,
+  toggleName,
+} from '@/domain/log/names';
+import { moveQuickButton, quickButtonsSchema } from '@/domain/log/quickButtons';
 import { entryFieldsSchema } from '@/domain/log/schemas';
 import { getSleepTotalMs } from '@/domain/log/sleep';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
@@ -106,6 +120,36 @@ describe('typed amounts', () => {
   });
 
   it.each([
+    ['３７．５℃', 37.5],
+    ['37,5', 37.5],
+    ['375', 37.5],
+    ['37.5 °C', 37.5],
+    ['37度5分', 37.5],
+    ['３８度', 38],
+    ['37。5', 37.5],
+    ['36.55', 36.55],
+    ['33.9', null],
+    ['431', null],
+    ['99.5', null],
+    ['37.5.1', null],
+    ['', null],
+  ])('reads the temperature %j as %j', (text, expected) => {
+    expect(parseTemperatureC(text)).toBe(expected);
+  });
+
+  it.each([
+    ['62.5cm', 62.5],
+    ['６２，５ ｃｍ', 62.5],
+    ['62.5㎝', 62.5],
+    ['100', 100],
+    ['19.9', null],
+    ['625', null],
+    ['1e2', null],
+  ])('reads the height %j as %j', (text, expected) => {
+    expect(parseHeightCm(text)).toBe(expected);
+  });
+
+  it.each([
     ['７分', 7],
     ['', 0],
     ['seven', null],
@@ -131,9 +175,9 @@ describe('picked times', () => {
 });
 
 describe('the entry form', () => {
-  function submitForm(fields, typedValues) {
+  function submitForm(fields, typedValues, options) {
     const original = entryFieldsSchema.parse(createEntry(fields));
-    const result = createEntryFormSchema(original, () => NOW).safeParse({
+    const result = createEntryFormSchema(original, () => NOW, options).safeParse({
       ...getFormValues(original),
       ...typedValues,
     });
@@ -152,7 +196,37 @@ describe('the entry form', () => {
     expect(submitForm({ type: 'note' }, { note })).toEqual({ note });
   });
 
+  it.each(['medicine', 'vaccination', 'milk', 'pumping'])(
+    'edits a stored %s entry that lacks its required field',
+    (type) => {
+      expect(submitForm({ type }, { note: 'Imported' }, { isStored: true })).toEqual({
+        note: 'Imported',
+      });
+    },
+  );
+
+  it('refuses an invalid amount for a stored entry without one', () => {
+    expect(submitForm({ type: 'milk' }, { amountText: 'lots' }, { isStored: true })).toEqual([
+      'milkInvalid',
+    ]);
+  });
+
+  it('refuses to clear the name of a stored medicine', () => {
+    const medicine = { type: 'medicine', title: 'Syrup' };
+    expect(submitForm(medicine, { title: ' ' }, { isStored: true })).toEqual(['titleRequired']);
+  });
+
+  it.each([37, 36.55])('changes nothing in an untouched temperature of %d', (temperatureC) => {
+    expect(submitForm({ type: 'temperature', temperatureC }, {})).toEqual({});
+  });
+
   it.each([
+    ['temperatureInvalid', { type: 'temperature' }, {}],
+    ['heightInvalid', { type: 'height' }, { heightText: '625' }],
+    ['milkInvalid', { type: 'pumping' }, {}],
+    ['titleRequired', { type: 'vaccination' }, {}],
+    ['titleTooLong', { type: 'solids' }, { title: 'あ'.repeat(61) }],
+    ['doseTooLong', { type: 'medicine' }, { title: 'Syrup', dose: '1'.repeat(31) }],
     ['noteTooLong', { type: 'note' }, { note: 'あ'.repeat(1001) }],
     ['noteRequired', { type: 'note' }, { note: '\u3000' }],
     ['milkInvalid', { type: 'milk' }, { amountText: '1001' }],
@@ -162,5 +236,68 @@ describe('the entry form', () => {
     ['entryTooLong', { type: 'sleep' }, { startAt: NOW - 25 * HOUR_MS, endAt: NOW }],
   ])('refuses with %s', (expectedMessage, fields, typedValues) => {
     expect(submitForm(fields, typedValues)).toEqual([expectedMessage]);
+  });
+});
+
+it('does not count pumping as a feed', () => {
+  expect(isFeed(createEntry({ type: 'pumping', amountMl: 80 }))).toBe(false);
+});
+
+describe('names', () => {
+  const meals = [
+    createEntry({ type: 'solids', title: 'Rice, Tofu', startAt: NOW - HOUR_MS }),
+    createEntry({ type: 'solids', title: null }),
+    createEntry({ type: 'solids', title: 'Pear、rice' }),
+  ];
+
+  it('splits at commas, except a decimal comma', () => {
+    expect(splitNames('Syrup 0,5%, Cream、 軟膏，')).toEqual(['Syrup 0,5%', 'Cream', '軟膏']);
+  });
+
+  it.each(['かろなーる', 'ｶﾛﾅｰﾙ', 'カロ ナール'])('matches the spelling %s', (name) => {
+    expect(hasName('ムコダイン、カロナール', name)).toBe(true);
+  });
+
+  it('does not match part of a name', () => {
+    expect(hasName('Sweet potato', 'Potato')).toBe(false);
+  });
+
+  it.each([
+    ['', 'Tofu'],
+    ['Rice', 'Rice, Tofu'],
+    ['tofu, Rice', 'Rice'],
+  ])('toggles Tofu in %j', (title, expected) => {
+    expect(toggleName(title, 'Tofu', ', ')).toBe(expected);
+  });
+
+  it('suggests recent names before common ones, each once', () => {
+    expect(listSuggestedNames(meals, ['Carrot', 'Tofu'])).toEqual([
+      'Pear',
+      'rice',
+      'Tofu',
+      'Carrot',
+    ]);
+  });
+
+  it('counts the entries of a name', () => {
+    expect(listNameUsages(meals).map(({ entryCount }) => entryCount)).toEqual([1, 2, 1]);
+  });
+});
+
+describe('quick buttons', () => {
+  it('moves a button to an index', () => {
+    expect(moveQuickButton(['sleep', 'milk', 'bath'], 'sleep', 1)).toEqual([
+      'milk',
+      'sleep',
+      'bath',
+    ]);
+  });
+
+  it.each([
+    ['no button', []],
+    ['a duplicate', ['milk', 'milk']],
+    ['seven buttons', ['sleep', 'milk', 'breast', 'diaper', 'bath', 'note', 'weight']],
+  ])('refuses %s', (_description, types) => {
+    expect(quickButtonsSchema.safeParse(types).success).toBe(false);
   });
 });

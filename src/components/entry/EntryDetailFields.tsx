@@ -6,6 +6,13 @@ import type { EntryFormValues } from '@/domain/log/entryForm';
 import { diaperKindSchema, type EntryType, sideSchema } from '@/domain/log/schemas';
 import { useValidationText } from '@/hooks/common/useValidationText';
 
+import { AmountSection } from './AmountSection';
+import { MedicineSection } from './MedicineSection';
+import { MilestoneSection } from './MilestoneSection';
+import { SolidsSection } from './SolidsSection';
+import { TemperatureSection } from './TemperatureSection';
+import { VaccinationSection } from './VaccinationSection';
+
 interface ChoiceFieldProps {
   name: 'diaperKind' | 'lastSide';
   label: string;
@@ -46,19 +53,20 @@ function BreastFields() {
   );
 }
 
+interface EntryDetailFieldsProps {
+  type: EntryType;
+  /** Omitted for a new entry. */
+  entryId?: string;
+}
+
 /** The fields that only `type` has. */
-export function EntryDetailFields({ type, isNew }: { type: EntryType; isNew: boolean }) {
+export function EntryDetailFields({ type, entryId }: EntryDetailFieldsProps) {
   const { t } = useTranslation();
+  const isNew = entryId === undefined;
   switch (type) {
     case 'milk':
-      return (
-        <FormTextField<EntryFormValues>
-          name="amountText"
-          label={t('log.editor.amount')}
-          inputMode="numeric"
-          autoFocus={isNew}
-        />
-      );
+    case 'pumping':
+      return <AmountSection type={type} isNew={isNew} />;
     case 'weight':
       return (
         <FormTextField<EntryFormValues>
@@ -69,6 +77,26 @@ export function EntryDetailFields({ type, isNew }: { type: EntryType; isNew: boo
           autoFocus={isNew}
         />
       );
+    case 'height':
+      return (
+        <FormTextField<EntryFormValues>
+          name="heightText"
+          label={t('log.editor.height')}
+          hint={t('log.editor.heightHint')}
+          inputMode="decimal"
+          autoFocus={isNew}
+        />
+      );
+    case 'temperature':
+      return <TemperatureSection isNew={isNew} />;
+    case 'medicine':
+      return <MedicineSection entryId={entryId} />;
+    case 'vaccination':
+      return <VaccinationSection />;
+    case 'solids':
+      return <SolidsSection />;
+    case 'milestone':
+      return <MilestoneSection entryId={entryId} />;
     case 'diaper':
       return (
         <ChoiceField

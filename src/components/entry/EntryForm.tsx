@@ -25,6 +25,7 @@ import {
   getChangedFields,
   getFormValues,
 } from '@/domain/log/entryForm';
+import { isBackfillType } from '@/domain/log/entryTimes';
 import {
   type EntryDraft,
   type EntryFields,
@@ -35,6 +36,7 @@ import { isSleepOverdue } from '@/domain/log/sleep';
 import { useAction } from '@/hooks/common/useAction';
 import { useLogActions } from '@/hooks/log/useLogActions';
 
+import { EntryAuthorLine } from './EntryAuthorLine';
 import { EntryDetailFields } from './EntryDetailFields';
 import { EntryTimeFields } from './EntryTimeFields';
 import { SiblingField } from './SiblingField';
@@ -54,7 +56,9 @@ export function EntryForm({ initial, entry }: EntryFormProps) {
   const [isFinished, setIsFinished] = useState(false);
   const { type } = original;
   const form = useForm<EntryFormValues, unknown, EntryFields>({
-    resolver: zodResolver(createEntryFormSchema(original, clock.getNow)),
+    resolver: zodResolver(
+      createEntryFormSchema(original, clock.getNow, { isStored: Boolean(entry) }),
+    ),
     defaultValues: getFormValues(original),
   });
 
@@ -66,7 +70,11 @@ export function EntryForm({ initial, entry }: EntryFormProps) {
   const finish = useAction(async (applyChange: () => Promise<boolean>) => {
     if (await applyChange()) setIsFinished(true);
   });
-  const isBusy = finish.isBusy || isFinished;
+  const addAndReset = useAction(async (fields: EntryFields) => {
+    if (!(await addEntry(fields))) return;
+    form.reset(getFormValues({ ...original, childId: fields.childId, startAt: fields.startAt }));
+  });
+  const isBusy = finish.isBusy || addAndReset.isBusy || isFinished;
 
   const save = form.handleSubmit((fields) =>
     finish.run(() =>
@@ -122,10 +130,20 @@ export function EntryForm({ initial, entry }: EntryFormProps) {
               message={t('log.editor.overdueMessage')}
             />
           )}
-          {type === 'note' ? noteField : <EntryDetailFields type={type} isNew={!entry} />}
+          {type === 'note' ? noteField : <EntryDetailFields type={type} entryId={entry?.id} />}
           <EntryTimeFields type={type} />
           <SiblingField />
           {type !== 'note' && noteField}
+          {entry && <EntryAuthorLine entry={entry} />}
+          {!entry && isBackfillType(type) && (
+            <Button
+              variant="secondary"
+              icon="plus"
+              label={t('log.editor.saveAndAdd')}
+              isBusy={isBusy}
+              onPress={form.handleSubmit((fields) => addAndReset.run(fields))}
+            />
+          )}
         </FormBody>
         <DiscardGuard hasUnsavedInput={form.formState.isDirty && !isFinished} />
       </Screen>

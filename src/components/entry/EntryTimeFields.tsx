@@ -6,13 +6,20 @@ import { Keyboard } from 'react-native';
 import { Button, Column, DateField, type FieldProps, PickerField, Row } from '@/components/ui';
 import { useServices } from '@/context/RuntimeProvider';
 import type { EntryFormValues } from '@/domain/log/entryForm';
-import { moveToDate, resolveEndTime, resolveStartTime } from '@/domain/log/entryTimes';
+import {
+  isBackfillType,
+  moveToDate,
+  resolveEndTime,
+  resolveStartTime,
+} from '@/domain/log/entryTimes';
 import type { EntryType } from '@/domain/log/schemas';
 import { getLocalDate } from '@/domain/time/calendar';
 import { useToday } from '@/hooks/common/useClock';
 import { useDurationText } from '@/hooks/common/useDurationText';
 import { useFormat } from '@/hooks/common/useFormat';
 import { useValidationText } from '@/hooks/common/useValidationText';
+
+import { AgeDateField } from './AgeDateField';
 
 interface TimeFieldProps extends FieldProps {
   value: number | null;
@@ -60,21 +67,23 @@ export function EntryTimeFields({ type }: { type: EntryType }) {
   const endErrorMessage = useValidationText(end.fieldState.error);
   const startAt = start.field.value;
   const endAt = end.field.value;
-  const hasEndField = type === 'sleep' || type === 'bath';
+  const hasEndField = type === 'sleep' || type === 'bath' || type === 'pumping';
 
   function setStart(nextStartAt: number): void {
     start.field.onChange(nextStartAt);
     if (endAt !== null) end.field.onChange(resolveEndTime(nextStartAt, new Date(endAt)));
   }
 
+  const dateField = {
+    label: t('log.editor.date'),
+    value: getLocalDate(startAt),
+    maximumDate: useToday(),
+    onChange: (date: string) => setStart(moveToDate(startAt, date)),
+  };
+
   return (
     <>
-      <DateField
-        label={t('log.editor.date')}
-        value={getLocalDate(startAt)}
-        maximumDate={useToday()}
-        onChange={(date) => setStart(moveToDate(startAt, date))}
-      />
+      {isBackfillType(type) ? <AgeDateField {...dateField} /> : <DateField {...dateField} />}
       <Row gap="3" alignItems="flex-start">
         <TimeField
           label={t(hasEndField ? 'log.editor.start' : 'log.editor.time')}

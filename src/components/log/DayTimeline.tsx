@@ -16,9 +16,11 @@ import { getDayEntries, getDayRange } from '@/domain/log/day';
 import { addCalendarDays } from '@/domain/time/calendar';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { useNow } from '@/hooks/common/useClock';
+import { useEntryAuthor } from '@/hooks/log/useEntryAuthor';
 import { useLogEntries } from '@/hooks/log/useLogEntries';
 
 import { DayNavigator } from './DayNavigator';
+import { DayShareRow } from './DayShareRow';
 import { DaySummary } from './DaySummary';
 import { EntryRow } from './EntryRow';
 
@@ -36,6 +38,7 @@ export function DayTimeline({ childId, date, today, onDateChange }: DayTimelineP
   const now = useNow(MINUTE_MS);
   const padding = usePagePadding();
   const { entries, status, retry } = useLogEntries(childId, addCalendarDays(date, -1), date);
+  const { getAuthorName } = useEntryAuthor(childId);
   const day = getDayRange(date);
   const dayEntries = getDayEntries(entries, day, now);
   const isKnown = status === 'ready' || dayEntries.length > 0;
@@ -57,6 +60,9 @@ export function DayTimeline({ childId, date, today, onDateChange }: DayTimelineP
         <DayNavigator date={date} today={today} onChange={onDateChange} />
         {isKnown && <DaySummary day={day} dayEntries={dayEntries} now={now} />}
       </Card>
+      {dayEntries.length > 0 && (
+        <DayShareRow childId={childId} date={date} entryCount={dayEntries.length} />
+      )}
     </Column>
   );
 
@@ -86,6 +92,7 @@ export function DayTimeline({ childId, date, today, onDateChange }: DayTimelineP
             <EntryRow
               entry={item}
               isFromDayBefore={item.startAt < day.startAt}
+              authorName={getAuthorName(item)}
               isFirst={index === 0}
               isLast={index === dayEntries.length - 1}
             />

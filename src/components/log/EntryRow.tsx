@@ -7,15 +7,18 @@ import { isOpenSleep } from '@/domain/log/sleep';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { useClockValue } from '@/hooks/common/useClock';
 import { useFormat } from '@/hooks/common/useFormat';
-import { useEntryText } from '@/hooks/log/useEntryText';
+import { joinDetails, useEntryText } from '@/hooks/log/useEntryText';
 import { openEntryEditor } from '@/hooks/log/useLogActions';
 
+import { AuthorLabel } from './AuthorLabel';
 import { ENTRY_BADGES } from './entryAppearance';
 
 interface EntryRowProps {
   entry: LogEntry;
   /** A sleep that began on the previous day. */
   isFromDayBefore: boolean;
+  /** Null for a child that is not shared. */
+  authorName: string | null;
   isFirst: boolean;
   isLast: boolean;
 }
@@ -23,6 +26,7 @@ interface EntryRowProps {
 export const EntryRow = memo(function EntryRow({
   entry,
   isFromDayBefore,
+  authorName,
   ...position
 }: EntryRowProps) {
   const { t } = useTranslation();
@@ -33,9 +37,12 @@ export const EntryRow = memo(function EntryRow({
     isOpenSleep(entry) ? instant - (instant % MINUTE_MS) : 0,
   );
   const { title, detail, value } = describeEntry(entry, now);
-  const detailText = [isFromDayBefore && t('log.fromDayBefore'), detail, entry.note]
-    .filter(Boolean)
-    .join(' · ');
+  const detailText = joinDetails([isFromDayBefore && t('log.fromDayBefore'), detail, entry.note]);
+  const valueText = value ? (
+    <Text variant="detailMedium" color="muted">
+      {value}
+    </Text>
+  ) : null;
 
   return (
     <ListCardSegment {...position}>
@@ -60,11 +67,14 @@ export const EntryRow = memo(function EntryRow({
             </Text>
           ) : null}
         </Column>
-        {value ? (
-          <Text variant="detailMedium" color="muted">
-            {value}
-          </Text>
-        ) : null}
+        {authorName ? (
+          <Column alignItems="flex-end" gap="0.5" maxWidth="32%">
+            {valueText}
+            <AuthorLabel name={authorName} />
+          </Column>
+        ) : (
+          valueText
+        )}
       </Tappable>
     </ListCardSegment>
   );

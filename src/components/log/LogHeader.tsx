@@ -1,19 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { ChildSwitcher } from '@/components/children/ChildSwitcher';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
-import { Chip, IconButton, TabHeader } from '@/components/ui';
+import { Icon, Row, TabHeader, Tappable, Text, TOUCH_TARGET } from '@/components/ui';
 import { useChildren } from '@/hooks/children/useChildren';
-
-/** On a narrower screen, labelled links would crowd out the child's name. */
-const LABELLED_LINKS_MIN_WIDTH = 375;
 
 export function LogHeader() {
   const { t } = useTranslation();
   const { activeChild } = useChildren();
-  const { width, fontScale } = useWindowDimensions();
   const links = [
     {
       path: '/sleep',
@@ -27,19 +22,37 @@ export function LogHeader() {
       label: t('log.totals.diapers'),
       name: t('log.diaperHistory'),
     },
+    {
+      path: '/records',
+      icon: 'dots-horizontal-circle-outline',
+      label: t('log.records'),
+      name: t('log.recordsName'),
+    },
   ] as const;
 
   return (
     <TabHeader title={activeChild ? <ChildSwitcher variant="title" /> : t('common.tabs.log')}>
-      <SyncIndicator />
-      {links.map(({ path, icon, name, label }) => {
-        const open = () => router.navigate(path);
-        return width < LABELLED_LINKS_MIN_WIDTH * fontScale ? (
-          <IconButton key={path} icon={icon} label={name} onPress={open} />
-        ) : (
-          <Chip key={path} icon={icon} label={label} accessibleName={name} onPress={open} />
-        );
-      })}
+      <Row marginRight={-4}>
+        <SyncIndicator />
+        {links.map(({ path, icon, name, label }) => (
+          <Tappable
+            key={path}
+            label={name}
+            onPress={() => router.navigate(path)}
+            minWidth={TOUCH_TARGET}
+            minHeight={TOUCH_TARGET}
+            paddingHorizontal="1"
+            alignItems="center"
+            justifyContent="center"
+            gap="0.5"
+          >
+            <Icon name={icon} color="primary" />
+            <Text variant="label" maxFontSizeMultiplier={1.1}>
+              {label}
+            </Text>
+          </Tappable>
+        ))}
+      </Row>
     </TabHeader>
   );
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Icon, Row, Sheet, Tappable, Text } from '@/components/ui';
+import { MILK_PRESETS_ML } from '@/domain/log/amounts';
 import type { QuickLog } from '@/hooks/log/useQuickLog';
 import { useRecentEntries } from '@/hooks/log/useRecentEntries';
-
-const MILK_PRESETS_ML = [20, 40, 60, 80, 100, 120, 140, 160, 180, 200, 220, 240];
 
 const DIAPER_CHOICES = [
   { kind: 'wet', icons: ['water-outline'] },
@@ -19,7 +18,9 @@ interface ChoiceProps {
 
 function MilkChoices({ childId, quickLog }: ChoiceProps) {
   const { t } = useTranslation();
-  const lastAmountMl = useRecentEntries(childId).findLast((entry) => entry.amountMl)?.amountMl;
+  const lastAmountMl = useRecentEntries(childId).findLast(
+    (entry) => entry.type === 'milk',
+  )?.amountMl;
   return (
     <>
       <Row flexWrap="wrap" gap="2">
@@ -80,18 +81,27 @@ function DiaperChoices({ quickLog }: ChoiceProps) {
 }
 
 /** The one choice that Milk and Diaper ask before saving. */
+export function QuickChoices({ type, ...props }: ChoiceProps & { type: 'milk' | 'diaper' }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {type === 'milk' ? <MilkChoices {...props} /> : <DiaperChoices {...props} />}
+      <Button
+        variant="plain"
+        label={t(`log.moreOptions.${type}`)}
+        onPress={() => props.quickLog.openEditor(type)}
+      />
+    </>
+  );
+}
+
 export function QuickChoiceSheet(props: ChoiceProps) {
   const { t } = useTranslation();
-  const { choiceType, closeChoice, openEditor } = props.quickLog;
+  const { choiceType, closeChoice } = props.quickLog;
   if (!choiceType) return null;
   return (
     <Sheet title={t(`log.choiceTitles.${choiceType}`)} onClose={closeChoice}>
-      {choiceType === 'milk' ? <MilkChoices {...props} /> : <DiaperChoices {...props} />}
-      <Button
-        variant="plain"
-        label={t(`log.moreOptions.${choiceType}`)}
-        onPress={() => openEditor(choiceType)}
-      />
+      <QuickChoices type={choiceType} {...props} />
     </Sheet>
   );
 }

@@ -20,3 +20,5 @@ export const ENTRY_BADGES: Record<EntryType, { name: IconName; tone: Tone }> = {
 };
 
 export const WAKE_ICON: IconName = 'white-balance-sunny';
+
+export const MORE_BADGE = { name: 'view-grid-plus-outline', tone: 'primary' } as const;

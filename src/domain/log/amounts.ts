@@ -1,5 +1,13 @@
-import { MAX_ENTRY_DURATION_MS, MILK_ML_RANGE, WEIGHT_KG_RANGE } from './schemas';
+import {
+  HEIGHT_CM_RANGE,
+  MAX_ENTRY_DURATION_MS,
+  MILK_ML_RANGE,
+  TEMPERATURE_C_RANGE,
+  WEIGHT_KG_RANGE,
+} from './schemas';
 import { MINUTE_MS } from '../time/durations';
+
+export const MILK_PRESETS_ML = [20, 40, 60, 80, 100, 120, 140, 160, 180, 200, 220, 240];
 
 const GRAMS_PER_KG = 1000;
 
@@ -14,6 +22,31 @@ function keepWithin(value: number, range: { min: number; max: number }): number 
 /** Reads `1200` or `1,200`. NaN for anything else. */
 function parseWholeNumber(text: string): number {
   return /^(\d+|\d{1,3}(,\d{3})+)$/.test(text) ? Number(text.replace(/,/g, '')) : NaN;
+}
+
+/** Reads up to two decimals after a point or a comma. NaN for anything else. */
+function parseDecimal(text: string): number {
+  const pointText = text.replace(/[,、。]/, '.');
+  return /^\d+(\.\d{0,2})?$/.test(pointText) ? Number(pointText) : NaN;
+}
+
+/** Reads `37.5℃`, `37,5`, `375` and `37度5分`. Null outside `TEMPERATURE_C_RANGE`. */
+export function parseTemperatureC(text: string): number | null {
+  const numberText = normalizeAmountText(text)
+    .replace(/(°c?|c|度)$/, '')
+    .replace(/^(\d\d)度?(\d)分?$/, '$1.$2');
+  return keepWithin(parseDecimal(numberText), TEMPERATURE_C_RANGE);
+}
+
+/** At least one decimal, as a thermometer shows it. */
+export function formatTemperatureC(temperatureC: number): string {
+  return Number.isInteger(temperatureC) ? temperatureC.toFixed(1) : String(temperatureC);
+}
+
+/** Centimeters with a decimal point or comma. Null outside `HEIGHT_CM_RANGE`. */
+export function parseHeightCm(text: string): number | null {
+  const numberText = normalizeAmountText(text).replace(/(cm|センチ)$/, '');
+  return keepWithin(parseDecimal(numberText), HEIGHT_CM_RANGE);
 }
 
 /** Kilograms with a decimal point or comma, or grams. Null outside `WEIGHT_KG_RANGE`. */

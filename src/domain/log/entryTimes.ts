@@ -4,9 +4,15 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 
 import { getLocalDayStart } from '../time/calendar';
 import { HOUR_MS } from '../time/durations';
+import type { EntryType } from './schemas';
 
 /** A time up to this far ahead is taken as a slip, and is not moved to the day before. */
 const MAX_SLIP_MS = HOUR_MS;
+
+/** Whether entries of `type` are often copied from the child's health handbook months later. */
+export function isBackfillType(type: EntryType): boolean {
+  return type === 'weight' || type === 'height' || type === 'vaccination' || type === 'milestone';
+}
 
 /** The hours and minutes of `time` on the local day of `dayInstant`. */
 function setTimeOfDay(dayInstant: number, time: Date): Date {

@@ -32,7 +32,9 @@ export function useCareStatusText(childId: string) {
     const feed = entries.findLast(isFeed);
     if (!feed) return t('log.tapToLog');
     const { amountMl } = feed;
-    const summary = amountMl ? t('log.milliliters', { amountMl }) : t('log.buttons.breast');
+    const summary = amountMl
+      ? t('log.milliliters', { amountMl })
+      : t(feed.type === 'milk' ? 'log.types.milk' : 'log.buttons.breast');
     return `${summary}\n${formatAgo(now - feed.startAt)}`;
   }
 

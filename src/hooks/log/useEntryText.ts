@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatTemperatureC } from '@/domain/log/amounts';
 import type { EntryDraft, LogEntry } from '@/domain/log/schemas';
 import { isSleepOverdue } from '@/domain/log/sleep';
+import { getLocalDate } from '@/domain/time/calendar';
 import { SECOND_MS } from '@/domain/time/durations';
 import { useDurationText } from '@/hooks/common/useDurationText';
 import { useFormat } from '@/hooks/common/useFormat';
@@ -57,7 +59,7 @@ export function useEntryText() {
     if (amountMl) return t('log.milliliters', { amountMl });
     if (weightKg) return t('log.kilograms', { weightKg });
     if (heightCm) return t('log.centimeters', { heightCm });
-    if (temperatureC) return t('log.celsius', { temperatureC: temperatureC.toFixed(1) });
+    if (temperatureC) return t('log.celsius', { temperatureC: formatTemperatureC(temperatureC) });
     return undefined;
   }
 
@@ -99,12 +101,14 @@ export function useEntryText() {
     }
   }
 
-  function getSavedText(draft: EntryDraft): string {
+  function getSavedText(draft: EntryDraft, now: number): string {
     if (draft.diaperKind) return t(`log.diaperSaved.${draft.diaperKind}`);
     if (draft.type === 'milk' && draft.amountMl)
       return t('log.milkSaved', { amountMl: draft.amountMl });
     if (draft.type === 'sleep' && !draft.endAt) return t('log.sleepStarted');
-    return t('log.saved', { type: t(`log.types.${draft.type}`) });
+    const type = t(`log.types.${draft.type}`);
+    if (getLocalDate(draft.startAt) === getLocalDate(now)) return t('log.saved', { type });
+    return t('log.savedOnDate', { type, date: formatDate(draft.startAt, 'monthDay') });
   }
 
   return { describeEntry, getSavedText };

@@ -43,7 +43,7 @@ export function useLogActions() {
   }
 
   function addEntry(draft: EntryDraft, entryId?: string): Promise<boolean> {
-    return applyChange(getSavedText(draft), async () => {
+    return applyChange(getSavedText(draft, services.clock.getNow()), async () => {
       const entry = await care.addEntry(draft, entryId);
       return () => care.deleteEntry(entry);
     });

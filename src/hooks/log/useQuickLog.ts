@@ -10,6 +10,11 @@ import { useOpenSleep } from './useLogEntries';
 /** A local save ends before the second tap of a double tap, so a busy flag would not stop it. */
 const DOUBLE_TAP_MS = 400;
 
+/** Opens the editor for a new entry, today unless `date` is given. */
+export function openNewEntryEditor(type: EntryType, date?: string): void {
+  router.navigate({ pathname: '/entry/[type]', params: { type, ...(date && { date }) } });
+}
+
 /** What the quick buttons do: save at once, ask one choice first, or open the editor. */
 export function useQuickLog(childId: string) {
   const { clock } = useServices();
@@ -28,18 +33,17 @@ export function useQuickLog(childId: string) {
     else void addEntry({ ...fields, childId, type, startAt: now });
   }
 
-  /** Opens the editor for a new entry, today unless `date` is given. */
-  function openEditor(type: EntryType, date?: string): void {
+  function openEditor(type: EntryType): void {
     setChoiceType(null);
-    router.navigate({ pathname: '/entry/[type]', params: { type, ...(date && { date }) } });
+    openNewEntryEditor(type);
   }
 
   function start(type: EntryType): void {
     if (type === 'milk' || type === 'diaper') {
       lastSaveRef.current = null;
       setChoiceType(type);
-    } else if (type === 'note' || type === 'weight') openEditor(type);
-    else save(type);
+    } else if (type === 'sleep' || type === 'breast' || type === 'bath') save(type);
+    else openEditor(type);
   }
 
   return { openSleep, choiceType, start, save, openEditor, closeChoice: () => setChoiceType(null) };

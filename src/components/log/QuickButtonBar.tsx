@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { IconBadge, type IconName, Row, Text } from '@/components/ui';
+import type { Tone } from '@/theme/colors';
+
+/** The frame that the Log's buttons and their preview share. */
+export function QuickButtonBar({ children }: { children: ReactNode }) {
+  return (
+    <Row
+      paddingHorizontal="1.5"
+      paddingTop="2.5"
+      paddingBottom="1"
+      borderTopWidth={1}
+      borderColor="border"
+    >
+      {children}
+    </Row>
+  );
+}
+
+export const QUICK_BUTTON_STYLE = { flex: 1, alignItems: 'center', gap: '1' } as const;
+
+export function QuickButtonFace({
+  label,
+  ...badge
+}: {
+  label: string;
+  name: IconName;
+  tone: Tone;
+}) {
+  return (
+    <>
+      <IconBadge {...badge} size={42} />
+      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {label}
+      </Text>
+    </>
+  );
+}
