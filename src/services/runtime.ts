@@ -39,6 +39,10 @@ export function createRuntime(services: Services) {
     });
   }
 
+  function removeChildQueries(childId: string): void {
+    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(childId) });
+  }
+
   /** Starts the listeners. Returns the function that stops them. */
   function start(): () => void {
     const stopFunctions = [
@@ -51,6 +55,7 @@ export function createRuntime(services: Services) {
       reminderSchedule.start(),
       mapPresence.start(),
       refreshLedgerOnBalanceChange(),
+      care.onChildRemoved(removeChildQueries),
       toasts.dismiss,
     ];
     return () => stopFunctions.forEach((stop) => stop());
