@@ -6,6 +6,7 @@ import { MessageBanner } from '@/components/notifications/MessageBanner';
 import { PermissionSheet } from '@/components/notifications/PermissionSheet';
 import { ReminderSources } from '@/components/notifications/ReminderSources';
 import { useColors, useScheme } from '@/context/ThemeProvider';
+import { useRevocationToast } from '@/hooks/caregivers/useRevokedShares';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/navigation/ErrorScreen';
 
@@ -19,6 +20,7 @@ export default function RootLayout() {
   const baseTheme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
 
   useEffect(() => hideSplashScreen(), []);
+  useRevocationToast();
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>

@@ -7,6 +7,7 @@ import { SignInForm } from '@/components/auth/SignInForm';
 import { goBack } from '@/components/navigation/goBack';
 import { Button, Card, FormBody, Screen, StackHeader, Text } from '@/components/ui';
 import { useUid } from '@/hooks/auth/useSession';
+import { useInviteReturnPath } from '@/hooks/caregivers/useInviteReturnPath';
 
 /** A deep link can set `returnTo`, so only a path inside the app is followed. */
 const APP_PATH_PATTERN = /^\/[a-z]/;
@@ -15,6 +16,8 @@ export default function SignInScreen() {
   const { t } = useTranslation();
   const { returnTo = '' } = useLocalSearchParams<{ returnTo?: string }>();
   const uid = useUid();
+  const invitePath = useInviteReturnPath();
+  const message = t(returnTo === '/scan' ? 'auth.signInToScan' : 'auth.signInMessage');
 
   useFocusEffect(
     useCallback(() => {
@@ -29,7 +32,7 @@ export default function SignInScreen() {
       <FormBody>
         <AuthIntro
           title={t('auth.signInTitle')}
-          message={t(returnTo === '/scan' ? 'auth.signInToScan' : 'auth.signInMessage')}
+          message={invitePath ? t('auth.signInToJoin') : message}
         />
         <SignInForm />
         <Card gap="3">
@@ -39,7 +42,12 @@ export default function SignInScreen() {
           <Button
             variant="secondary"
             label={t('auth.join')}
-            onPress={() => router.navigate('/join')}
+            onPress={() =>
+              router.navigate({
+                pathname: '/join',
+                params: invitePath ? { returnTo: invitePath } : {},
+              })
+            }
           />
         </Card>
       </FormBody>

@@ -1,9 +1,9 @@
-import { create as createQrCode } from 'qrcode';
 import { StyleSheet, Text, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+
+import { QrCode } from '@/components/caregivers/QrCode';
 
 export const STICKER_SIZE = 184;
-const QR_CODE_SIZE = 132;
+const QR_CODE_SIZE = 152;
 
 export function formatPrintedNumber(code: string): string {
   return code.replace(/\d{4}/g, '$& ').trim();
@@ -14,16 +14,9 @@ export function getQrPayload(code: string): string {
 }
 
 export function Sticker({ code }: { code: string }) {
-  const { size, data } = createQrCode(getQrPayload(code)).modules;
-  const path = Array.from(data, (isDark, index) =>
-    isDark ? `M${index % size} ${Math.floor(index / size)}h1v1h-1z` : '',
-  ).join('');
-
   return (
     <View style={styles.sticker}>
-      <Svg width={QR_CODE_SIZE} height={QR_CODE_SIZE} viewBox={`0 0 ${size} ${size}`}>
-        <Path d={path} fill="#111614" />
-      </Svg>
+      <QrCode payload={getQrPayload(code)} size={QR_CODE_SIZE} />
       <Text style={styles.number}>{formatPrintedNumber(code)}</Text>
     </View>
   );
@@ -34,8 +27,7 @@ const styles = StyleSheet.create({
     width: STICKER_SIZE,
     height: STICKER_SIZE,
     alignItems: 'center',
-    paddingTop: 17,
-    gap: 9,
+    paddingTop: 6,
     borderRadius: 12,
     backgroundColor: '#FFFFFF',
     boxShadow: '0 10px 28px rgba(0, 0, 0, 0.35)',

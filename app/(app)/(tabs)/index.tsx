@@ -1,3 +1,5 @@
+import { JoinPrompt } from '@/components/caregivers/JoinPrompt';
+import { RevokedShareNotices } from '@/components/caregivers/RevokedShareNotices';
 import { ContentHighlights } from '@/components/content/ContentHighlights';
 import { DiaperStockNote } from '@/components/diapers/DiaperStockNote';
 import { CareTiles } from '@/components/home/CareTiles';
@@ -8,15 +10,19 @@ import { HomeHero } from '@/components/home/HomeHero';
 import { Shortcuts } from '@/components/home/Shortcuts';
 import { GuestFeedsOffer } from '@/components/timer/GuestFeedsOffer';
 import { Screen, ScrollBody } from '@/components/ui';
+import { useUid } from '@/hooks/auth/useSession';
 import { useChildren } from '@/hooks/children/useChildren';
 
 export default function HomeScreen() {
-  const { activeChild } = useChildren();
+  const uid = useUid();
+  const { activeChild, isLoaded } = useChildren();
   const bornChildId = activeChild?.birthDate ? activeChild.id : null;
   return (
     <Screen isTab header={<HomeHeader />}>
       <ScrollBody>
+        <RevokedShareNotices />
         <HomeHero />
+        {uid && isLoaded && !activeChild && <JoinPrompt />}
         {bornChildId && <CareTiles childId={bornChildId} />}
         <Shortcuts />
         {bornChildId && <ForecastCard childId={bornChildId} />}

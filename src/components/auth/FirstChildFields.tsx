@@ -20,6 +20,9 @@ export function FirstChildFields() {
         </Text>
       </Column>
       <ChildDateFields stages={STAGES} />
+      <Text variant="detail" color="muted">
+        {t('auth.firstChildSharedHint')}
+      </Text>
       {stage !== 'later' && (
         <FormTextField<ProfileFormValues>
           name="child.name"

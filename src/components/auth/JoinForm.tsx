@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, DiscardGuard, ErrorText, FormTextField } from '@/components/ui';
 import { EMPTY_PROFILE_FORM, joinFormSchema, type JoinFormValues } from '@/hooks/auth/signUpForm';
 import { useJoin } from '@/hooks/auth/useAccountActions';
+import { useInviteReturnPath } from '@/hooks/caregivers/useInviteReturnPath';
 import { useToast } from '@/hooks/common/useToast';
 
 import { EMAIL_INPUT_PROPS } from './emailInput';
@@ -15,6 +16,7 @@ import { ProfileFields } from './ProfileFields';
 export function JoinForm() {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
+  const invitePath = useInviteReturnPath();
   const form = useForm<JoinFormValues>({
     resolver: zodResolver(joinFormSchema),
     defaultValues: { ...EMPTY_PROFILE_FORM, email: '', password: '' },
@@ -22,6 +24,7 @@ export function JoinForm() {
   const join = useJoin(() => {
     showSuccess(t('auth.joined'));
     router.dismissTo('/');
+    if (invitePath) router.navigate(invitePath);
   });
 
   return (
@@ -37,7 +40,7 @@ export function JoinForm() {
         autoComplete="new-password"
         hint={t('auth.passwordHint')}
       />
-      <ProfileFields />
+      <ProfileFields asksForChild={!invitePath} />
       <ErrorText message={join.failureText} />
       <Button
         label={t('auth.joinSubmit')}

@@ -34,12 +34,12 @@ function ConsentField() {
 }
 
 /** The fields that Join and the completion screen share. */
-export function ProfileFields() {
+export function ProfileFields({ asksForChild = true }: { asksForChild?: boolean }) {
   return (
     <>
       <NicknameField />
       <PrefectureField />
-      <FirstChildFields />
+      {asksForChild && <FirstChildFields />}
       <ConsentField />
     </>
   );

@@ -2,6 +2,8 @@ import { router, usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JoinPrompt } from '@/components/caregivers/JoinPrompt';
+import { RevokedShareNotices } from '@/components/caregivers/RevokedShareNotices';
 import { getSignInHref } from '@/components/navigation/MemberGate';
 import { EmptyState, ScrollBody } from '@/components/ui';
 import { useServices } from '@/context/RuntimeProvider';
@@ -9,13 +11,14 @@ import { getChildDateLimits } from '@/domain/children/age';
 import type { Child } from '@/domain/children/schemas';
 import { getLocalDate, getLocalDayStart } from '@/domain/time/calendar';
 import { useUid } from '@/hooks/auth/useSession';
+import { useFamily } from '@/hooks/caregivers/useFamily';
 import { useChildActions } from '@/hooks/children/useChildActions';
 import { useChildren } from '@/hooks/children/useChildren';
 import { useToday } from '@/hooks/common/useClock';
 
 import { ChildrenFallback } from './ChildrenFallback';
 
-type Feature = 'log' | 'sleep' | 'diapers';
+type Feature = 'log' | 'sleep' | 'diapers' | 'growth' | 'report' | 'records';
 
 /** What the feature gives, and the step that unlocks it for a guest or a member without a child. */
 function FeatureIntro({ feature }: { feature: Feature }) {
@@ -28,11 +31,13 @@ function FeatureIntro({ feature }: { feature: Feature }) {
 
   return (
     <ScrollBody>
+      <RevokedShareNotices />
       <EmptyState
         title={t(`children.features.${feature}.title`)}
         message={t(`children.features.${feature}.message`)}
         action={action}
       />
+      {uid && <JoinPrompt />}
     </ScrollBody>
   );
 }
@@ -71,6 +76,21 @@ function BeforeBirthState({ feature, childId }: { feature: Feature; childId: str
   );
 }
 
+/** Only the owner can write the child, so a caregiver has no action. */
+function SharedBeforeBirthState({ child }: { child: Child }) {
+  const { t } = useTranslation();
+  const nickname = useFamily().getOwnerNickname(child);
+  return (
+    <ScrollBody>
+      <EmptyState
+        pose="sleeping"
+        title={t('children.lockedTitle')}
+        message={t('caregivers.ownerEntersBirthDate', { nickname })}
+      />
+    </ScrollBody>
+  );
+}
+
 interface BornChildGateProps {
   feature: Feature;
   children(child: Child): ReactNode;
@@ -79,10 +99,10 @@ interface BornChildGateProps {
 /** The body of a `Screen` whose feature needs a member's active child with a birth date. */
 export function BornChildGate({ feature, children }: BornChildGateProps) {
   const { activeChild, isLoaded } = useChildren();
+  const { isOwner } = useFamily();
 
   if (!activeChild) return isLoaded ? <FeatureIntro feature={feature} /> : <ChildrenFallback />;
-  if (!activeChild.birthDate) {
-    return <BeforeBirthState key={activeChild.id} feature={feature} childId={activeChild.id} />;
-  }
-  return children(activeChild);
+  if (activeChild.birthDate) return children(activeChild);
+  if (!isOwner(activeChild)) return <SharedBeforeBirthState child={activeChild} />;
+  return <BeforeBirthState key={activeChild.id} feature={feature} childId={activeChild.id} />;
 }

@@ -31,12 +31,14 @@ interface ChildFormProps {
   /** The child whose date the form offers to copy for a twin. */
   sibling?: Child | null;
   onSave(values: ChildFormValues): Promise<void>;
+  /** Shown above the fields. */
+  intro?: ReactNode;
   /** Further actions below Save. */
   children?: ReactNode;
 }
 
 /** Returns to the previous screen once `onSave` resolves. */
-export function ChildForm({ initialValues, sibling, onSave, children }: ChildFormProps) {
+export function ChildForm({ initialValues, sibling, onSave, intro, children }: ChildFormProps) {
   const { t } = useTranslation();
   const { getChildName } = useChildText();
   const form = useForm<ChildFormValues>({
@@ -63,6 +65,7 @@ export function ChildForm({ initialValues, sibling, onSave, children }: ChildFor
   return (
     <FormProvider {...form}>
       <FormBody>
+        {intro}
         <FormTextField<ChildFormValues>
           name="child.name"
           label={t('children.name')}

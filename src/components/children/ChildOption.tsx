@@ -1,5 +1,8 @@
-import { Column, Icon, Tappable, Text } from '@/components/ui';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Column, Icon, Row, Tappable, Text } from '@/components/ui';
 import type { Child } from '@/domain/children/schemas';
+import { useFamily } from '@/hooks/caregivers/useFamily';
 import { useChildText } from '@/hooks/children/useChildText';
 
 import { ChildAvatar } from './ChildAvatar';
@@ -12,11 +15,16 @@ interface ChildOptionProps {
 
 /** One child in a choice of the active child. */
 export function ChildOption({ child, isActive, onPress }: ChildOptionProps) {
+  const { t } = useTranslation();
   const { getChildName, getAgeText } = useChildText();
+  const { isOwner, getOwnerNickname } = useFamily();
+  const sharedByText = isOwner(child)
+    ? null
+    : t('caregivers.sharedBy', { nickname: getOwnerNickname(child) });
   return (
     <Tappable
       role="radio"
-      label={`${getChildName(child)}, ${getAgeText(child)}`}
+      label={[getChildName(child), getAgeText(child), sharedByText].filter(Boolean).join(', ')}
       isChecked={isActive}
       onPress={onPress}
       flexDirection="row"
@@ -30,6 +38,13 @@ export function ChildOption({ child, isActive, onPress }: ChildOptionProps) {
         <Text variant="detail" color="muted">
           {getAgeText(child)}
         </Text>
+        {sharedByText && (
+          <Row marginTop="1">
+            <Column flexShrink={1}>
+              <Badge tone="milk" icon="account-multiple-outline" label={sharedByText} />
+            </Column>
+          </Row>
+        )}
       </Column>
       <Icon
         name={isActive ? 'check-circle' : 'circle-outline'}

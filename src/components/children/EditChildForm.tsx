@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet, EmptyState, ScrollBody, Text } from '@/components/ui';
+import { Button, ConfirmSheet, Text } from '@/components/ui';
 import { useRuntime } from '@/context/RuntimeProvider';
 import type { Child } from '@/domain/children/schemas';
+import { useFamily } from '@/hooks/caregivers/useFamily';
 import {
   buildChildChanges,
   buildChildForm,
@@ -16,6 +17,7 @@ import { useAction } from '@/hooks/common/useAction';
 import { useToast } from '@/hooks/common/useToast';
 
 import { ChildForm } from './ChildForm';
+import { ChildNotFound } from './ChildNotFound';
 
 interface ChildDeletionProps {
   child: Child;
@@ -26,6 +28,7 @@ interface ChildDeletionProps {
 function DeleteButton({ child, deletion }: ChildDeletionProps) {
   const { t } = useTranslation();
   const { getChildName } = useChildText();
+  const { joinOtherNicknames } = useFamily();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -43,6 +46,9 @@ function DeleteButton({ child, deletion }: ChildDeletionProps) {
             deletion.clearFailure();
           }}
         >
+          {child.caregiverIds.length > 0 && (
+            <Text>{t('children.deleteEndsSharing', { names: joinOtherNicknames(child) })}</Text>
+          )}
           <Text color="muted">{t('children.deleteKeepsPoints')}</Text>
         </ConfirmSheet>
       )}
@@ -81,14 +87,6 @@ export function EditChildForm({ childId }: { childId: string }) {
     router.dismissTo('/children');
   });
 
-  if (child) return <ExistingChildForm child={child} deletion={deletion} />;
-  if (deletion.isBusy || isDeleted) return null;
-  return (
-    <ScrollBody>
-      <EmptyState
-        title={t('children.notFound')}
-        action={{ label: t('children.manage'), onPress: () => router.dismissTo('/children') }}
-      />
-    </ScrollBody>
-  );
+  if (!child) return deletion.isBusy || isDeleted ? null : <ChildNotFound />;
+  return <ExistingChildForm child={child} deletion={deletion} />;
 }

@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JoinPrompt } from '@/components/caregivers/JoinPrompt';
 import { EmptyState, ScrollBody } from '@/components/ui';
 import { useRuntime } from '@/context/RuntimeProvider';
+import { useFamily } from '@/hooks/caregivers/useFamily';
 import {
   buildChildFields,
   type ChildFormValues,
@@ -21,6 +23,7 @@ export function NewChildForm() {
   const { care } = useRuntime();
   const { showSuccess } = useToast();
   const { getChildName } = useChildText();
+  const { isOwner } = useFamily();
   // Saving changes both values while this screen is still visible.
   const [{ children, activeChild }] = useState(useChildren());
 
@@ -29,7 +32,7 @@ export function NewChildForm() {
     showSuccess(t('children.added', { name: getChildName(child) }));
   }
 
-  if (children.length >= MAX_CHILD_COUNT) {
+  if (children.filter(isOwner).length >= MAX_CHILD_COUNT) {
     return (
       <ScrollBody>
         <EmptyState
@@ -40,5 +43,12 @@ export function NewChildForm() {
       </ScrollBody>
     );
   }
-  return <ChildForm initialValues={EMPTY_CHILD_FORM} sibling={activeChild} onSave={addChild} />;
+  return (
+    <ChildForm
+      initialValues={EMPTY_CHILD_FORM}
+      sibling={activeChild}
+      intro={children.length === 0 && <JoinPrompt />}
+      onSave={addChild}
+    />
+  );
 }

@@ -1,17 +1,15 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { router } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
 
-import { Column, IconButton, StackHeader } from '@/components/ui';
+import { JOIN_PATH } from '@/components/caregivers/routes';
 import { useServices } from '@/context/RuntimeProvider';
-import { SchemeOverride } from '@/context/ThemeProvider';
-import { useIsForeground, useIsOnline } from '@/hooks/common/useNetwork';
+import { parseInviteLink } from '@/domain/caregivers/inviteLink';
+import { useIsOnline } from '@/hooks/common/useNetwork';
 import type { SerialScanner } from '@/hooks/scan/useSerialScanner';
 import type { CameraHandle } from '@/services/types';
 
-import { ViewfinderFrame, ViewfinderPanel } from './Viewfinder';
+import { CameraScreen } from './CameraScreen';
+import { ViewfinderPanel } from './Viewfinder';
 
 interface CameraScannerProps {
   scanner: SerialScanner;
@@ -20,61 +18,34 @@ interface CameraScannerProps {
   onCameraError(): void;
 }
 
-export function CameraScanner({
-  scanner,
-  hasPermission,
-  modeSwitch,
-  onCameraError,
-}: CameraScannerProps) {
-  const { t } = useTranslation();
-  const { camera, textRecognizer } = useServices();
-  const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+export function CameraScanner({ scanner, ...screenProps }: CameraScannerProps) {
+  const { textRecognizer } = useServices();
   const isOnline = useIsOnline();
   const cameraRef = useRef<CameraHandle>(null);
-  const [isTorchOn, setIsTorchOn] = useState(false);
+  /** The camera keeps reporting frames until the screen is replaced. */
+  const isOpeningInviteRef = useRef(false);
 
   function readNumber(): void {
     if (cameraRef.current) scanner.submitPicture(cameraRef.current);
   }
 
+  function openInvite(code: string): void {
+    if (isOpeningInviteRef.current || scanner.isBusy || scanner.registration) return;
+    isOpeningInviteRef.current = true;
+    router.replace({ pathname: JOIN_PATH, params: { code } });
+  }
+
+  function readPayload(payload: string): void {
+    const inviteCode = parseInviteLink(payload);
+    if (inviteCode) openInvite(inviteCode);
+    else if (isOnline) scanner.submitQrPayload(payload);
+  }
+
   return (
-    <SchemeOverride scheme="dark">
-      <Column flex={1} paddingTop={insets.top} backgroundColor="background">
-        {isFocused && <StatusBar style="light" />}
-        {hasPermission && isFocused && isForeground && (
-          <Column position="absolute" inset={0}>
-            <camera.View
-              ref={cameraRef}
-              isTorchOn={isTorchOn}
-              onQrCode={(payload) => isOnline && scanner.submitQrPayload(payload)}
-              onError={onCameraError}
-            />
-          </Column>
-        )}
-        <ViewfinderFrame />
-        <StackHeader
-          exit="close"
-          center={modeSwitch}
-          trailing={
-            <IconButton
-              role="switch"
-              isChecked={isTorchOn}
-              variant={isTorchOn ? 'primary' : 'secondary'}
-              icon="flashlight"
-              label={t('scan.torch')}
-              onPress={() => setIsTorchOn(!isTorchOn)}
-            />
-          }
-        />
-        {!scanner.registration && (
-          <ViewfinderPanel
-            scanner={scanner}
-            onReadNumber={textRecognizer ? readNumber : undefined}
-          />
-        )}
-      </Column>
-    </SchemeOverride>
+    <CameraScreen {...screenProps} cameraRef={cameraRef} onQrCode={readPayload}>
+      {!scanner.registration && (
+        <ViewfinderPanel scanner={scanner} onReadNumber={textRecognizer ? readNumber : undefined} />
+      )}
+    </CameraScreen>
   );
 }

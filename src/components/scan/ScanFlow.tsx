@@ -7,9 +7,10 @@ import { useExplanationAfterScan } from '@/hooks/notifications/usePushPermission
 import { useCameraPermission } from '@/hooks/scan/useCameraPermission';
 import { useSerialScanner } from '@/hooks/scan/useSerialScanner';
 
+import type { CameraProblem } from './CameraProblemNotice';
 import { CameraScanner } from './CameraScanner';
 import { RegistrationSheet } from './RegistrationSheet';
-import { type CameraProblem, SerialForm } from './SerialForm';
+import { SerialForm } from './SerialForm';
 
 const MODES = ['camera', 'typing'] as const;
 type Mode = (typeof MODES)[number];

@@ -2,36 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInputProps } from 'react-native';
 
-import { Button, FormBody, Notice, Text, TextField } from '@/components/ui';
-import { useServices } from '@/context/RuntimeProvider';
+import { Button, FormBody, Text, TextField } from '@/components/ui';
 import { editSerialDigits, formatSerial, SERIAL_LENGTH } from '@/domain/points/serial';
 import { useIsOnline } from '@/hooks/common/useNetwork';
 import type { SerialScanner } from '@/hooks/scan/useSerialScanner';
 
+import { type CameraProblem, CameraProblemNotice } from './CameraProblemNotice';
 import { ScanFailure, ScanOfflineNotice } from './ScanFailure';
 
 const styles = StyleSheet.create({
   input: { minHeight: 62, paddingHorizontal: 8, fontSize: 21, textAlign: 'center' },
 });
-
-export type CameraProblem = 'denied' | 'failed';
-
-function CameraProblemNotice({ problem }: { problem: CameraProblem }) {
-  const { t } = useTranslation();
-  const { openSystemSettings } = useServices();
-  return (
-    <Notice
-      tone="points"
-      icon="camera-off-outline"
-      title={t(`scan.camera.${problem}Title`)}
-      message={t(`scan.camera.${problem}Message`)}
-    >
-      {problem === 'denied' && (
-        <Button variant="secondary" label={t('scan.openSettings')} onPress={openSystemSettings} />
-      )}
-    </Notice>
-  );
-}
 
 interface SerialFormProps {
   scanner: SerialScanner;
@@ -63,7 +44,12 @@ export function SerialForm({ scanner, cameraProblem }: SerialFormProps) {
 
   return (
     <FormBody>
-      {cameraProblem && <CameraProblemNotice problem={cameraProblem} />}
+      {cameraProblem && (
+        <CameraProblemNotice
+          problem={cameraProblem}
+          message={t(`scan.camera.${cameraProblem}Message`)}
+        />
+      )}
       <Text variant="subtitle" role="heading" marginTop="2">
         {t('scan.typeTitle')}
       </Text>

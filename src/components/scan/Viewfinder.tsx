@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Column, Row, Text } from '@/components/ui';
 import { useColors } from '@/context/ThemeProvider';
@@ -36,7 +35,8 @@ interface ViewfinderPanelProps {
   onReadNumber?(): void;
 }
 
-function PanelContent({ scanner, onReadNumber }: ViewfinderPanelProps) {
+/** The sticker scanner's instruction, progress or rejection. */
+export function ViewfinderPanel({ scanner, onReadNumber }: ViewfinderPanelProps) {
   const { t } = useTranslation();
   const { primary } = useColors();
 
@@ -64,16 +64,6 @@ function PanelContent({ scanner, onReadNumber }: ViewfinderPanelProps) {
           onPress={onReadNumber}
         />
       )}
-    </Column>
-  );
-}
-
-/** The instruction, progress or rejection at thumb height. */
-export function ViewfinderPanel(props: ViewfinderPanelProps) {
-  const insets = useSafeAreaInsets();
-  return (
-    <Column position="absolute" left="4" right="4" bottom={insets.bottom + 16}>
-      <PanelContent {...props} />
     </Column>
   );
 }

@@ -11,6 +11,7 @@ import {
   SectionHeading,
 } from '@/components/ui';
 import { useSignOut } from '@/hooks/auth/useAccountActions';
+import { useRevokedEntryCount } from '@/hooks/caregivers/useRevokedShares';
 import { useIsOnline } from '@/hooks/common/useNetwork';
 import { useSyncStatus } from '@/hooks/log/useSyncStatus';
 
@@ -18,11 +19,16 @@ function SignOutSheet({ uid, onClose }: { uid: string; onClose(): void }) {
   const { t } = useTranslation();
   const signOut = useSignOut(() => router.dismissTo('/'));
   const { pendingCount } = useSyncStatus();
+  const revokedEntryCount = useRevokedEntryCount();
 
   return (
     <ConfirmSheet
       title={t('settings.signOutTitle')}
-      message={t(pendingCount > 0 ? 'settings.signOutSyncedOnly' : 'settings.signOutMessage')}
+      message={t(
+        pendingCount + revokedEntryCount > 0
+          ? 'settings.signOutSyncedOnly'
+          : 'settings.signOutMessage',
+      )}
       confirmLabel={t('settings.signOutConfirm')}
       isBusy={signOut.isBusy}
       errorMessage={signOut.failureText}
@@ -35,6 +41,14 @@ function SignOutSheet({ uid, onClose }: { uid: string; onClose(): void }) {
           icon="cloud-alert-outline"
           title={t('settings.signOutUnsyncedTitle', { count: pendingCount })}
           message={t('settings.signOutUnsynced')}
+        />
+      )}
+      {revokedEntryCount > 0 && (
+        <Notice
+          tone="points"
+          icon="cloud-alert-outline"
+          title={t('caregivers.revoked.signOutTitle', { count: revokedEntryCount })}
+          message={t('caregivers.revoked.signOutMessage')}
         />
       )}
     </ConfirmSheet>

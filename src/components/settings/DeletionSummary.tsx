@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { IconBadge, ListCard, ListRow, SectionHeading, Text } from '@/components/ui';
+import type { Child } from '@/domain/children/schemas';
 import { usePointBalance } from '@/hooks/auth/useSession';
+import { useFamily } from '@/hooks/caregivers/useFamily';
+import { useRevokedEntryCount } from '@/hooks/caregivers/useRevokedShares';
 import { useChildren } from '@/hooks/children/useChildren';
 import { useChildText } from '@/hooks/children/useChildText';
 import { useFormat } from '@/hooks/common/useFormat';
@@ -14,9 +17,21 @@ export function DeletionSummary({ uid }: { uid: string }) {
   const { formatNumber } = useFormat();
   const { getChildName } = useChildText();
   const { children } = useChildren();
-  const { pendingCount } = useSyncStatus();
+  const { isOwner } = useFamily();
+  const pendingCount = useSyncStatus().pendingCount + useRevokedEntryCount();
   const pointBalance = usePointBalance();
   const counts = useAccountCounts(uid).data;
+  const ownChildren = children.filter(isOwner);
+  const ownSharedChildren = ownChildren.filter((child) => child.caregiverIds.length > 0);
+  const joinedChildren = children.filter((child) => !isOwner(child));
+  // The count is of entries by author, which are not the deleted ones once a child is shared.
+  const isAnyChildShared = ownSharedChildren.length + joinedChildren.length > 0;
+  const entryCount = isAnyChildShared ? null : counts?.entryCount;
+  const losesEntries = ownChildren.length > 0 || joinedChildren.length === 0 || pendingCount > 0;
+
+  function joinNames(namedChildren: Child[]): string {
+    return namedChildren.map(getChildName).join(t('children.nameSeparator'));
+  }
 
   function getCountTitle(name: 'points' | 'entries' | 'orders', count?: number | null): string {
     if (typeof count !== 'number') return t(`settings.deletion.${name}`);
@@ -33,22 +48,33 @@ export function DeletionSummary({ uid }: { uid: string }) {
           title={getCountTitle('points', pointBalance)}
           detail={t('settings.deletion.pointsDetail')}
         />
-        {children.length > 0 && (
+        {ownChildren.length > 0 && (
           <ListRow
             leading={<IconBadge name="baby-face-outline" tone="breast" />}
-            title={t('settings.deletion.childrenCount', { count: children.length })}
-            detail={children.map(getChildName).join(t('children.nameSeparator'))}
+            title={t('settings.deletion.childrenCount', { count: ownChildren.length })}
+            detail={joinNames(ownChildren)}
           />
         )}
-        <ListRow
-          leading={<IconBadge name="notebook-outline" tone="sleep" />}
-          title={getCountTitle('entries', counts?.entryCount)}
-          detail={
-            pendingCount > 0
-              ? t('settings.deletion.unsynced', { count: pendingCount })
-              : t('settings.deletion.entriesDetail')
-          }
-        />
+        {losesEntries && (
+          <ListRow
+            leading={<IconBadge name="notebook-outline" tone="sleep" />}
+            title={getCountTitle('entries', entryCount)}
+            detail={
+              pendingCount > 0
+                ? t('settings.deletion.unsynced', { count: pendingCount })
+                : t('settings.deletion.entriesDetail')
+            }
+          />
+        )}
+        {ownSharedChildren.length > 0 && (
+          <ListRow
+            leading={<IconBadge name="account-multiple-outline" tone="milk" />}
+            title={t('settings.deletion.caregivers')}
+            detail={t('settings.deletion.caregiversDetail', {
+              names: joinNames(ownSharedChildren),
+            })}
+          />
+        )}
         <ListRow
           leading={<IconBadge name="account-outline" tone="primary" />}
           title={t('settings.deletion.profile')}
@@ -57,6 +83,13 @@ export function DeletionSummary({ uid }: { uid: string }) {
       </ListCard>
       <SectionHeading>{t('settings.deletion.kept')}</SectionHeading>
       <ListCard>
+        {joinedChildren.length > 0 && (
+          <ListRow
+            leading={<IconBadge name="notebook-outline" tone="sleep" />}
+            title={t('settings.deletion.sharedEntries', { names: joinNames(joinedChildren) })}
+            detail={t('settings.deletion.sharedEntriesDetail')}
+          />
+        )}
         {counts?.orderCount !== 0 && (
           <ListRow
             leading={<IconBadge name="package-variant-closed" tone="milk" />}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { Button, Column, FormBody, IconButton, Text, TextField } from '@/components/ui';
+import { useServices } from '@/context/RuntimeProvider';
+import {
+  formatInviteCode,
+  INVITE_CODE_LENGTH,
+  parseInviteCode,
+} from '@/domain/caregivers/inviteCode';
+import { useAcceptInvite } from '@/hooks/caregivers/useCaregiverActions';
+import { useAction } from '@/hooks/common/useAction';
+
+const styles = StyleSheet.create({ input: { minHeight: 62, paddingRight: 0, fontSize: 19 } });
+
+interface JoinCodeFormProps {
+  text: string;
+  onChangeText(text: string): void;
+}
+
+export function JoinCodeForm({ text, onChangeText }: JoinCodeFormProps) {
+  const { t } = useTranslation();
+  const { clipboard } = useServices();
+  const acceptance = useAcceptInvite();
+  const [inputError, setInputError] = useState<string | null>(null);
+  const code = parseInviteCode(text);
+
+  /** Reduces a pasted link or message to its code. A partial code stays as it was typed. */
+  function editText(nextText: string): void {
+    const nextCode = parseInviteCode(nextText);
+    onChangeText(nextCode ? formatInviteCode(nextCode) : nextText);
+    setInputError(null);
+    acceptance.clearFailure();
+  }
+
+  const paste = useAction(async () => {
+    const pastedText = await clipboard.readText();
+    if (parseInviteCode(pastedText)) editText(pastedText);
+    else setInputError(t('caregivers.join.clipboardEmpty'));
+  });
+
+  function submit(): void {
+    if (!code) return setInputError(t('caregivers.join.malformed', { length: INVITE_CODE_LENGTH }));
+    setInputError(null);
+    Keyboard.dismiss();
+    void acceptance.run(code);
+  }
+
+  return (
+    <FormBody>
+      <Column gap="1" marginTop="2">
+        <Text variant="subtitle" role="heading">
+          {t('caregivers.join.heading')}
+        </Text>
+        <Text color="muted">{t('caregivers.join.message')}</Text>
+      </Column>
+      <TextField
+        label={t('caregivers.invite.codeLabel')}
+        hint={code ? t('caregivers.join.ready') : undefined}
+        errorMessage={inputError ?? acceptance.failureText ?? paste.failureText}
+        placeholder="XXXX-XXXX-XXXX"
+        keyboardType="ascii-capable"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        maxFontSizeMultiplier={1.1}
+        style={styles.input}
+        value={text}
+        onChangeText={editText}
+        onSubmitEditing={submit}
+        trailing={
+          <IconButton
+            variant="plain"
+            icon="content-paste"
+            marginRight="1.5"
+            label={t('caregivers.join.paste')}
+            onPress={() => paste.run()}
+          />
+        }
+      />
+      <Button label={t('caregivers.join.submit')} isBusy={acceptance.isBusy} onPress={submit} />
+      <Text variant="detail" color="muted">
+        {t('caregivers.join.privacy')}
+      </Text>
+    </FormBody>
+  );
+}

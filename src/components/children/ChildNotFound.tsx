@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, ScrollBody } from '@/components/ui';
+
+export function ChildNotFound() {
+  const { t } = useTranslation();
+  return (
+    <ScrollBody>
+      <EmptyState
+        title={t('children.notFound')}
+        action={{ label: t('children.manage'), onPress: () => router.dismissTo('/children') }}
+      />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { JOIN_PATH } from '@/components/caregivers/routes';
+
+/** The `returnTo` of a sign-in or sign-up screen if an invite link led to it, otherwise null. */
+export function useInviteReturnPath(): string | null {
+  const { returnTo } = useLocalSearchParams();
+  return typeof returnTo === 'string' && returnTo.startsWith(JOIN_PATH) ? returnTo : null;
+}
