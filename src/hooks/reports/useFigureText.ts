@@ -50,7 +50,7 @@ export function useFigureText() {
         value:
           maxTemperatureC === null
             ? null
-            : t('report.celsius', { value: maxTemperatureC.toFixed(1) }),
+            : t('log.celsius', { temperatureC: maxTemperatureC.toFixed(1) }),
         details: [],
       },
     ];

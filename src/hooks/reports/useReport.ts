@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/context/RuntimeProvider';
+import type { Child } from '@/domain/children/schemas';
+import { renderReportHtml } from '@/domain/reports/document';
+import { createReport, isReportEmpty, type ReportDayCount } from '@/domain/reports/report';
+import { addCalendarDays } from '@/domain/time/calendar';
+import { MINUTE_MS } from '@/domain/time/durations';
+import { useAction } from '@/hooks/common/useAction';
+import { useClockValue } from '@/hooks/common/useClock';
+import { useLogEntries } from '@/hooks/log/useLogEntries';
+import { lightColors } from '@/theme/colors';
+
+import { useReportText } from './useReportText';
+
+/** `preview` is null until every day of the period is loaded, and nothing prints before that. */
+export function useReport(child: Child, lastDate: string, dayCount: ReportDayCount) {
+  const { care, services } = useRuntime();
+  const { getDocumentText } = useReportText();
+  const isSynced = useStore(care.store, (state) => state.isConnected);
+  const now = useClockValue(MINUTE_MS, (instant) => instant - (instant % MINUTE_MS));
+  const dateBeforePeriod = addCalendarDays(lastDate, -dayCount);
+  const { entries, status, retry } = useLogEntries(child.id, dateBeforePeriod, lastDate);
+  const report = useMemo(
+    () => (status === 'ready' ? createReport(entries, lastDate, dayCount, now) : null),
+    [status, entries, lastDate, dayCount, now],
+  );
+  const preview = report && { report, text: getDocumentText(child, report, isSynced) };
+
+  const print = useAction(async () => {
+    if (preview)
+      await services.printHtml(renderReportHtml(preview.report, preview.text, lightColors));
+  });
+
+  return {
+    preview,
+    isSynced,
+    canPrint: report !== null && !isReportEmpty(report),
+    query: { isError: status === 'error', refetch: retry },
+    print,
+  };
+}
