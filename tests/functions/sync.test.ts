@@ -6,12 +6,15 @@ import { getFirestore, setLogLevel } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 import { FUNCTIONS_REGION } from '@/domain/region';
+import { ALL_TIME } from '@/domain/sync/days';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
 import { createFirestoreRemote } from '@/services/care/firestoreRemote';
 
 import { connectEmulators } from '../../dev/connectEmulators';
 import { FIREBASE_OPTIONS, TEST_PORTS } from '../../dev/emulatorConfig';
 import { createMember, EMULATOR_HOST, updateDocument } from '../support/backend';
+import { callFunction } from '../support/backendCallables';
+import { addCaregiver } from '../support/backendCaregivers';
 import { createChild, createEntries, readEntries } from '../support/backendLog';
 import { type CareDevice, createCareDevice } from '../support/careDevice';
 import { waitUntil } from '../support/waitUntil';
@@ -179,4 +182,102 @@ it("removes a deleted child's entries on the server", async () => {
   await device.run(({ deleteChild }) => deleteChild(childId));
 
   await waitUntil(async () => expect(await readEntries(childId)).toEqual([]));
+});
+
+describe('a shared child', () => {
+  async function createSharedChild() {
+    const { member: owner, childId } = await createFamily();
+    const caregiver = await createMember();
+    await addCaregiver(childId, caregiver.uid);
+    const revokeCaregiver = () =>
+      callFunction(owner, 'removeCaregiver', { childId, caregiverId: caregiver.uid });
+    return { owner, caregiver, childId, revokeCaregiver };
+  }
+
+  const waitForEntries = (device: CareDevice, childId: string, expected: object[]) =>
+    waitUntil(() => expect(device.listEntries(childId)).toMatchObject(expected));
+
+  it('lets one parent start a sleep and the other end it offline', async () => {
+    const { owner, caregiver, childId } = await createSharedChild();
+    const [ownerDevice, caregiverDevice] = await Promise.all([
+      connectDevice(owner),
+      connectDevice(caregiver),
+    ]);
+    const sleep = await ownerDevice.addEntry(childId, { type: 'sleep' });
+    await waitForEntries(caregiverDevice, childId, [{ id: sleep.id }]);
+    const endAt = sleep.startAt + MINUTE_MS;
+    caregiverDevice.setOnline(false);
+
+    await caregiverDevice.run(({ updateEntry }) => updateEntry(sleep, { endAt }));
+    caregiverDevice.setOnline(true);
+
+    await waitForEntries(ownerDevice, childId, [{ id: sleep.id, endAt, userId: caregiver.uid }]);
+  });
+
+  it('gives a new device only the winners, wherever the other versions are', async () => {
+    const { owner, caregiver, childId } = await createSharedChild();
+    const [corrected, reverted] = await createEntries(owner.uid, childId, createBaths(40));
+    await createEntries(caregiver.uid, childId, [
+      { type: 'bath', startAt: Date.now() - 300 * DAY_MS, supersedesEntryId: corrected!.id },
+      {
+        type: 'bath',
+        startAt: Date.now() - 400 * DAY_MS,
+        supersedesEntryId: reverted!.id,
+        updatedAt: 1,
+      },
+    ]);
+
+    const device = await connectDevice(caregiver);
+
+    await waitUntil(() => expect(device.listEntries(childId)).toHaveLength(39));
+    const { reader } = device.getEngine();
+    const oldEntries = await reader.readEntries(childId, {
+      ...ALL_TIME,
+      endAt: Date.now() - DAY_MS,
+    });
+    expect(oldEntries).toMatchObject([{ id: corrected!.id }]);
+    expect(await reader.findFirstEntryAt(childId)).toBe(oldEntries[0]?.startAt);
+  });
+
+  it("clears a revoked caregiver's listening device", async () => {
+    const { owner, caregiver, childId, revokeCaregiver } = await createSharedChild();
+    await createEntries(owner.uid, childId, createBaths(1));
+    const device = await connectDevice(caregiver);
+    await waitForEntries(device, childId, [{ type: 'bath' }]);
+
+    await revokeCaregiver();
+
+    await waitUntil(() => expect(device.listKeys(`/log/${childId}`)).toEqual([]));
+    expect(device.getChildren()).toEqual([]);
+  });
+
+  it("keeps a revoked caregiver's unsynced entry, and syncs their own child", async () => {
+    const { caregiver, childId, revokeCaregiver } = await createSharedChild();
+    const ownChild = await createChild(caregiver.uid);
+    const device = await connectDevice(caregiver);
+    device.setOnline(false);
+    const entry = await device.addEntry(childId);
+    await device.addEntry(ownChild.id);
+    await revokeCaregiver();
+
+    device.setOnline(true);
+
+    await waitUntil(async () => expect(await readEntries(ownChild.id)).toHaveLength(1));
+    await waitUntil(() =>
+      expect(device.getEngine().replica.getRevokedShares()).toEqual([
+        { childId, childName: 'Haru', entries: [entry] },
+      ]),
+    );
+  });
+
+  it("shows the owner a revoked caregiver's entry without its author", async () => {
+    const { owner, caregiver, childId, revokeCaregiver } = await createSharedChild();
+    await createEntries(caregiver.uid, childId, createBaths(1));
+    const device = await connectDevice(owner);
+    await waitForEntries(device, childId, [{ userId: caregiver.uid }]);
+
+    await revokeCaregiver();
+
+    await waitForEntries(device, childId, [{ userId: owner.uid, isAuthorRemoved: true }]);
+  });
 });

@@ -61,7 +61,7 @@ function describeQuery(
   const selectCalls = (name: string) => calls.filter((call) => getCallName(call) === name);
   const filters = selectCalls('where').map((call) => ({
     fieldPath: getLiteralArgument(call, 0),
-    isEquality: ['==', 'in'].includes(getLiteralArgument(call, 1)),
+    isEquality: ['==', 'in', 'array-contains'].includes(getLiteralArgument(call, 1)),
   }));
   const orderedFields = selectCalls('orderBy').map((call) => ({
     fieldPath: getLiteralArgument(call, 0),

@@ -102,6 +102,10 @@ export function createCareDevice({ uid, createRemote, getTrueNow = Date.now }: D
     writtenTexts,
     setOnline,
     restart,
+    async restartOffline() {
+      setOnline(false);
+      await restart();
+    },
     run,
     getEngine: () => engine,
     getChildren: () => engine.replica.getChildren(),
@@ -113,6 +117,7 @@ export function createCareDevice({ uid, createRemote, getTrueNow = Date.now }: D
       listEntries(engine.replica, childId, getRange(dayCount)),
     loadDays: (childId: string, dayCount: number) =>
       engine.replica.getLog(childId).loadDays(listDays(getRange(dayCount))),
+    listKeys: (pattern: string) => [...values.keys()].filter((key) => key.includes(pattern)),
     fireTimeouts() {
       for (const callback of [...timeouts]) if (timeouts.delete(callback)) callback();
     },

@@ -3,7 +3,6 @@ import { getDay, isWeight } from '@/domain/sync/days';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 import { listPinnedEntries, memoizeEntries } from '@/services/care/entryQueries';
 
-import type { CareDevice } from '../support/careDevice';
 import { createMemoryServer, waitUntilIdle } from '../support/memoryServer';
 
 /** A child with `entriesPerDay` entries on each of the last `dayCount` days. */
@@ -15,11 +14,6 @@ function createLog(dayCount = 0, entriesPerDay = 1) {
     server.writeEntry({ childId }, getPastInstant(index / entriesPerDay));
   }
   return { server, childId, getPastInstant };
-}
-
-async function restartOffline(device: CareDevice): Promise<void> {
-  device.setOnline(false);
-  await device.restart();
 }
 
 const listDayKeys = (keys: Iterable<string>) => [...keys].filter((key) => key.includes('/day/'));
@@ -96,7 +90,17 @@ describe('the stored log', () => {
     const device = await createLog(180).server.connectDevice();
     device.readKeys.length = 0;
 
-    await restartOffline(device);
+    await device.restartOffline();
+
+    expect(listDayKeys(device.readKeys)).toHaveLength(6);
+  });
+
+  it('is read only for the recent days at an online start that receives nothing new', async () => {
+    const device = await createLog(365, 14).server.connectDevice();
+    device.readKeys.length = 0;
+
+    await device.restart();
+    await waitUntilIdle();
 
     expect(listDayKeys(device.readKeys)).toHaveLength(6);
   });
@@ -110,7 +114,7 @@ describe('the stored log', () => {
   it('serves six months offline', async () => {
     const { server, childId } = createLog(180);
     const device = await server.connectDevice();
-    await restartOffline(device);
+    await device.restartOffline();
 
     await device.loadDays(childId, 180);
 
@@ -146,7 +150,7 @@ describe('the stored log', () => {
     const entry = server.writeEntry({ childId, type }, getPastInstant(daysAgo));
     const device = await server.connectDevice();
 
-    await restartOffline(device);
+    await device.restartOffline();
 
     expect(listPinnedEntries(device.getEngine().replica, childId).filter(isMatch)).toEqual([entry]);
   });

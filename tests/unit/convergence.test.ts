@@ -1,18 +1,28 @@
 import fc from 'fast-check';
 
 import type { LogEntry } from '@/domain/log/schemas';
+import { ALL_TIME, isWeight } from '@/domain/sync/days';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
+import { listPinnedEntries } from '@/services/care/entryQueries';
 
 import type { CareDevice } from '../support/careDevice';
-import { createMemoryServer, waitUntilIdle } from '../support/memoryServer';
+import { CAREGIVER_ID, createMemoryServer, OWNER_ID, waitUntilIdle } from '../support/memoryServer';
 
 const DAY_COUNT = 12;
+/** Outside the stored months. */
+const OLD_DAYS_AGO = 300;
+const DEVICE_UIDS = [OWNER_ID, OWNER_ID, CAREGIVER_ID, CAREGIVER_ID];
 
-const daysAgo = fc.nat(DAY_COUNT - 2);
+const daysAgo = fc.oneof(
+  { weight: 5, arbitrary: fc.nat(DAY_COUNT - 2) },
+  fc.constant(OLD_DAYS_AGO),
+);
+const entryType = fc.constantFrom('bath', 'weight');
 const commandArbitrary = fc.oneof(
-  { weight: 3, arbitrary: fc.record({ kind: fc.constant('add'), daysAgo }) },
-  { weight: 4, arbitrary: fc.record({ kind: fc.constant('edit'), index: fc.nat(), daysAgo }) },
+  { weight: 3, arbitrary: fc.record({ kind: fc.constant('add'), entryType, daysAgo }) },
+  { weight: 6, arbitrary: fc.record({ kind: fc.constant('edit'), index: fc.nat(), daysAgo }) },
   fc.record({ kind: fc.constant('delete'), index: fc.nat() }),
+  fc.record({ kind: fc.constant('setShared'), isShared: fc.boolean() }),
   { weight: 2, arbitrary: fc.record({ kind: fc.constant('setOnline'), isOnline: fc.boolean() }) },
   { weight: 2, arbitrary: fc.record({ kind: fc.constant('kill'), writeCount: fc.nat(6) }) },
   fc.record({
@@ -22,7 +32,7 @@ const commandArbitrary = fc.oneof(
 );
 
 const stepArbitrary = fc.record({
-  deviceIndex: fc.nat(1),
+  deviceIndex: fc.nat(DEVICE_UIDS.length - 1),
   command: commandArbitrary,
   elapsedMs: fc.constantFrom(0, 1, MINUTE_MS, 20 * MINUTE_MS),
   /** How far background work gets before the next step. Null lets it finish. */
@@ -38,8 +48,8 @@ interface ConfirmedVersion {
 
 async function runSteps(steps: Step[]) {
   const server = createMemoryServer();
-  const childId = server.writeChild().id;
-  const devices = [await server.connectDevice(), await server.connectDevice()];
+  const childId = server.writeChild({ caregiverIds: [CAREGIVER_ID] }).id;
+  const devices = await Promise.all(DEVICE_UIDS.map((uid) => server.connectDevice(uid)));
   const versionsById = new Map<string, ConfirmedVersion[]>();
 
   async function runCommand(device: CareDevice, { command }: Step, note: string) {
@@ -51,8 +61,14 @@ async function runSteps(steps: Step[]) {
         return void (device.state.writeCountUntilKill = command.writeCount);
       case 'setClockError':
         return void (device.state.clockErrorMs = command.errorMs);
+      case 'setShared':
+        return command.isShared ? server.inviteCaregiver(childId) : server.revokeCaregiver(childId);
       case 'add':
-        return device.addEntry(childId, { note, startAt: getStartAt(command.daysAgo) });
+        return device.addEntry(childId, {
+          note,
+          type: command.entryType,
+          startAt: getStartAt(command.daysAgo),
+        });
     }
     const entries = device.listEntries(childId, DAY_COUNT);
     const entry = entries[command.index % entries.length];
@@ -81,6 +97,8 @@ async function runSteps(steps: Step[]) {
     for (let count = 0; count < (microtaskCount ?? 0); count += 1) await Promise.resolve();
   }
 
+  // The entries that a revoked caregiver could not send are sent after a new invitation.
+  server.inviteCaregiver(childId);
   for (const device of devices) {
     device.state.writeCountUntilKill = Infinity;
     if (device.state.isKilled) await device.restart();
@@ -89,31 +107,52 @@ async function runSteps(steps: Step[]) {
     device.fireTimeouts();
     await waitUntilIdle();
   }
-  return { serverEntries: server.listLiveEntries(childId), childId, devices, versionsById };
+  for (const device of devices) device.fireTimeouts();
+  await waitUntilIdle();
+  return { server, serverEntries: server.listLiveEntries(childId), childId, devices, versionsById };
 }
 
 /** Reads a device's entries from its storage alone. */
 async function readStoredEntries(device: CareDevice, childId: string): Promise<LogEntry[]> {
-  device.setOnline(false);
-  await device.restart();
+  await device.restartOffline();
   await device.loadDays(childId, DAY_COUNT);
   return device.listEntries(childId, DAY_COUNT);
 }
 
 function checkRuns(checkResult: (result: Awaited<ReturnType<typeof runSteps>>) => Promise<void>) {
-  const stepsArbitrary = fc.array(stepArbitrary, { minLength: 5, maxLength: 50, size: 'max' });
+  const stepsArbitrary = fc.array(stepArbitrary, { minLength: 5, maxLength: 70, size: 'max' });
   return fc.assert(
     fc.asyncProperty(stepsArbitrary, async (steps) => checkResult(await runSteps(steps))),
     { seed: 20270110, numRuns: 150 },
   );
 }
 
-describe('two devices with random edits, disconnects, clock errors and kills', () => {
+describe('two members with two devices each, and random edits, disconnects, clock errors, kills and revocations', () => {
   it('converge on the entries of the server', () =>
+    checkRuns(async ({ server, serverEntries, childId, devices }) => {
+      const minStartAt = server.state.now - DAY_COUNT * DAY_MS;
+      const recentEntries = serverEntries.filter(({ startAt }) => startAt >= minStartAt);
+      for (const device of [...devices, await server.connectDevice(CAREGIVER_ID)]) {
+        expect(device.getPendingCount()).toBe(0);
+        expect(await readStoredEntries(device, childId)).toEqual(recentEntries);
+      }
+    }));
+
+  it('read the same entries of all time, from storage and the server together', () =>
     checkRuns(async ({ serverEntries, childId, devices }) => {
       for (const device of devices) {
-        expect(device.getPendingCount()).toBe(0);
-        expect(await readStoredEntries(device, childId)).toEqual(serverEntries);
+        expect(await device.getEngine().reader.readEntries(childId, ALL_TIME)).toEqual(
+          serverEntries,
+        );
+      }
+    }));
+
+  it('know the last weight at a cold start', () =>
+    checkRuns(async ({ serverEntries, childId, devices }) => {
+      for (const device of devices) {
+        await device.restartOffline();
+        const pinnedEntries = listPinnedEntries(device.getEngine().replica, childId);
+        expect(pinnedEntries.findLast(isWeight)).toEqual(serverEntries.findLast(isWeight));
       }
     }));
 
