@@ -3,10 +3,11 @@ import type { DocumentData, DocumentSnapshot } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
 import { parseDocument, readPages } from '../../functions/src/shared/documents';
+import type { Cell } from '../../src/domain/transfer/csv';
 import { type OperatorContext, OperatorError } from '../context';
 import { addImportOptions, parseArgument, writeInBatches } from '../tables/importCommand';
 import type { ImportOptions } from '../tables/readTable';
-import { type Cell, formatRow } from '../tables/writeTable';
+import { formatRow } from '../tables/writeTable';
 import { idCell } from './cells';
 
 const PAGE_SIZE = 200;

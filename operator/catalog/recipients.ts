@@ -1,4 +1,4 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import { parseDocument, readPages } from '../../functions/src/shared/documents';
 import { profileSchema } from '../../src/domain/accounts/schemas';
@@ -12,16 +12,24 @@ const CHILD_PAGE_SIZE = 200;
 
 const recipientSchema = profileSchema.pick({ id: true, pushToken: true, notifications: true });
 
-async function fetchChildren(firestore: Firestore, uids: string[]): Promise<Child[]> {
-  const firstPageQuery = firestore
-    .collection('children')
-    .where('userId', 'in', uids)
-    .limit(CHILD_PAGE_SIZE);
+async function fetchChildren(firstPageQuery: Query): Promise<Child[]> {
   const children: Child[] = [];
   for await (const page of readPages(firstPageQuery, CHILD_PAGE_SIZE, (query) => query.get())) {
     children.push(...page.map((snapshot) => parseDocument(childSchema, snapshot)));
   }
   return children.filter(({ deleted }) => !deleted);
+}
+
+/** The children that the members own or are caregivers of. */
+async function fetchMemberChildren(firestore: Firestore, uids: string[]): Promise<Child[]> {
+  const children = firestore.collection('children');
+  const results = await Promise.all([
+    fetchChildren(children.where('userId', 'in', uids).limit(CHILD_PAGE_SIZE)),
+    fetchChildren(
+      children.where('caregiverIds', 'array-contains-any', uids).limit(CHILD_PAGE_SIZE),
+    ),
+  ]);
+  return results.flat();
 }
 
 /** Yields each push token that `campaign` targets on `today`, once. */
@@ -40,11 +48,11 @@ export async function* readRecipientTokens(firestore: Firestore, campaign: Conte
       .filter(({ notifications }) => notifications.campaigns);
     if (members.length === 0) continue;
     const uids = members.map(({ id }) => id);
-    const children = await fetchChildren(firestore, uids);
+    const children = await fetchMemberChildren(firestore, uids);
 
     for (const { id, pushToken } of members) {
       const audiences = children
-        .filter(({ userId }) => userId === id)
+        .filter(({ userId, caregiverIds }) => userId === id || caregiverIds.includes(id))
         .map((child) => getChildAudience(child, today));
       // Members who share a device are adjacent in the query's order.
       if (pushToken === previousToken || !matchesAnyAudience(campaign, audiences)) continue;

@@ -6,12 +6,13 @@ import { requireProfile } from '../../functions/src/shared/documents';
 import { runTransaction } from '../../functions/src/shared/transaction';
 import type { Profile } from '../../src/domain/accounts/schemas';
 import { getJapanDate } from '../../src/domain/time/calendar';
+import type { Cell } from '../../src/domain/transfer/csv';
 import { addCommand, type OperatorContext, OperatorError } from '../context';
 import { documentIdSchema } from '../members/documentId';
 import { findMembers, readRecentTxns } from '../members/lookup';
 import { integerCell } from '../tables/cells';
 import { parseArgument } from '../tables/importCommand';
-import { type Cell, formatRow } from '../tables/writeTable';
+import { formatRow } from '../tables/writeTable';
 
 const MAX_ADJUSTMENT_POINTS = 100_000;
 const REASON_MAX_LENGTH = 500;

@@ -1,15 +1,10 @@
 import { writeFile } from 'node:fs/promises';
-import Papa from 'papaparse';
 
+import { type Cell, formatCsv } from '../../src/domain/transfer/csv';
 import { OperatorError } from '../context';
-
-export type Cell = string | number | null;
 
 /** Excel reads a file as UTF-8 only when it starts with this. */
 const BYTE_ORDER_MARK = '\uFEFF';
-
-/** Text that a spreadsheet would run as a formula, or turn into a number that loses digits. */
-const UNSAFE_TEXT_PATTERN = /^([=+\-@\t\r＝＋－＠]|0\d+$|\d{12,}$)/;
 
 /** Never replaces a file, because an export such as a batch of serials cannot be made again. */
 export async function writeNewFile(filePath: string, contents: string): Promise<void> {
@@ -23,11 +18,7 @@ export async function writeNewFile(filePath: string, contents: string): Promise<
  * or phone number with hyphens, which keep it text without one.
  */
 export function writeTable(filePath: string, columns: string[], rows: Cell[][]): Promise<void> {
-  const csv = Papa.unparse(
-    { fields: columns, data: rows },
-    { escapeFormulae: UNSAFE_TEXT_PATTERN },
-  );
-  return writeNewFile(filePath, `${BYTE_ORDER_MARK}${csv}\r\n`);
+  return writeNewFile(filePath, `${BYTE_ORDER_MARK}${formatCsv([columns, ...rows])}`);
 }
 
 /** One tab-separated line for a terminal, without the control characters of a member's text. */

@@ -9,9 +9,11 @@ import {
   handleResumeDeletions,
 } from '../../functions/src/accounts/deleteAccount';
 import { DELETION_STEPS } from '../../functions/src/accounts/deletionSteps';
+import { handleRemoveCaregiver } from '../../functions/src/caregivers/removeCaregiver';
 import { RECENT_SIGN_IN_MS } from '../../src/domain/accounts/recentSignIn';
 import { createAuthUser, createMember, createSerial, EMULATOR_HOST } from '../support/backend';
 import { callFunction } from '../support/backendCallables';
+import { connectCaregivers } from '../support/backendInvites';
 import { connectHandlers, describeRefusal, NOW } from '../support/backendHandlers';
 
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `${EMULATOR_HOST}:${TEST_PORTS.auth}`;
@@ -19,12 +21,18 @@ process.env.FIREBASE_AUTH_EMULATOR_HOST = `${EMULATOR_HOST}:${TEST_PORTS.auth}`;
 const auth = getAuth(initializeApp({ projectId: PROJECT_ID }, randomUUID()));
 const backend = connectHandlers();
 const { firestore } = backend;
+const { createChild, createInvite, acceptInvite, joinChild, readEntries } =
+  connectCaregivers(backend);
 
-async function createEntries(uid: string, entryCount: number): Promise<void> {
+async function createEntries(uid: string, childId: string, entryCount: number): Promise<void> {
   for (let offset = 0; offset < entryCount; offset += 500) {
     const batch = firestore.batch();
     for (let index = offset; index < Math.min(offset + 500, entryCount); index += 1) {
-      batch.create(firestore.collection('logEntries').doc(), { userId: uid, type: 'milk' });
+      batch.create(firestore.collection('logEntries').doc(), {
+        userId: uid,
+        childId,
+        type: 'milk',
+      });
     }
     await batch.commit();
   }
@@ -33,11 +41,12 @@ async function createEntries(uid: string, entryCount: number): Promise<void> {
 /** A member with documents in every collection, among them one order. */
 async function createActiveMember(entryCount = 3): Promise<string> {
   const { uid } = await createAuthUser();
-  await backend.createProfile({ uid, child: { birthDate: '2026-08-31' } });
+  await backend.createProfile({ uid });
+  const childId = await createChild(uid);
   await backend.earnPoints(uid, 100);
   await backend.placeOrder(uid, await backend.createPrize());
   await backend.writeDocument(`diaperStocks/${uid}`, { userId: uid, remainingCount: 20 });
-  await createEntries(uid, entryCount);
+  await createEntries(uid, childId, entryCount);
   return uid;
 }
 
@@ -113,6 +122,71 @@ it('refuses a sign-in that is not recent, and keeps the profile', async () => {
     deleteAccount(uid, { signedInAt: NOW - RECENT_SIGN_IN_MS - 1 }),
   ).rejects.toMatchObject(describeRefusal('recentSignInRequired'));
   expect(await backend.readPointBalance(uid)).toBe(20);
+});
+
+describe('with a shared child', () => {
+  async function createFamily() {
+    const [ownerId, caregiverId] = await Promise.all([createActiveMember(), createActiveMember()]);
+    const childId = await createChild(ownerId);
+    await joinChild(childId, caregiverId);
+    await createInvite(ownerId, childId);
+    await createEntries(caregiverId, childId, 2);
+    await backend.writeDocument(`logImports/${randomUUID()}`, { userId: caregiverId, childId });
+    return { ownerId, caregiverId, childId };
+  }
+
+  it("passes a caregiver's entries to the owner", async () => {
+    const { ownerId, caregiverId, childId } = await createFamily();
+
+    await deleteAccount(caregiverId);
+
+    const transferredEntry = { userId: ownerId, isAuthorRemoved: true };
+    expect(await readEntries(childId)).toMatchObject([transferredEntry, transferredEntry]);
+  });
+
+  it('leaves no trace of a caregiver', async () => {
+    const { caregiverId } = await createFamily();
+
+    await deleteAccount(caregiverId);
+
+    await expectDeleted(caregiverId);
+  });
+
+  it('finishes the pending transfer of a revoked caregiver', async () => {
+    const { ownerId, caregiverId, childId } = await createFamily();
+    await handleRemoveCaregiver(firestore, NOW, ownerId, { childId, caregiverId });
+
+    await deleteAccount(caregiverId);
+
+    expect(await readEntries(childId)).toMatchObject([{ userId: ownerId }, { userId: ownerId }]);
+  });
+
+  it("removes an owner's child with its invite and every member's data", async () => {
+    const { ownerId, childId } = await createFamily();
+
+    await deleteAccount(ownerId);
+
+    expect(await findCollectionsMentioning(childId)).toEqual(['inviteAttempts']);
+  });
+
+  it("keeps the caregiver's own child when the owner is deleted", async () => {
+    const { ownerId, caregiverId } = await createFamily();
+
+    await deleteAccount(ownerId);
+
+    expect(await backend.readChildren(caregiverId)).toMatchObject([{ deleted: false }]);
+  });
+
+  it('refuses an invite once the deletion of its owner has begun', async () => {
+    const { ownerId, childId } = await createFamily();
+    const { code } = await createInvite(ownerId, childId);
+
+    await interruptDeletion(ownerId);
+
+    await expect(acceptInvite(await backend.createProfile(), code)).rejects.toMatchObject(
+      describeRefusal('inviteInvalid'),
+    );
+  });
 });
 
 describe('after an interruption', () => {

@@ -7,7 +7,14 @@ const { firestore, writeDocuments, readDocument, readMatchingDocuments } = conne
 
 async function createChildWithEntries(entryCount: number): Promise<string> {
   const childId = randomUUID();
-  const child = { name: 'Haru', birthDate: '2026-08-31', dueDate: '2026-09-02', sex: 'f' };
+  const child = {
+    name: 'Haru',
+    birthDate: '2026-08-31',
+    dueDate: '2026-09-02',
+    sex: 'f',
+    caregiverIds: ['papa'],
+    memberNicknames: { papa: 'Papa' },
+  };
   const entries = Array.from({ length: entryCount }, () => ({
     path: `logEntries/${randomUUID()}`,
     fields: { childId },
@@ -46,4 +53,23 @@ it('blanks the personal fields of the tombstone', async () => {
     dueDate: null,
     sex: 'unset',
   });
+});
+
+it('removes the members from the tombstone', async () => {
+  const childId = await createChildWithEntries(0);
+
+  await handlePurgeChild(firestore, childId);
+
+  const tombstone = await readDocument(`children/${childId}`);
+  expect([tombstone?.caregiverIds, tombstone?.memberNicknames]).toEqual([[], {}]);
+});
+
+it.each(['caregiverInvites', 'logImports'])("removes the child's %s", async (collectionName) => {
+  const childId = await createChildWithEntries(0);
+  const path = `${collectionName}/${childId}`;
+  await writeDocuments([{ path, fields: { childId } }]);
+
+  await handlePurgeChild(firestore, childId);
+
+  expect(await readDocument(path)).toBeUndefined();
 });

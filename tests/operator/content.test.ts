@@ -142,6 +142,25 @@ describe('content list-recipients', () => {
     },
   );
 
+  it('lists the caregiver of a matching child', async () => {
+    const caregiverId = randomUUID();
+    const birthDate = addCalendarMonths(getJapanDate(Date.now()), -4);
+    await writeDocuments([
+      { path: `users/${caregiverId}`, fields: { pushToken: 'caregiver' } },
+      {
+        path: `children/${randomUUID()}`,
+        fields: {
+          userId: 'owner',
+          caregiverIds: [caregiverId],
+          name: '',
+          birthDate,
+          isActive: true,
+        },
+      },
+    ]);
+    expect(await listTokens()).toContain('caregiver');
+  });
+
   it('lists a shared device once', async () => {
     await createRecipient({ pushToken: 'shared' });
     await createRecipient({ pushToken: 'shared' });

@@ -3,7 +3,8 @@ import { z } from 'zod';
 
 import { dateCell, integerCell } from '../../operator/tables/cells';
 import { MAX_ROW_COUNT, readTable } from '../../operator/tables/readTable';
-import { type Cell, writeTable } from '../../operator/tables/writeTable';
+import { writeTable } from '../../operator/tables/writeTable';
+import type { Cell } from '../../src/domain/transfer/csv';
 import { connectOperator } from '../support/operator';
 
 const { writeInputFile, createPath } = connectOperator();

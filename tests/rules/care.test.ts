@@ -1,59 +1,32 @@
 import { randomUUID } from 'node:crypto';
 
 import { type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { type DocumentData, serverTimestamp, setLogLevel } from 'firebase/firestore';
+import { type DocumentData, setLogLevel } from 'firebase/firestore';
 
 import { CHILD_NAME_MAX_LENGTH } from '@/domain/children/schemas';
 import {
+  DOSE_MAX_LENGTH,
   entryTypeSchema,
+  HEIGHT_CM_RANGE,
   MAX_ENTRY_DURATION_MS,
   MILK_ML_RANGE,
   NOTE_MAX_LENGTH,
+  reactionSchema,
+  TEMPERATURE_C_RANGE,
+  TITLE_MAX_LENGTH,
   WEIGHT_KG_RANGE,
 } from '@/domain/log/schemas';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 
 import { loadRules } from '../support/backendRules';
-import { expectDenied } from '../support/rulesProject';
+import { createChild, createEntry, START_AT } from '../support/rulesDocuments';
+import { expectAllowed, expectDenied } from '../support/rulesProject';
 
 type Role = 'owner' | 'otherMember' | 'userWithoutProfile' | 'guest';
 
-const START_AT = Date.UTC(2027, 0, 10);
 const MAX_SIDE_SEC = MAX_ENTRY_DURATION_MS / SECOND_MS;
 
 const getFutureDate = (minuteCount: number) => new Date(Date.now() + minuteCount * MINUTE_MS);
-const createSyncFields = () => ({
-  userId: 'owner',
-  deleted: false,
-  updatedAt: new Date(),
-  syncedAt: serverTimestamp(),
-});
-
-const createChild = (fields: DocumentData = {}) => ({
-  name: 'Haru',
-  birthDate: '2026-08-31',
-  dueDate: null,
-  sex: 'unset',
-  isActive: true,
-  ...createSyncFields(),
-  ...fields,
-});
-
-const createEntry = (fields: DocumentData = {}) => ({
-  childId: 'ownChild',
-  type: 'bath',
-  startAt: new Date(START_AT),
-  endAt: null,
-  amountMl: null,
-  weightKg: null,
-  diaperKind: null,
-  leftSec: null,
-  rightSec: null,
-  lastSide: null,
-  note: null,
-  ...createSyncFields(),
-  ...fields,
-});
 
 let environment: RulesTestEnvironment;
 let clients: Record<Role, ReturnType<typeof connectClient>>;
@@ -73,9 +46,6 @@ async function createDocument(collectionName: string, fields: DocumentData): Pro
   await write('owner', path, fields);
   return path;
 }
-
-const expectAllowed = (request: Promise<unknown>) =>
-  expect(request).resolves.not.toBeInstanceOf(Error);
 
 beforeAll(async () => {
   // The SDK logs a warning for each denied write.
@@ -188,6 +158,13 @@ describe('an entry', () => {
     { weightKg: WEIGHT_KG_RANGE.max },
     { leftSec: 0, rightSec: MAX_SIDE_SEC, lastSide: 'R' },
     { diaperKind: 'both' },
+    { temperatureC: TEMPERATURE_C_RANGE.min },
+    { temperatureC: TEMPERATURE_C_RANGE.max },
+    { heightCm: HEIGHT_CM_RANGE.min },
+    { heightCm: HEIGHT_CM_RANGE.max },
+    { title: 'あ'.repeat(TITLE_MAX_LENGTH) },
+    { dose: 'あ'.repeat(DOSE_MAX_LENGTH) },
+    ...reactionSchema.options.map((reaction) => ({ reaction })),
     { endAt: new Date(START_AT + MAX_ENTRY_DURATION_MS) },
   ])('accepts %j', (fields) => expectAllowed(createDocument('logEntries', createEntry(fields))));
 
@@ -205,6 +182,14 @@ describe('an entry', () => {
     { rightSec: MAX_SIDE_SEC + 1 },
     { lastSide: 'left' },
     { diaperKind: 'dry' },
+    { temperatureC: TEMPERATURE_C_RANGE.min - 0.1 },
+    { temperatureC: TEMPERATURE_C_RANGE.max + 0.1 },
+    { heightCm: HEIGHT_CM_RANGE.min - 0.1 },
+    { heightCm: HEIGHT_CM_RANGE.max + 0.1 },
+    { title: 'a'.repeat(TITLE_MAX_LENGTH + 1) },
+    { title: 1 },
+    { dose: 'a'.repeat(DOSE_MAX_LENGTH + 1) },
+    { reaction: 'loved' },
   ])('denies %j', (fields) => expectDenied(createDocument('logEntries', createEntry(fields))));
 
   it('accepts a Japanese note of the maximum length', () =>

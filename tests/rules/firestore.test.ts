@@ -9,7 +9,7 @@ import { expectDenied } from '../support/rulesProject';
 const ROLES = ['owner', 'otherMember', 'guest'] as const;
 type Role = (typeof ROLES)[number];
 
-const OWNED_COLLECTIONS = ['children', 'logEntries', 'pointTxns', 'pointLots', 'orders'];
+const OWNED_COLLECTIONS = ['children', 'pointTxns', 'pointLots', 'orders'];
 const PUBLIC_COLLECTIONS = ['prizes', 'products'];
 const SERVER_COLLECTIONS = [
   'serials',
@@ -17,10 +17,14 @@ const SERVER_COLLECTIONS = [
   'accountDeletions',
   'legacyMembers',
   'legacyAttempts',
+  'caregiverInvites',
+  'inviteAttempts',
+  'logImports',
   'undeclaredCollection',
 ];
 const ALL_COLLECTIONS = [
   'users',
+  'logEntries',
   ...OWNED_COLLECTIONS,
   ...PUBLIC_COLLECTIONS,
   ...SERVER_COLLECTIONS,

@@ -5,6 +5,10 @@ import { type DocumentData, setLogLevel } from 'firebase/firestore';
 
 import { loadRules } from './backendRules';
 
+export function expectAllowed(request: Promise<unknown>) {
+  return expect(request).resolves.not.toBeInstanceOf(Error);
+}
+
 export async function expectDenied(request: Promise<unknown>) {
   expect(await assertFails(request)).toMatchObject({ code: 'permission-denied' });
 }

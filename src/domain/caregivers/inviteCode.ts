@@ -9,7 +9,7 @@ const INVITE_LINK_PREFIX = 'dakko://children/join?code=';
 const MAX_INPUT_LENGTH = 2000;
 const CODE_PATTERN = new RegExp(`^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`);
 const LINK_PATTERN = /dakko:\/\/children\/join\?code=([\w-]+)/i;
-const FORMATTED_CODE_PATTERN = /\b[a-z\d]{4}-[a-z\d]{4}-[a-z\d]{4}\b/i;
+const FORMATTED_CODE_PATTERN = /(?<![\w-])[a-z\d]{4}-[a-z\d]{4}-[a-z\d]{4}(?![\w-])/i;
 
 /** Whether `text` is a code in its canonical form: upper case, without separators. */
 export function isInviteCode(text: string): boolean {
