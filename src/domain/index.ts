@@ -9,3 +9,4 @@ export { predictNextFeed } from './feeds/nextFeed';
 export { predictBedtime } from './sleep/bedtime';
 export { predictNextNap } from './sleep/nextNap';
 export type { Prediction } from './sleep/types';
+export { parsePiyoLogExport } from './transfer/piyoLog/parsePiyoLogExport';
