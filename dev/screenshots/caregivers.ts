@@ -101,7 +101,7 @@ function createRevokedScene(
     async prepare(context) {
       const { owner, caregiver, childId } = family;
       if (!caregiver) throw new Error(`childId=${childId} has no caregiver`);
-      await context.page.getByText(CHILD_NAME, { exact: true }).waitFor();
+      await context.page.getByText(CHILD_NAME, { exact: true }).first().waitFor();
       await beforeRevocation?.(context);
       const request = { childId, caregiverId: caregiver.uid };
       await handleRemoveCaregiver(getFirestore(), Date.now(), owner.uid, request);

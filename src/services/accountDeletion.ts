@@ -5,6 +5,7 @@ import {
   getCountFromServer,
   limit,
   query,
+  type QueryConstraint,
   where,
 } from 'firebase/firestore';
 import { z } from 'zod';
@@ -23,24 +24,35 @@ const MAX_DOCUMENT_COUNT = 1_000_000;
 export const accountCountsSchema = z.object({ entryCount: z.int(), orderCount: z.int() });
 export type AccountCounts = z.infer<typeof accountCountsSchema>;
 
+async function countDocuments(
+  firestore: Firestore,
+  collectionName: string,
+  ...filters: QueryConstraint[]
+): Promise<number> {
+  const snapshot = await getCountFromServer(
+    query(collection(firestore, collectionName), ...filters, limit(MAX_DOCUMENT_COUNT)),
+  );
+  return snapshot.data().count;
+}
+
+/** The rules allow a query on log entries only for one child at a time. */
 export async function fetchAccountCounts(
   firestore: Firestore,
   uid: string,
+  ownChildIds: string[],
 ): Promise<AccountCounts> {
-  const [entries, orders] = await Promise.all([
-    getCountFromServer(
-      query(
-        collection(firestore, 'logEntries'),
-        where('userId', '==', uid),
+  const [orderCount, ...entryCounts] = await Promise.all([
+    countDocuments(firestore, 'orders', where('userId', '==', uid)),
+    ...ownChildIds.map((childId) =>
+      countDocuments(
+        firestore,
+        'logEntries',
+        where('childId', '==', childId),
         where('deleted', '==', false),
-        limit(MAX_DOCUMENT_COUNT),
       ),
     ),
-    getCountFromServer(
-      query(collection(firestore, 'orders'), where('userId', '==', uid), limit(MAX_DOCUMENT_COUNT)),
-    ),
   ]);
-  return { entryCount: entries.data().count, orderCount: orders.data().count };
+  return { entryCount: entryCounts.reduce((sum, count) => sum + count, 0), orderCount };
 }
 
 async function requireUser({ firebase: { auth } }: Services): Promise<User> {

@@ -299,7 +299,7 @@ describe('a revoked caregiver', () => {
     await waitFor(() => expect(screen.queryByText(REVOKED_TITLE)).toBeNull());
   });
 
-  it('is told on the Log when another child takes the shared one’s place', async () => {
+  it('is told on the Log that access has ended', async () => {
     const family = await createFamily();
     await createChild(family.partner.uid, { name: 'Aki' });
     await renderApp({ member: family.partner, path: '/log' });

@@ -61,10 +61,10 @@ function FamilyLink({ child }: { child: Child }) {
   const { t } = useTranslation();
   const { getChildName } = useChildText();
   const { joinOtherNicknames } = useFamily();
-  const text =
-    child.caregiverIds.length > 0
-      ? t('caregivers.sharedWith', { names: joinOtherNicknames(child) })
-      : t('caregivers.notShared');
+  const isShared = child.caregiverIds.length > 0;
+  const text = isShared
+    ? t('caregivers.sharedWith', { names: joinOtherNicknames(child) })
+    : t('caregivers.notShared');
   return (
     <Tappable
       label={`${t('caregivers.openLabel', { name: getChildName(child) })}, ${text}`}
@@ -77,7 +77,7 @@ function FamilyLink({ child }: { child: Child }) {
       <Row gap="1">
         <Icon name="account-multiple-outline" color="primary" size={16} />
         <Text variant="detailStrong" color="primary">
-          {t('caregivers.open')}
+          {t(isShared ? 'caregivers.open' : 'caregivers.start')}
         </Text>
       </Row>
     </Tappable>

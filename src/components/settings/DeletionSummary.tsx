@@ -16,17 +16,19 @@ export function DeletionSummary({ uid }: { uid: string }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { getChildName } = useChildText();
-  const { children } = useChildren();
+  const { children, isLoaded } = useChildren();
   const { isOwner } = useFamily();
   const pendingCount = useSyncStatus().pendingCount + useRevokedEntryCount();
   const pointBalance = usePointBalance();
-  const counts = useAccountCounts(uid).data;
   const ownChildren = children.filter(isOwner);
   const ownSharedChildren = ownChildren.filter((child) => child.caregiverIds.length > 0);
   const joinedChildren = children.filter((child) => !isOwner(child));
-  // The count is of entries by author, which are not the deleted ones once a child is shared.
-  const isAnyChildShared = ownSharedChildren.length + joinedChildren.length > 0;
-  const entryCount = isAnyChildShared ? null : counts?.entryCount;
+  const counts = useAccountCounts(
+    uid,
+    ownChildren.map(({ id }) => id),
+  ).data;
+  // In a shared log the server's count includes superseded versions, so it would be too high.
+  const entryCount = isLoaded && ownSharedChildren.length === 0 ? counts?.entryCount : null;
   const losesEntries = ownChildren.length > 0 || joinedChildren.length === 0 || pendingCount > 0;
 
   function joinNames(namedChildren: Child[]): string {

@@ -22,7 +22,7 @@ export function useRevocationToast(): void {
     () =>
       care.onChildRemoved((childId) => {
         if (care.store.getState().revokedShares.some((share) => share.childId === childId)) {
-          toasts.show({ kind: 'error', message: t('caregivers.revoked.toast') });
+          toasts.show({ kind: 'info', message: t('caregivers.revoked.toast') });
         }
       }),
     [care, toasts, t],

@@ -28,15 +28,15 @@ export function useChildText() {
   }
 
   /** "4 months 12 days", or "26 weeks 0 days" before birth. */
-  function getAgeText({ birthDate, dueDate }: Child): string {
+  function getAgeText({ birthDate, dueDate }: Child, date = today): string {
     if (birthDate) {
-      const { months, days } = getAge(birthDate, today);
+      const { months, days } = getAge(birthDate, date);
       return t('children.age', {
         months: t('children.months', { count: months }),
         days: t('children.days', { count: days }),
       });
     }
-    const { weeks, days } = getPregnancyAge(dueDate ?? today, today);
+    const { weeks, days } = getPregnancyAge(dueDate ?? date, date);
     return t('children.pregnancyAge', {
       weeks: t('children.weeks', { count: weeks }),
       days: t('children.days', { count: days }),

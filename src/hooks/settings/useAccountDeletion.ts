@@ -17,12 +17,12 @@ export function useIsAccountDeleted(): boolean {
   return useStore(useRuntime().session.store, (state) => state.isAccountDeleted);
 }
 
-export function useAccountCounts(uid: string) {
+export function useAccountCounts(uid: string, ownChildIds: string[]) {
   return useCachedQuery({
     ownerId: uid,
-    key: ['accountCounts'],
+    key: ['accountCounts', ...ownChildIds],
     schema: accountCountsSchema,
-    fetchData: (firestore) => fetchAccountCounts(firestore, uid),
+    fetchData: (firestore) => fetchAccountCounts(firestore, uid, ownChildIds),
     staleTime: 0,
   });
 }
