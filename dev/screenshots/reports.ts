@@ -177,6 +177,7 @@ export const scenes: Scene[] = [
   {
     name: 'before-birth',
     launch: { path: '/report', login: getTestLogin('zero') },
-    prepare: ({ page, t }) => page.getByText(t('children.lockedTitle')).waitFor(),
+    prepare: ({ page, t }) =>
+      page.getByRole('heading', { name: t('children.lockedTitle') }).waitFor(),
   },
 ];

@@ -91,6 +91,16 @@ describe('Records', () => {
     ]);
   });
 
+  it('shares the time on each breast in minutes', async () => {
+    const feed = { type: 'breast', startAt: parseTime('07:00'), leftSec: 468, rightSec: 300 };
+    const { shareText } = await openApp('/records', [feed]);
+
+    await press(/Share today’s summary/);
+
+    await waitFor(() => expect(shareText).toHaveBeenCalled());
+    expect(shareText.mock.calls[0]?.[0].message).toContain('7:00 Breastfeed 12m (L 7m · R 5m)');
+  });
+
   it('says so when the share sheet fails', async () => {
     const { shareText } = await openApp('/records', []);
     shareText.mockRejectedValueOnce(new Error('No activity'));
@@ -172,6 +182,12 @@ describe('Report', () => {
     expect(await printReport(device)).toMatch(
       /Temperatures.*38\.4.*Calonal · 1 sachet.*BCG.*74\.5.*Egg/s,
     );
+  });
+
+  it('prints the last weight, even from before the period', async () => {
+    const device = await openApp('/report', [NIGHT, createWeight(60, 9.1)]);
+
+    expect(await printReport(device)).toMatch(/Weight on .*9\.1 kg/);
   });
 
   it('prints the timeline of a chosen day', async () => {

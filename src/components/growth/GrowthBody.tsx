@@ -73,6 +73,8 @@ export function GrowthBody({ child }: { child: Child }) {
     label: t(`growth.add.${type}`),
     onPress: () => router.navigate({ pathname: '/entry/[type]', params: { type } }),
   };
+  // While it loads, the device knows only the last few measurements, which would mislead as a chart.
+  const hasList = measurements.length > 0 && status !== 'loading';
   const addButton = <Button icon="plus" {...addAction} />;
 
   return (
@@ -84,7 +86,7 @@ export function GrowthBody({ child }: { child: Child }) {
           onChange={setType}
         />
       </Column>
-      {measurements.length > 0 ? (
+      {hasList ? (
         <FlashList
           key={type}
           data={[...measurements].reverse()}

@@ -56,7 +56,9 @@ export function GrowthCard({
     <Card gap="3">
       <Column>
         <Overline>{t(`growth.latest.${type}`)}</Overline>
-        <Text variant="figureLarge">{formatValue(type, latest.value)}</Text>
+        <Text variant="figureLarge" marginBottom="1">
+          {formatValue(type, latest.value)}
+        </Text>
         <LatestChange type={type} change={latest.change} />
       </Column>
       <GrowthChart

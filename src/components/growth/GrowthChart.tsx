@@ -99,7 +99,7 @@ export function GrowthChart({ type, measurements, products }: GrowthChartProps) 
                     width={columnsLeft + (band.columnIndex + 0.5) * SIZE_COLUMN_WIDTH - PLOT.left}
                     height={getY(band.minKg) - getY(band.maxKg)}
                     fill={colors[getBandTone(band)]}
-                    fillOpacity={0.11}
+                    fillOpacity={0.1}
                   />
                 ))}
                 {valueAxis.ticks.map((tick) => (

@@ -6,7 +6,8 @@ import type { Tone } from '@/theme/colors';
 
 export const SIZE_COLUMN_WIDTH = 26;
 const MIN_LABELLED_HEIGHT = 16;
-const BAND_TONES = ['breast', 'points', 'milk', 'sleep', 'bath'] as const;
+/** Neighboring hues, which do not mix to gray where two sizes overlap. */
+const BAND_TONES = ['breast', 'sleep', 'milk', 'bath', 'points'] as const;
 
 export function getBandTone({ sizeIndex }: SizeBand): Tone {
   return BAND_TONES[sizeIndex % BAND_TONES.length] ?? 'primary';

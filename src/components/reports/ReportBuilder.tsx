@@ -24,7 +24,6 @@ import { useChildText } from '@/hooks/children/useChildText';
 import { useToday } from '@/hooks/common/useClock';
 import { useDaySummaryShare } from '@/hooks/reports/useDaySummaryShare';
 import { useReport } from '@/hooks/reports/useReport';
-import { useReportText } from '@/hooks/reports/useReportText';
 
 import { ReportPreview } from './ReportPreview';
 
@@ -39,13 +38,16 @@ export function ReportBuilder({ child }: { child: Child }) {
   const { t } = useTranslation();
   const today = useToday();
   const { getChildName } = useChildText();
-  const { getPeriodText } = useReportText();
   const { shareDaySummary, isBusy: isSharing } = useDaySummaryShare();
   const [dayCount, setDayCount] = useState<ReportDayCount>(7);
   const [chosenDate, setChosenDate] = useState(today);
   const isOneDay = dayCount === 1;
   const lastDate = isOneDay ? chosenDate : today;
-  const { preview, isSynced, canPrint, query, print } = useReport(child, lastDate, dayCount);
+  const { periodText, preview, isSynced, canPrint, query, print } = useReport(
+    child,
+    lastDate,
+    dayCount,
+  );
 
   const shareButton = isOneDay && canPrint && (
     <IconButton
@@ -90,7 +92,7 @@ export function ReportBuilder({ child }: { child: Child }) {
             <DayNavigator date={lastDate} today={today} onChange={setChosenDate} />
           ) : (
             <Text variant="detail" color="muted" textAlign="center">
-              {getPeriodText(lastDate, dayCount)}
+              {periodText}
             </Text>
           )}
         </Column>

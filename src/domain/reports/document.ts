@@ -22,9 +22,9 @@ function renderFigure({ type, label, value, details }: Figure): Markup {
   return markup`<div><dt>${label}</dt><dd class="value ${type}">${value ?? '–'}</dd>${details.map((detail) => markup`<dd>${detail}</dd>`)}</div>`;
 }
 
-function renderEntryCells(entry: LogEntry, text: DocumentText): Markup {
+function renderEntryCells(entry: LogEntry, text: DocumentText, hasTypeCell: boolean): Markup {
   const { title, value, detail } = text.describeEntry(entry);
-  return markup`<td class="type">${title}</td>
+  return markup`${hasTypeCell && markup`<td class="type">${title}</td>`}
 <td><p class="${entry.reaction === 'symptoms' && 'symptoms'}">${value && markup`<b>${value}</b>&ensp;`}${detail}</p>${entry.note && markup`<p class="note">${entry.note}</p>`}</td>`;
 }
 
@@ -34,10 +34,10 @@ function renderList(heading: string, rows: Markup[]): Markup {
 </section>`;
 }
 
-function renderSection({ name, entries }: ReportSection, text: DocumentText): Markup {
+function renderSection({ name, otherType, entries }: ReportSection, text: DocumentText): Markup {
   const rows = entries.map(
     (entry) =>
-      markup`<tr><th class="day">${text.formatDay(entry.startAt)}</th><td class="time">${text.formatTime(entry.startAt)}</td>${renderEntryCells(entry, text)}</tr>`,
+      markup`<tr><th class="day">${text.formatDay(entry.startAt)}</th><td class="time">${text.formatTime(entry.startAt)}</td>${renderEntryCells(entry, text, otherType !== null)}</tr>`,
   );
   return renderList(text.labels[name], rows);
 }
@@ -47,7 +47,7 @@ function renderTimeline({ entries, range }: ReportDay, text: DocumentText): Mark
     const time = startsWithin(entry, range)
       ? text.formatTime(entry.startAt)
       : text.labels.fromDayBefore;
-    return markup`<tr><th class="time">${time}</th>${renderEntryCells(entry, text)}</tr>`;
+    return markup`<tr><th class="time">${time}</th>${renderEntryCells(entry, text, true)}</tr>`;
   });
   return renderList(text.labels.timeline, rows);
 }

@@ -30,6 +30,12 @@ export function useGrowthText() {
     if (date < birthDate) return t('growth.beforeBirth');
     if (date === birthDate) return t('growth.atBirth');
     const { months, days } = getAge(birthDate, date);
+    if (months >= 12) {
+      return t('growth.ageInYears', {
+        years: t('growth.years', { count: Math.floor(months / 12) }),
+        months: t('children.months', { count: months % 12 }),
+      });
+    }
     return t('children.age', {
       months: t('children.months', { count: months }),
       days: t('children.days', { count: days }),

@@ -5,20 +5,31 @@ import type { LogEntry } from '@/domain/log/schemas';
 import { isSleepOverdue } from '@/domain/log/sleep';
 import { compareByStart } from '@/domain/sync/days';
 import { getLocalDate } from '@/domain/time/calendar';
+import { SECOND_MS } from '@/domain/time/durations';
+import { useDurationText } from '@/hooks/common/useDurationText';
 import { useFormat } from '@/hooks/common/useFormat';
-import { type EntryText, useEntryText } from '@/hooks/log/useEntryText';
+import { type EntryText, joinDetails, useEntryText } from '@/hooks/log/useEntryText';
 
 /** Entries as plain text, for a reader who does not have the app. */
 export function useEntriesText() {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { formatDate } = useFormat();
+  const { formatDuration } = useDurationText();
   const { describeEntry } = useEntryText();
 
-  /** The timeline asks the parent to end an overdue sleep, which another reader cannot do. */
+  function describeSides({ leftSec, rightSec }: LogEntry): string {
+    return joinDetails([
+      leftSec ? t('log.leftTime', { time: formatDuration(leftSec * SECOND_MS) }) : null,
+      rightSec ? t('log.rightTime', { time: formatDuration(rightSec * SECOND_MS) }) : null,
+    ]);
+  }
+
+  /** Outside the app, "L 7:48" reads as a time of day, and nobody can end an overdue sleep. */
   function describeForReader(entry: LogEntry): EntryText {
     const now = clock.getNow();
     const text = describeEntry(entry, now);
+    if (entry.type === 'breast') return { ...text, detail: describeSides(entry) };
     return isSleepOverdue(entry, now) ? { ...text, detail: t('report.noEnd') } : text;
   }
 

@@ -17,7 +17,7 @@ import { useReportText } from './useReportText';
 /** `preview` is null until every day of the period is loaded, and nothing prints before that. */
 export function useReport(child: Child, lastDate: string, dayCount: ReportDayCount) {
   const { care, services } = useRuntime();
-  const { getDocumentText } = useReportText();
+  const { getDocumentText, getPeriodText } = useReportText(child);
   const isSynced = useStore(care.store, (state) => state.isConnected);
   const now = useClockValue(MINUTE_MS, (instant) => instant - (instant % MINUTE_MS));
   const dateBeforePeriod = addCalendarDays(lastDate, -dayCount);
@@ -26,7 +26,7 @@ export function useReport(child: Child, lastDate: string, dayCount: ReportDayCou
     () => (status === 'ready' ? createReport(entries, lastDate, dayCount, now) : null),
     [status, entries, lastDate, dayCount, now],
   );
-  const preview = report && { report, text: getDocumentText(child, report, isSynced) };
+  const preview = report && { report, text: getDocumentText(report, isSynced) };
 
   const print = useAction(async () => {
     if (preview)
@@ -34,6 +34,7 @@ export function useReport(child: Child, lastDate: string, dayCount: ReportDayCou
   });
 
   return {
+    periodText: getPeriodText(lastDate, dayCount),
     preview,
     isSynced,
     canPrint: report !== null && !isReportEmpty(report),

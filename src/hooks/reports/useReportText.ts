@@ -8,19 +8,23 @@ import { addCalendarDays, getLocalDate } from '@/domain/time/calendar';
 import { useChildText } from '@/hooks/children/useChildText';
 import { useDurationText } from '@/hooks/common/useDurationText';
 import { useFormat } from '@/hooks/common/useFormat';
+import { useGrowthText } from '@/hooks/growth/useGrowthText';
+import { useLastWeight } from '@/hooks/log/useLogEntries';
 
 import { useEntriesText } from './useEntriesText';
 import { useFigureText } from './useFigureText';
 
 /** A report's text in the app's language, for the preview and for the document. */
-export function useReportText() {
+export function useReportText(child: Child) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatDate } = useFormat();
   const { formatDuration } = useDurationText();
-  const { getChildName, getDateText, getAgeText } = useChildText();
+  const { getChildName, getDateText } = useChildText();
+  const { formatAgeOn, formatValue } = useGrowthText();
   const { describeForReader } = useEntriesText();
   const { describeFigures } = useFigureText();
+  const lastWeight = useLastWeight(child.id);
 
   function getPeriodText(lastDate: string, dayCount: number): string {
     if (dayCount === 1) return formatDate(lastDate, 'full');
@@ -60,7 +64,22 @@ export function useReportText() {
     };
   }
 
-  function getDocumentText(child: Child, report: Report, isSynced: boolean): DocumentText {
+  /** A doctor asks for the weight, so the last one is given even if it precedes the period. */
+  function getFacts({ createdAt, lastDate, days }: Report): DocumentText['facts'] {
+    const today = getLocalDate(createdAt);
+    const facts = [
+      { label: t('report.period'), value: getPeriodText(lastDate, days.length) },
+      {
+        label: t('report.ageOn', { date: formatDate(today, 'monthDay') }),
+        value: formatAgeOn(child.birthDate ?? today, today),
+      },
+    ];
+    if (!lastWeight?.weightKg) return facts;
+    const label = t('report.weightOn', { date: formatDate(lastWeight.startAt, 'full') });
+    return [...facts, { label, value: formatValue('weight', lastWeight.weightKg) }];
+  }
+
+  function getDocumentText(report: Report, isSynced: boolean): DocumentText {
     const { createdAt, days } = report;
     const sexText = child.sex === 'unset' ? [] : [t(`children.sexes.${child.sex}`)];
     return {
@@ -68,13 +87,7 @@ export function useReportText() {
       title: t('report.documentTitle'),
       childName: getChildName(child),
       childDetail: [getDateText(child), ...sexText].join(t('report.separator')),
-      facts: [
-        {
-          label: t('report.ageOn', { date: formatDate(createdAt, 'monthDay') }),
-          value: getAgeText(child),
-        },
-        { label: t('report.period'), value: getPeriodText(report.lastDate, days.length) },
-      ],
+      facts: getFacts(report),
       warnings: [
         ...(isSynced ? [] : [t('report.unsyncedNote')]),
         ...(report.hasOverdueSleep ? [t('report.openSleepNote')] : []),
