@@ -2,13 +2,21 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { chromium, type Browser } from 'playwright-core';
 
+/** The headless shell comes first because it opens pages with much less CPU time. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
+
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    ['chromium', 'chromium-browser', 'google-chrome']
-      .flatMap((name) => directories.map((directory) => path.join(directory, name)))
-      .find((candidate) => existsSync(candidate));
+    EXECUTABLE_NAMES.flatMap((name) =>
+      directories.map((directory) => path.join(directory, name)),
+    ).find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error('chromium is not on PATH, and CHROMIUM_PATH is not set');
   return executablePath;
 }
