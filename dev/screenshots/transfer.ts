@@ -76,8 +76,8 @@ function findImportButton(context: SceneContext, count: number) {
 async function paste(context: SceneContext, text: string): Promise<void> {
   const { page, t } = context;
   await findButton(context, t('transfer.import.paste')).waitFor();
-  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-  await page.evaluate((clipboardText) => navigator.clipboard.writeText(clipboardText), text);
+  // Scenes run in parallel, and the browser has one clipboard for all of them.
+  await page.evaluate(`navigator.clipboard.readText = async () => ${JSON.stringify(text)}; null`);
   await findButton(context, t('transfer.import.paste')).click();
 }
 

@@ -190,6 +190,18 @@ describe('sleeps', () => {
     ]);
   });
 
+  it('pairs by length when a new sleep is listed before the wake of the same minute', () => {
+    const lines = ['13:00  寝る', '13:25  寝る', '13:25  起きる (0時間25分)', '15:00  起きる (1時間35分)'];
+
+    expect(parseLines(...lines)).toMatchObject({
+      entries: [
+        { startAt: getInstant('13:00'), endAt: getInstant('13:25') },
+        { startAt: getInstant('13:25'), endAt: getInstant('15:00') },
+      ],
+      skippedLines: [],
+    });
+  });
+
   it('skips a start without a wake, so that no sleep is left running', () => {
     expect(parsePiyoLogExport(EVENING)).toMatchObject({
       entries: [],

@@ -5,7 +5,7 @@ import { joinNotes, parseSleepMinutes, SLEEP_LABEL, WAKE_LABEL } from './labels'
 import { type SkippedLine, skipLines } from './lines';
 
 /** The stated length and the two times are rounded separately. */
-const LENGTH_TOLERANCE_MS = 5 * MINUTE_MS;
+const LENGTH_TOLERANCE_MS = MINUTE_MS;
 
 export function isMarkedUnpaired({ label, value }: Draft): boolean {
   return (label === SLEEP_LABEL || label === WAKE_LABEL) && value.includes('!');
@@ -20,17 +20,27 @@ function getStatedStartAt({ value, fields }: Draft): number | null {
   return minutes === null ? null : fields.startAt - minutes * MINUTE_MS;
 }
 
-/** Across days the stated length must agree, since the text can lack the lines in between. */
-function isPair(start: Draft, wake: Draft): boolean {
-  if (start.date === wake.date) return true;
+/**
+ * The stated length decides first, because PiyoLog can list a new sleep before a wake of the same
+ * minute. Across days it must agree, since the text can lack the lines in between.
+ */
+function findStart(openStarts: Draft[], wake: Draft): Draft | undefined {
   const statedStartAt = getStatedStartAt(wake);
-  return statedStartAt === null
-    ? wake.fields.startAt - start.fields.startAt <= MAX_ENTRY_DURATION_MS
-    : Math.abs(statedStartAt - start.fields.startAt) <= LENGTH_TOLERANCE_MS;
+  const statedStart = openStarts.find(
+    ({ fields }) =>
+      statedStartAt !== null && Math.abs(fields.startAt - statedStartAt) <= LENGTH_TOLERANCE_MS,
+  );
+  const lastStart = openStarts.filter(({ fields }) => fields.startAt < wake.fields.startAt).at(-1);
+  if (statedStart || !lastStart) return statedStart;
+  const isPlausible =
+    statedStartAt === null
+      ? wake.fields.startAt - lastStart.fields.startAt <= MAX_ENTRY_DURATION_MS
+      : lastStart.date === wake.date;
+  return isPlausible ? lastStart : undefined;
 }
 
 /** The sleep keeps the wake line's source key, which is the same with and without `start`. */
-function createSleep(start: Draft | null, wake: Draft): Draft | null {
+function createSleep(start: Draft | undefined, wake: Draft): Draft | null {
   const startAt = start?.fields.startAt ?? getStatedStartAt(wake);
   if (startAt === null) return null;
   const note = joinNotes([start?.fields.note, wake.fields.note]);
@@ -47,25 +57,26 @@ function createSleep(start: Draft | null, wake: Draft): Draft | null {
  */
 export function pairSleeps(sortedDrafts: Draft[]): DraftResult {
   const drafts: Draft[] = [];
-  const unpairedDrafts: (Draft | null)[] = [];
-  let openStart: Draft | null = null;
+  const pairedDrafts = new Set<Draft | undefined>();
+  let openStarts: Draft[] = [];
   for (const draft of sortedDrafts) {
     if (draft.label === SLEEP_LABEL) {
-      unpairedDrafts.push(openStart);
-      openStart = draft;
+      openStarts.push(draft);
     } else if (draft.label === WAKE_LABEL) {
-      const start = openStart && isPair(openStart, draft) ? openStart : null;
-      if (!start) unpairedDrafts.push(openStart);
-      openStart = null;
+      const start = findStart(openStarts, draft);
+      openStarts = openStarts.filter(
+        (other) => other !== start && other.fields.startAt === draft.fields.startAt,
+      );
       const sleep = createSleep(start, draft);
-      if (sleep) drafts.push(sleep);
-      else unpairedDrafts.push(draft);
+      if (!sleep) continue;
+      drafts.push(sleep);
+      pairedDrafts.add(start).add(draft);
     } else {
       drafts.push(draft);
     }
   }
-  const skippedLines = [...unpairedDrafts, openStart].flatMap((draft) =>
-    draft ? skipUnpairedLine(draft) : [],
-  );
+  const skippedLines = sortedDrafts
+    .filter((draft) => draft.fields.type === 'sleep' && !pairedDrafts.has(draft))
+    .flatMap(skipUnpairedLine);
   return { drafts, skippedLines };
 }
