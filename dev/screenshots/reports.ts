@@ -83,13 +83,13 @@ const toddler = defineChild('Alexandria-Josephine', 1120, () => [
   ...listMeasurements(1120, 7, ['height']).slice(-2),
 ]);
 
-function waitForChart({ page }: SceneContext) {
-  return page.getByTestId('growth-chart').waitFor();
+function waitForChart({ page, t }: SceneContext) {
+  return page.getByText(t('growth.diaperSizes')).waitFor();
 }
 
 async function showHeight(context: SceneContext) {
   await context.page.getByRole('tab', { name: context.t('log.types.height') }).click();
-  await waitForChart(context);
+  await context.page.getByTestId('growth-chart').waitFor();
 }
 
 function waitForPreview({ page }: SceneContext) {

@@ -22,6 +22,7 @@ import {
 import type { Child } from '@/domain/children/schemas';
 import { MEASURE_TYPES, type Measurement, type MeasureType } from '@/domain/growth/measurements';
 import { useFormat } from '@/hooks/common/useFormat';
+import { useDiaperProducts } from '@/hooks/diapers/useDiaperProducts';
 import { useGrowthText } from '@/hooks/growth/useGrowthText';
 import { useMeasurements } from '@/hooks/growth/useMeasurements';
 import { openEntryEditor } from '@/hooks/log/useLogActions';
@@ -68,6 +69,7 @@ export function GrowthBody({ child }: { child: Child }) {
   const padding = usePagePadding();
   const [type, setType] = useState<MeasureType>('weight');
   const { measurements, status, retry } = useMeasurements(child, type);
+  const productsQuery = useDiaperProducts();
   const query = { isError: status === 'error', refetch: retry };
   const addAction = {
     label: t(`growth.add.${type}`),
@@ -98,7 +100,7 @@ export function GrowthBody({ child }: { child: Child }) {
               {status === 'error' && (
                 <CardFallback title={t('growth.incomplete')} height={0} query={query} />
               )}
-              <GrowthCard type={type} measurements={measurements} />
+              <GrowthCard type={type} measurements={measurements} productsQuery={productsQuery} />
               {addButton}
               <SectionHeading>{t('growth.history')}</SectionHeading>
             </Column>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Column, Overline, Row, Text } from '@/components/ui';
 import type { Measurement, MeasureType } from '@/domain/growth/measurements';
 import { useFormat } from '@/hooks/common/useFormat';
-import { useDiaperProducts } from '@/hooks/diapers/useDiaperProducts';
+import type { useDiaperProducts } from '@/hooks/diapers/useDiaperProducts';
 import { useGrowthText } from '@/hooks/growth/useGrowthText';
 
 import { GrowthChart } from './GrowthChart';
@@ -37,17 +37,16 @@ function LatestChange({ type, change }: { type: MeasureType; change: Measurement
   );
 }
 
-/** The latest value, its change, and the chart. */
-export function GrowthCard({
-  type,
-  measurements,
-}: {
+interface GrowthCardProps {
   type: MeasureType;
   measurements: Measurement[];
-}) {
+  productsQuery: ReturnType<typeof useDiaperProducts>;
+}
+
+/** The latest value, its change, and the chart. */
+export function GrowthCard({ type, measurements, productsQuery }: GrowthCardProps) {
   const { t } = useTranslation();
   const { formatValue } = useGrowthText();
-  const productsQuery = useDiaperProducts();
   const latest = measurements.at(-1);
   const isWeight = type === 'weight';
   if (!latest) return null;

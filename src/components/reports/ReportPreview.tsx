@@ -31,7 +31,8 @@ function FigureTile({ figure: { type, label, value, details } }: { figure: Figur
       flexGrow={1}
       flexBasis="45%"
       gap="0.5"
-      padding="3"
+      paddingHorizontal="2.5"
+      paddingVertical="3"
       borderRadius="control"
       backgroundColor={`${tone}-tint`}
     >
@@ -41,7 +42,7 @@ function FigureTile({ figure: { type, label, value, details } }: { figure: Figur
           {label}
         </Text>
       </Row>
-      <Text variant="figure" fontSize={19} maxFontSizeMultiplier={1.15}>
+      <Text variant="figure" fontSize={17} maxFontSizeMultiplier={1.15}>
         {value ?? '–'}
       </Text>
       {details.map((detail) => (

@@ -15,6 +15,7 @@ function renderHeader(text: DocumentText): Markup {
 <div><p class="overline">${text.title}</p><h1>${text.childName}</h1><p>${text.childDetail}</p></div>
 <dl>${text.facts.map(({ label, value }) => markup`<dt>${label}</dt><dd>${value}</dd>`)}</dl>
 </header>
+<p class="source">${text.source}</p>
 ${text.warnings.map((warning) => markup`<p class="warning">${warning}</p>`)}`;
 }
 
@@ -75,7 +76,6 @@ ${renderHeader(text)}
 ${renderRhythmTable(report, text)}
 ${sections.map((section) => renderSection(section, text))}
 ${days.length === 1 && days.map((day) => renderTimeline(day, text))}
-<footer>${text.footer}</footer>
 </body>
 </html>`.html;
 }

@@ -36,13 +36,13 @@ body {
 }
 h1, h2, p, dl, dd { margin: 0; }
 h1 { font-size: 26px; line-height: 1.25; }
-h2 { margin: 14px 0 4px; font-size: 14px; color: ${colors.primary}; page-break-after: avoid; }
+h2 { margin: 12px 0 4px; font-size: 14px; color: ${colors.primary}; page-break-after: avoid; }
 header { display: flex; justify-content: space-between; align-items: flex-end; gap: 20px; padding-bottom: 10px; border-bottom: 2px solid ${colors.primary}; }
 header dl { flex: none; display: grid; grid-template-columns: auto auto; gap: 2px 10px; align-items: baseline; }
 header dt { text-align: right; }
 header dd { font-size: 13px; font-weight: 700; }
-footer { margin-top: 14px; }
-dt, footer, small, .muted { font-size: 10.5px; font-weight: 400; color: ${colors.muted}; }
+.source { margin-top: 3px; text-align: right; }
+dt, .source, small, .muted { font-size: 10.5px; font-weight: 400; color: ${colors.muted}; }
 .overline { font-weight: 700; letter-spacing: 0.06em; color: ${colors.primary}; }
 .warning { margin-top: 8px; padding: 6px 10px; border: 1px solid ${colors.danger}; border-radius: 6px; color: ${colors.danger}; }
 .figures { display: flex; gap: 8px; margin-bottom: 4px; }

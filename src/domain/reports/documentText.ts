@@ -30,7 +30,8 @@ export interface DocumentText {
   warnings: string[];
   figures: Figure[];
   figuresNote: string;
-  footer: string;
+  /** When and from what the document was created. */
+  source: string;
   labels: Record<LabelName | SectionName, string>;
   formatDay(instant: number): string;
   formatTime(instant: number): string;

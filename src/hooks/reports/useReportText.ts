@@ -97,7 +97,7 @@ export function useReportText(child: Child) {
         days.length > 1
           ? t('report.averageNote', { coverage: getCoverageText(report) })
           : t('report.dashNote'),
-      footer: t('report.createdAt', {
+      source: t('report.createdAt', {
         date: formatDate(createdAt, 'full'),
         time: formatDate(createdAt, 'time'),
       }),
