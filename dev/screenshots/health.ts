@@ -66,7 +66,7 @@ async function launchWithSharedLog(path: string) {
   return launch;
 }
 
-function pressControl({ page }: SceneContext, role: 'button' | 'radio' | 'tab', name: string) {
+function pressControl({ page }: SceneContext, role: 'button' | 'checkbox' | 'tab', name: string) {
   return page.getByRole(role, { name, exact: true }).click();
 }
 
@@ -75,7 +75,8 @@ function createEditorScene(type: EntryType, prepare: Scene['prepare']): Scene {
 }
 
 async function selectSuggestions({ page }: SceneContext, indexes: number[]) {
-  for (const index of indexes) await page.getByRole('radio').nth(index).click();
+  for (const index of indexes)
+    await page.getByRole('radio').or(page.getByRole('checkbox')).nth(index).click();
 }
 
 function createHistoryScene(type: 'temperature' | 'medicine' | 'vaccination' | 'milestone'): Scene {
@@ -135,13 +136,13 @@ export const scenes: Scene[] = [
   {
     name: 'edit-medicine',
     launch: () => launchWithSharedLog('/entry/medicine'),
-    prepare: (context) => pressControl(context, 'radio', 'カロナール'),
+    prepare: (context) => pressControl(context, 'checkbox', 'カロナール'),
   },
   {
     name: 'edit-medicine-offline',
     launch: () => launchWithSharedLog('/entry/medicine'),
     async prepare({ page, t }) {
-      await page.getByRole('radio').first().waitFor();
+      await page.getByRole('checkbox').first().waitFor();
       await page.context().setOffline(true);
       await page.getByText(t('log.lastDose.incomplete')).waitFor();
     },

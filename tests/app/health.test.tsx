@@ -6,6 +6,7 @@ import {
   fillField,
   findControl,
   press,
+  pressElement,
   renderApp,
   restartApp,
   screen,
@@ -85,8 +86,8 @@ describe('the editors', () => {
   it('saves several foods and a reaction without typing', async () => {
     const { child } = await openEditor('Solids');
 
-    await press('Carrot', 'radio');
-    await press('Tofu', 'radio');
+    await press('Carrot', 'checkbox');
+    await press('Tofu', 'checkbox');
     await press('Liked it', 'radio');
     await press('Save');
 
@@ -96,7 +97,7 @@ describe('the editors', () => {
   it('dates a vaccination by the month of age', async () => {
     const { child } = await openEditor('Vaccination');
 
-    await press('BCG', 'radio');
+    await press('BCG', 'checkbox');
     await press('At 2 months', 'radio');
     await press('Save');
 
@@ -141,7 +142,7 @@ describe('the last dose', () => {
     const entries = [{ type: 'medicine', title: 'Cream', startAt: NOW - HOUR_MS }];
     await openEditor('Medicine', { entries, partnerEntries: [SYRUP] });
 
-    await press('Syrup', 'radio');
+    await press('Syrup', 'checkbox');
 
     await waitForText('Last given 3h ago');
     await waitForText(/^Syrup · 2 ml · .* · Ken$/);
@@ -150,7 +151,7 @@ describe('the last dose', () => {
   it('does not fill in the amount', async () => {
     await openEditor('Medicine', { entries: [SYRUP] });
 
-    await press('Syrup', 'radio');
+    await press('Syrup', 'checkbox');
 
     expect(screen.getByLabelText('Amount given (optional)')).toHaveDisplayValue('');
   });
@@ -183,7 +184,7 @@ describe('pumping', () => {
     await openApp({ entries });
     await waitForText('90 ml');
 
-    await press('Milk');
+    pressElement(screen.getByLabelText('Milk'));
 
     await findControl('Same as last time (140 ml)');
   });

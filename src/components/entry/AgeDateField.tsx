@@ -6,7 +6,7 @@ import { getAge } from '@/domain/children/age';
 import type { EntryFormValues } from '@/domain/log/entryForm';
 import { addCalendarMonths } from '@/domain/time/calendar';
 import { useChildren } from '@/hooks/children/useChildren';
-import { useAgeOnDate } from '@/hooks/health/useAgeOnDate';
+import { useChildText } from '@/hooks/children/useChildText';
 
 import { ChipScroller } from './ChipScroller';
 
@@ -22,12 +22,13 @@ interface AgeDateFieldProps {
 /** A date with the child's age on it, and a shortcut to each month of age. */
 export function AgeDateField(props: AgeDateFieldProps) {
   const { t } = useTranslation();
-  const { formatAgeOnDate } = useAgeOnDate();
+  const { getAgeText } = useChildText();
   const childId = useWatch<EntryFormValues, 'childId'>({ name: 'childId' });
-  const birthDate = useChildren().children.find(({ id }) => id === childId)?.birthDate;
-  if (!birthDate) return <DateField {...props} />;
+  const child = useChildren().children.find(({ id }) => id === childId);
+  if (!child?.birthDate) return <DateField {...props} />;
 
-  const age = formatAgeOnDate(birthDate, props.value);
+  const { birthDate } = child;
+  const age = props.value < birthDate ? undefined : getAgeText(child, props.value);
   const maxMonths = Math.min(getAge(birthDate, props.maximumDate).months, MAX_SHORTCUT_AGE_MONTHS);
   const shortcuts = Array.from({ length: maxMonths + 1 }, (_, months) => ({
     date: addCalendarMonths(birthDate, months),

@@ -35,7 +35,8 @@ export function LastDoseNotice({ childId, doses, status }: LastDoseNoticeProps) 
   );
   const lastDoses = matchingDoses.length > 0 ? [...new Set(matchingDoses)] : doses.slice(-1);
   const isIncomplete = status === 'error' || (isShared && !isOnline);
-  if (lastDoses.length === 0 && !isIncomplete) return null;
+  const isLoading = status === 'loading' && !isIncomplete;
+  if (lastDoses.length === 0 && !isIncomplete && !isLoading) return null;
 
   return (
     <Column gap="2">
@@ -55,6 +56,11 @@ export function LastDoseNotice({ childId, doses, status }: LastDoseNoticeProps) 
           ])}
         />
       ))}
+      {isLoading && (
+        <Text variant="detail" color="muted">
+          {t('log.lastDose.loading')}
+        </Text>
+      )}
       {isIncomplete && (
         <Text variant="detailMedium" color="points">
           {t('log.lastDose.incomplete')}

@@ -36,7 +36,12 @@ export function NameField({ suggestions, isMultiple = false, ...field }: NameFie
       <Row flexWrap="wrap" columnGap="2">
         {suggestions.slice(0, visibleCount).map((name) => (
           <Column key={name} maxWidth="100%">
-            <Chip label={name} isChecked={hasName(title, name)} onPress={() => selectName(name)} />
+            <Chip
+              isMultiple={isMultiple}
+              label={name}
+              isChecked={hasName(title, name)}
+              onPress={() => selectName(name)}
+            />
           </Column>
         ))}
         {!isExpanded && suggestions.length > visibleCount && (

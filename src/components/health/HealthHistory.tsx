@@ -88,7 +88,7 @@ function HistoryList({ child, type, periodText, entries, status, retry }: Histor
       renderItem={({ item, index }) => (
         <HealthRow
           entry={item}
-          birthDate={child.birthDate}
+          child={child}
           authorName={getAuthorName(item)}
           isFirst={index === 0}
           isLast={index === entries.length - 1}

@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { AuthorLabel } from '@/components/log/AuthorLabel';
 import { ENTRY_BADGES } from '@/components/log/entryAppearance';
 import { Column, IconBadge, ListCardSegment, Tappable, Text } from '@/components/ui';
+import type { Child } from '@/domain/children/schemas';
 import { isBackfillType } from '@/domain/log/entryTimes';
 import type { LogEntry } from '@/domain/log/schemas';
 import { getLocalDate } from '@/domain/time/calendar';
+import { useChildText } from '@/hooks/children/useChildText';
 import { useFormat } from '@/hooks/common/useFormat';
-import { useAgeOnDate } from '@/hooks/health/useAgeOnDate';
 import { joinDetails, useEntryText } from '@/hooks/log/useEntryText';
 import { openEntryEditor } from '@/hooks/log/useLogActions';
 
 interface HealthRowProps {
   entry: LogEntry;
-  birthDate: string | null;
+  child: Child;
   authorName: string | null;
   isFirst: boolean;
   isLast: boolean;
@@ -22,16 +23,16 @@ interface HealthRowProps {
 
 export const HealthRow = memo(function HealthRow({
   entry,
-  birthDate,
+  child,
   authorName,
   ...position
 }: HealthRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { formatAgeOnDate } = useAgeOnDate();
+  const { getAgeText } = useChildText();
   const { title, detail, value } = useEntryText().describeEntry(entry, entry.startAt);
   const dateText = formatDate(entry.startAt, isBackfillType(entry.type) ? 'full' : 'monthDayTime');
-  const age = formatAgeOnDate(birthDate, getLocalDate(entry.startAt));
+  const age = getAgeText(child, getLocalDate(entry.startAt));
 
   return (
     <ListCardSegment {...position}>
@@ -47,7 +48,7 @@ export const HealthRow = memo(function HealthRow({
         <Column flex={1} gap="0.5">
           <Text variant="strong">{value || detail || title}</Text>
           <Text variant="detail" color="muted">
-            {joinDetails([dateText, age && t('health.age', { age })])}
+            {joinDetails([dateText, t('health.age', { age })])}
           </Text>
           {entry.note ? (
             <Text variant="detail" numberOfLines={3}>

@@ -12,14 +12,24 @@ interface ChipProps {
   icon?: IconName;
   /** Makes the chip one choice of a group. */
   isChecked?: boolean;
+  /** Several chips of the group can be checked. */
+  isMultiple?: boolean;
   onPress(): void;
 }
 
-export function Chip({ label, accessibleName = label, icon, isChecked, onPress }: ChipProps) {
+export function Chip({
+  label,
+  accessibleName = label,
+  icon,
+  isChecked,
+  isMultiple,
+  onPress,
+}: ChipProps) {
   const color = isChecked ? 'on-primary' : 'text';
+  const choiceRole = isMultiple ? 'checkbox' : 'radio';
   return (
     <Tappable
-      role={isChecked === undefined ? 'button' : 'radio'}
+      role={isChecked === undefined ? 'button' : choiceRole}
       label={accessibleName}
       isChecked={isChecked}
       onPress={onPress}

@@ -70,8 +70,13 @@ export function useEntryText() {
         return describeSleep(entry, now);
       case 'breast':
         return describeBreastfeed(entry);
-      case 'milk':
       case 'pumping':
+        return {
+          title,
+          detail: entry.endAt ? formatDuration(entry.endAt - entry.startAt) : undefined,
+          value: formatMeasurement(entry),
+        };
+      case 'milk':
       case 'weight':
       case 'height':
       case 'temperature':
