@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { IconBadge, ListCard, ListRow } from '@/components/ui';
-
-import { JOIN_PATH } from './routes';
+import { JOIN_PATH } from '@/domain/caregivers/routes';
 
 /** Shown beside "Add a child", so that a partner does not create a second profile of one child. */
 export function JoinPrompt() {

@@ -26,8 +26,11 @@ export function LeaveButton({ child, leave }: { child: Child; leave: LeaveAction
       />
       {isConfirming && (
         <ConfirmSheet
-          title={t('caregivers.leave.title', { name: getChildName(child) })}
-          message={t('caregivers.leave.message', { nickname: getOwnerNickname(child) })}
+          title={t('caregivers.leave.title')}
+          message={t('caregivers.leave.message', {
+            name: getChildName(child),
+            nickname: getOwnerNickname(child),
+          })}
           confirmLabel={t('caregivers.leave.confirm')}
           isBusy={leave.isBusy}
           errorMessage={leave.failureText}

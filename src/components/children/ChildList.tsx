@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { JoinPrompt } from '@/components/caregivers/JoinPrompt';
 import { RevokedShareNotices } from '@/components/caregivers/RevokedShareNotices';
-import { getFamilyHref } from '@/components/caregivers/routes';
 import {
   Button,
   Card,
@@ -17,6 +16,7 @@ import {
   Text,
   TOUCH_TARGET,
 } from '@/components/ui';
+import { getFamilyHref } from '@/domain/caregivers/routes';
 import type { Child } from '@/domain/children/schemas';
 import { useFamily } from '@/hooks/caregivers/useFamily';
 import { MAX_CHILD_COUNT } from '@/hooks/children/childForm';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { getFamilyHref } from '@/components/caregivers/routes';
 import { Column, IconBadge, ListCard, ListRow, ScrollBody, Text } from '@/components/ui';
+import { getFamilyHref } from '@/domain/caregivers/routes';
 import type { Child } from '@/domain/children/schemas';
 import { useFamily } from '@/hooks/caregivers/useFamily';
 import { useChildText } from '@/hooks/children/useChildText';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 
-import { JOIN_PATH } from '@/components/caregivers/routes';
 import { useServices } from '@/context/RuntimeProvider';
 import { parseInviteLink } from '@/domain/caregivers/inviteLink';
+import { JOIN_PATH } from '@/domain/caregivers/routes';
 import { useIsOnline } from '@/hooks/common/useNetwork';
 import type { SerialScanner } from '@/hooks/scan/useSerialScanner';
 import type { CameraHandle } from '@/services/types';

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { JOIN_PATH } from '@/components/caregivers/routes';
+import { JOIN_PATH } from '@/domain/caregivers/routes';
 
 /** The `returnTo` of a sign-in or sign-up screen if an invite link led to it, otherwise null. */
 export function useInviteReturnPath(): string | null {
