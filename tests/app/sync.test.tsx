@@ -104,7 +104,8 @@ describe('sign-out with an unsent entry', () => {
 
     await signInAs(await createMember());
 
-    await waitFor(() => expect(result.current.log.status).toBe('ready'));
+    // The rules deny a stranger's query for the child's entries.
+    await waitFor(() => expect(result.current.log.status).toBe('error'));
     expect(result.current).toMatchObject({ children: [], pendingCount: 0, log: { entries: [] } });
   });
 
