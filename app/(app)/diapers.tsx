@@ -6,20 +6,25 @@ import { PackList } from '@/components/diapers/PackList';
 import { RecommendationCard } from '@/components/diapers/RecommendationCard';
 import { StockCard } from '@/components/diapers/StockCard';
 import { Screen, ScrollBody, StackHeader } from '@/components/ui';
+import { useUid } from '@/hooks/auth/useSession';
 
 export default function DiapersScreen() {
   const { t } = useTranslation();
+  // Packs and their count are private, so a caregiver sees their own.
+  const uid = useUid();
   return (
     <Screen header={<StackHeader title={t('diapers.title')} />}>
       <BornChildGate feature="diapers">
-        {(child) => (
-          <ScrollBody>
-            <RecommendationCard child={child} />
-            <StockCard uid={child.userId} />
-            <ChangeHistoryCard childId={child.id} />
-            <PackList uid={child.userId} />
-          </ScrollBody>
-        )}
+        {(child) =>
+          uid && (
+            <ScrollBody>
+              <RecommendationCard uid={uid} child={child} />
+              <StockCard uid={uid} />
+              <ChangeHistoryCard childId={child.id} />
+              <PackList uid={uid} />
+            </ScrollBody>
+          )
+        }
       </BornChildGate>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { LogEntry, Side } from '@/domain/log/schemas';
 import {
+  measureFeed,
   mergeTimerStates,
   pauseTimer,
   startTimer,
@@ -22,7 +23,7 @@ import type { Services } from './types';
 const EMPTY_STATE: TimerState = { timers: {}, guestFeeds: [] };
 
 type Care = Pick<CareActions, 'addEntry' | 'deleteEntry'> & {
-  onChildRemoved(listener: (childId: string) => void): () => void;
+  onChildRemoved(listener: (childId: string, wasShared: boolean) => void): () => void;
 };
 
 function getStateKey(ownerId: string): string {
@@ -150,6 +151,14 @@ export function createFeedingTimers(
     return updateState((state) => ({ ...state, guestFeeds: [] }));
   }
 
+  /** A former caregiver's feed joins their unsynced entries, which they can share as text. */
+  async function endTimer(childId: string, wasShared: boolean): Promise<void> {
+    const timer = store.getState().timers[childId];
+    if (!timer) return;
+    if (wasShared) await finishTimer(childId, measureFeed(timer, clock.getNow()), childId);
+    else await discardTimer(childId);
+  }
+
   /** Failures are ignored here: storage keeps its state, and the next launch restores it again. */
   function start(): () => void {
     const unsubscribeSession = session.store.subscribe(({ uid }, { uid: previousUid }) => {
@@ -157,8 +166,8 @@ export function createFeedingTimers(
       if (previousUid !== null) store.setState(EMPTY_STATE);
       restore().catch(() => undefined);
     });
-    const unsubscribeCare = care.onChildRemoved((childId) => {
-      if (childId in store.getState().timers) discardTimer(childId).catch(() => undefined);
+    const unsubscribeCare = care.onChildRemoved((childId, wasShared) => {
+      endTimer(childId, wasShared).catch(() => undefined);
     });
     return () => {
       unsubscribeSession();

@@ -14,7 +14,7 @@ import {
 } from '../support/app';
 import { findSwitcher, getDateFromToday } from '../support/app/children';
 import { type Couple, createCouple, createFamily, readCaregiverIds } from '../support/app/family';
-import { createMember, updateDocument } from '../support/backend';
+import { createMember, createProduct, updateDocument } from '../support/backend';
 import { callFunction } from '../support/backendCallables';
 import { addCaregiver } from '../support/backendCaregivers';
 import { createChild, readEntries } from '../support/backendLog';
@@ -278,6 +278,17 @@ describe('leaving', () => {
   });
 });
 
+describe('a caregiver’s Diapers screen', () => {
+  it('recommends a size without reading the owner’s packs', async () => {
+    await createProduct({ category: 'diaper' });
+    const { partner } = await createFamily();
+
+    await renderApp({ member: partner, path: '/diapers' });
+
+    expect(await screen.findByText(/^Recommended for Haru/)).toBeVisible();
+  });
+});
+
 describe('a revoked caregiver', () => {
   async function revokeWithUnsyncedEntry() {
     const family = await createFamily();
@@ -318,6 +329,21 @@ describe('a revoked caregiver', () => {
     await waitFor(() =>
       expect(shareText.mock.lastCall?.[0].message).toMatch(/^Entries for Haru\n\n.+\n\d+:\d\d \w+/),
     );
+  });
+
+  it('keeps a feed that was running, to share as text', async () => {
+    const family = await createFamily();
+    const { clock, shareText } = await renderApp({ member: family.partner, path: '/timer' });
+    await waitForText(/Haru/);
+    await press(/^Left/);
+    await findControl('Discard');
+    await clock.advance(5 * MINUTE_MS);
+
+    await revokePartner(family);
+    await press('Back');
+    await press('Share as text');
+
+    await waitFor(() => expect(shareText.mock.lastCall?.[0].message).toContain('Breastfeed 5m'));
   });
 
   it('is asked before unsynced entries are deleted', async () => {

@@ -66,11 +66,11 @@ function WeightPrompt({ weight }: Pick<SizeAdvice, 'weight'>) {
 }
 
 /** The product that fits `child`, and a notice when its size is about to be outgrown. */
-export function RecommendationCard({ child }: { child: Child }) {
+export function RecommendationCard({ uid, child }: { uid: string; child: Child }) {
   const { t } = useTranslation();
   const { selectText } = useFormat();
   const { getChildName, getAgeText } = useChildText();
-  const { advice, ...query } = useSizeAdvice(child);
+  const { advice, ...query } = useSizeAdvice(uid, child);
   const name = getChildName(child);
   const title = t('diapers.recommendedFor', { name });
   if (advice === undefined) return <CardFallback title={title} height={224} query={query} />;

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { z } from 'zod';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/context/RuntimeProvider';
@@ -12,22 +11,18 @@ import {
   predictSizeLimit,
   recommendProduct,
 } from '@/domain/diapers/sizing';
-import { productSchema } from '@/domain/points/schemas';
 import { isWeight } from '@/domain/sync/days';
 import { addCalendarDays } from '@/domain/time/calendar';
 import { HOUR_MS } from '@/domain/time/durations';
-import { useCachedQuery } from '@/hooks/common/useCachedQuery';
 import { useNow, useToday } from '@/hooks/common/useClock';
 import { useLogEntries } from '@/hooks/log/useLogEntries';
 import type { CareState } from '@/services/care';
 import { listPinnedEntries, memoizeEntries } from '@/services/care/entryQueries';
-import { fetchDiaperProducts } from '@/services/diapers';
-import { DEVICE_OWNER } from '@/services/storage';
 
+import { useDiaperProducts } from './useDiaperProducts';
 import { useRecentPacks } from './useRecentPacks';
 
 const TREND_DAY_COUNT = 28;
-const productsSchema = z.array(productSchema);
 
 /** The last three weights however old, plus recent ones, since three can span only three days. */
 function useWeights(childId: string, today: string) {
@@ -49,18 +44,12 @@ function useWeights(childId: string, today: string) {
 }
 
 /** `advice` is undefined until it is known, and null if the catalog has no diaper. */
-export function useSizeAdvice(child: Child) {
+export function useSizeAdvice(uid: string, child: Child) {
   const today = useToday();
   const now = useNow(HOUR_MS);
   const weights = useWeights(child.id, today);
-  const packsQuery = useRecentPacks(child.userId);
-  const productsQuery = useCachedQuery({
-    ownerId: DEVICE_OWNER,
-    key: ['diaperProducts'],
-    schema: productsSchema,
-    fetchData: fetchDiaperProducts,
-    staleTime: HOUR_MS,
-  });
+  const packsQuery = useRecentPacks(uid);
+  const productsQuery = useDiaperProducts();
 
   function getAdvice() {
     const products = productsQuery.data;

@@ -33,6 +33,9 @@ export interface CareState {
   revokedShares: RevokedShare[];
 }
 
+/** `wasShared` is true for another member's child. */
+type RemovalListener = (childId: string, wasShared: boolean) => void;
+
 const GUEST_STATE: CareState = {
   replica: null,
   children: [],
@@ -52,14 +55,14 @@ export function createCare(
   network: ReturnType<typeof createNetworkMonitor>,
 ) {
   const store = createStore<CareState>(() => GUEST_STATE);
-  const removalListeners = new Set<(childId: string) => void>();
+  const removalListeners = new Set<RemovalListener>();
   let engine: CareEngine | null = null;
   /** Lags behind the session's uid while Firebase Auth restores its user. */
   let authenticatedUid: string | null = null;
 
   function publishState(): void {
     if (!engine) return;
-    const { replica } = engine;
+    const { replica, uid } = engine;
     const previousChildren = store.getState().children;
     const children = replica.getChildren();
     store.setState({
@@ -74,9 +77,9 @@ export function createCare(
       droppedNotice: replica.getDroppedNotice(),
       revokedShares: replica.getRevokedShares(),
     });
-    for (const { id } of previousChildren) {
+    for (const { id, userId } of previousChildren) {
       if (children.some((child) => child.id === id)) continue;
-      removalListeners.forEach((listener) => listener(id));
+      removalListeners.forEach((listener) => listener(id, userId !== uid));
     }
   }
 
@@ -150,7 +153,7 @@ export function createCare(
   };
 
   /** Calls `listener` when a child is deleted, here or on another device, or access to it ends. */
-  function onChildRemoved(listener: (childId: string) => void): () => void {
+  function onChildRemoved(listener: RemovalListener): () => void {
     removalListeners.add(listener);
     return () => void removalListeners.delete(listener);
   }
