@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { parsePiyoLogExport } from '@/domain';
 import { entryFieldsSchema, NOTE_MAX_LENGTH } from '@/domain/log/schemas';
 import { addCalendarDays, getLocalDate } from '@/domain/time/calendar';
-import { DAY_MS } from '@/domain/time/durations';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
 
 import { handleImportEntries } from '../../functions/src/imports/importEntries';
 import { blockBackend, setDeviceOffline } from '../browser/openApp';
@@ -58,7 +58,8 @@ async function launchLongLog() {
   const { login, childId } = await createFamily();
   const now = Date.now();
   const note = 'あ'.repeat(NOTE_MAX_LENGTH);
-  const entries = [now - 95 * DAY_MS, ...Array<number>(100).fill(now)].map((startAt) =>
+  const recentTimes = Array.from({ length: 100 }, (_, index) => now - index * MINUTE_MS);
+  const entries = [now - 95 * DAY_MS, ...recentTimes].map((startAt) =>
     entryFieldsSchema.parse({ childId, type: 'note', note, startAt }),
   );
   await writeEntries(getFirestore(), login.uid, entries);

@@ -191,7 +191,12 @@ describe('sleeps', () => {
   });
 
   it('pairs by length when a new sleep is listed before the wake of the same minute', () => {
-    const lines = ['13:00  寝る', '13:25  寝る', '13:25  起きる (0時間25分)', '15:00  起きる (1時間35分)'];
+    const lines = [
+      '13:00  寝る',
+      '13:25  寝る',
+      '13:25  起きる (0時間25分)',
+      '15:00  起きる (1時間35分)',
+    ];
 
     expect(parseLines(...lines)).toMatchObject({
       entries: [

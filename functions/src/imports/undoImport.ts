@@ -9,41 +9,37 @@ import {
 import { logEntrySchema } from '../../../src/domain/log/schemas';
 import { getNextStamp } from '../../../src/domain/sync/conflicts';
 import { IMPORT_BATCH_SIZE, type UndoImportRequest } from '../../../src/domain/transfer/schemas';
-import { splitIntoBatches } from '../../../src/domain/transfer/batches';
-import { parseDocument, parseOptionalDocument } from '../shared/documents';
+import { parseDocument, parseOptionalDocument, readPages } from '../shared/documents';
 import { Refusal } from '../shared/refusal';
 import { runTransaction } from '../shared/transaction';
 import { importRecordSchema, requireChildMember } from './importStore';
 
-/** Firestore's limit for an `in` filter. */
-const MAX_FILTER_VALUE_COUNT = 30;
-/** Each member, present or former, has written at most one version of an entry. */
-const MAX_VERSION_COUNT = MAX_FILTER_VALUE_COUNT * 50;
-
-/** The entries of `entryIds`, and the versions that supersede them. */
+/** The entries of `sortedIds`, and the versions that supersede them. */
 async function readVersions(
   firestore: Firestore,
   transaction: Transaction,
   childId: string,
-  entryIds: string[],
+  sortedIds: string[],
 ): Promise<DocumentSnapshot[]> {
-  const entryRefs = entryIds.map((entryId) => firestore.doc(`logEntries/${entryId}`));
-  const firstVersions = await transaction.getAll(...entryRefs);
-  const laterVersions = await Promise.all(
-    splitIntoBatches(entryIds, MAX_FILTER_VALUE_COUNT).map((batchIds) =>
-      transaction.get(
-        firestore
-          .collection('logEntries')
-          .where('childId', '==', childId)
-          .where('supersedesEntryId', 'in', batchIds)
-          .limit(MAX_VERSION_COUNT),
-      ),
-    ),
+  const entryRefs = sortedIds.map((entryId) => firestore.doc(`logEntries/${entryId}`));
+  const versions = (await transaction.getAll(...entryRefs)).filter(({ exists }) => exists);
+  // One range replaces eight `in` queries. It also holds the few corrections of other imports.
+  const pages = readPages(
+    firestore
+      .collection('logEntries')
+      .where('childId', '==', childId)
+      .where('supersedesEntryId', '>=', sortedIds[0])
+      .where('supersedesEntryId', '<=', sortedIds.at(-1))
+      .limit(IMPORT_BATCH_SIZE),
+    IMPORT_BATCH_SIZE,
+    (query) => transaction.get(query),
   );
-  return [
-    ...firstVersions.filter(({ exists }) => exists),
-    ...laterVersions.flatMap(({ docs }) => docs),
-  ];
+  for await (const page of pages) {
+    versions.push(
+      ...page.filter((version) => sortedIds.includes(version.get('supersedesEntryId'))),
+    );
+  }
+  return versions;
 }
 
 /**
@@ -65,7 +61,8 @@ export function handleUndoImport(
     }
     await requireChildMember(firestore, transaction, record.childId, uid);
 
-    const batchIds = record.entryIds.slice(0, IMPORT_BATCH_SIZE);
+    const sortedIds = [...record.entryIds].sort();
+    const batchIds = sortedIds.slice(0, IMPORT_BATCH_SIZE);
     const versions = await readVersions(firestore, transaction, record.childId, batchIds);
     const stamps = versions.map((version) =>
       getNextStamp(now, parseDocument(logEntrySchema, version)),
@@ -78,7 +75,7 @@ export function handleUndoImport(
     };
     for (const { ref } of versions) transaction.update(ref, tombstone);
 
-    const entryIds = record.entryIds.slice(IMPORT_BATCH_SIZE);
+    const entryIds = sortedIds.slice(IMPORT_BATCH_SIZE);
     if (entryIds.length === 0) transaction.delete(recordRef);
     else transaction.update(recordRef, { entryIds, entryCount: entryIds.length });
     return { remainingCount: entryIds.length };

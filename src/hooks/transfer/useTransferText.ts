@@ -18,7 +18,7 @@ export function useTransferText() {
   }
 
   function formatPeriod(firstAt: number, lastAt: number): string {
-    const [first, last] = [formatDate(firstAt, 'full'), formatDate(lastAt, 'full')];
+    const [first, last] = [formatDate(firstAt, 'compact'), formatDate(lastAt, 'compact')];
     return first === last ? first : t('transfer.period', { first, last });
   }
 
