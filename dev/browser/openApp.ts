@@ -4,6 +4,7 @@ import { TEST_PORTS } from '../emulatorConfig';
 import { getSettingKey, type StandInSettings } from '../standins/settings';
 import { createAuthStorageItems, type Login } from './authStorage';
 import { getProcessTimeZone } from './timeZone';
+import { trackListeners } from './trackListeners';
 
 const ACTION_TIMEOUT_MS = 30_000;
 /** Long enough for Metro to build the bundle on the first request. */
@@ -32,12 +33,11 @@ export interface AppPage {
   page: Page;
   /** Console errors and uncaught exceptions so far. */
   consoleErrors: string[];
+  /** Closes the page, and removes its listeners from the emulator. */
+  close(): Promise<void>;
 }
 
-/**
- * Opens the app in a new phone-sized browser context, in this process's time zone. Close it with
- * `page.context().close()`.
- */
+/** Opens the app in a new phone-sized browser context, in this process's time zone. */
 export async function openApp(
   browser: Browser,
   appUrl: string,
@@ -67,6 +67,8 @@ export async function openApp(
   if (options.initScript) await context.addInitScript(options.initScript);
 
   const page = await context.newPage();
+  const removeListeners = trackListeners(page);
+  const close = () => context.close().then(removeListeners);
   const consoleErrors: string[] = [];
   page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message));
   page.on('console', (message) => {
@@ -79,10 +81,10 @@ export async function openApp(
   await page.goto(options.path ?? '/');
   const [startupError] = await page.pageErrors();
   if (startupError) {
-    await context.close();
+    await close();
     throw new Error(`The app threw while loading: ${startupError.message}`);
   }
-  return { page, consoleErrors };
+  return { page, consoleErrors, close };
 }
 
 /**
@@ -120,7 +122,7 @@ export async function setDeviceOffline(page: Page): Promise<() => Promise<void>>
 
 /**
  * Sends the app to the background, where it stops its log listeners. Call it before a page is
- * discarded: the emulator keeps an abandoned listener, and runs its query after every commit.
+ * reloaded: the emulator keeps an abandoned listener, and runs its query after every commit.
  */
 export async function moveToBackground(page: Page): Promise<void> {
   await page.evaluate(() => {

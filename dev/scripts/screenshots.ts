@@ -5,7 +5,7 @@ import type { Browser } from 'playwright-core';
 import { createI18n } from '@/i18n';
 
 import { launchBrowser } from '../browser/launchBrowser';
-import { moveToBackground, openApp, type DeviceOptions } from '../browser/openApp';
+import { openApp, type DeviceOptions } from '../browser/openApp';
 import type { Scene } from '../browser/scenes';
 import { getAfternoonTimeZone } from '../browser/timeZone';
 import { readLogTimeZone, seedEmulators } from '../seed';
@@ -36,7 +36,7 @@ async function loadScenes(area: string): Promise<Scene[]> {
 async function captureScene(browser: Browser, appUrl: string, scene: Scene, variant: string) {
   const device = { deviceScaleFactor: 2, ...VARIANTS[variant] };
   const launch = typeof scene.launch === 'function' ? await scene.launch() : scene.launch;
-  const { page, consoleErrors } = await openApp(browser, appUrl, { ...device, ...launch });
+  const { page, consoleErrors, close } = await openApp(browser, appUrl, { ...device, ...launch });
   const { t } = createI18n(device.language ?? 'en');
   try {
     await scene.prepare({ page, t });
@@ -51,8 +51,7 @@ async function captureScene(browser: Browser, appUrl: string, scene: Scene, vari
     }
     await page
       .screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${scene.name}.png`) })
-      .then(() => moveToBackground(page))
-      .finally(() => page.context().close());
+      .finally(close);
   }
 }
 

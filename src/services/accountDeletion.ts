@@ -5,7 +5,7 @@ import {
   getCountFromServer,
   limit,
   query,
-  type QueryConstraint,
+  type Query,
   where,
 } from 'firebase/firestore';
 import { z } from 'zod';
@@ -24,15 +24,8 @@ const MAX_DOCUMENT_COUNT = 1_000_000;
 export const accountCountsSchema = z.object({ entryCount: z.int(), orderCount: z.int() });
 export type AccountCounts = z.infer<typeof accountCountsSchema>;
 
-async function countDocuments(
-  firestore: Firestore,
-  collectionName: string,
-  ...filters: QueryConstraint[]
-): Promise<number> {
-  const snapshot = await getCountFromServer(
-    query(collection(firestore, collectionName), ...filters, limit(MAX_DOCUMENT_COUNT)),
-  );
-  return snapshot.data().count;
+async function countDocuments(countedQuery: Query): Promise<number> {
+  return (await getCountFromServer(countedQuery)).data().count;
 }
 
 /** The rules allow a query on log entries only for one child at a time. */
@@ -42,13 +35,17 @@ export async function fetchAccountCounts(
   ownChildIds: string[],
 ): Promise<AccountCounts> {
   const [orderCount, ...entryCounts] = await Promise.all([
-    countDocuments(firestore, 'orders', where('userId', '==', uid)),
+    countDocuments(
+      query(collection(firestore, 'orders'), where('userId', '==', uid), limit(MAX_DOCUMENT_COUNT)),
+    ),
     ...ownChildIds.map((childId) =>
       countDocuments(
-        firestore,
-        'logEntries',
-        where('childId', '==', childId),
-        where('deleted', '==', false),
+        query(
+          collection(firestore, 'logEntries'),
+          where('childId', '==', childId),
+          where('deleted', '==', false),
+          limit(MAX_DOCUMENT_COUNT),
+        ),
       ),
     ),
   ]);

@@ -1,7 +1,7 @@
 import type { Browser } from 'playwright-core';
 
 import { launchBrowser } from '../../dev/browser/launchBrowser';
-import { moveToBackground, openApp, type LaunchOptions } from '../../dev/browser/openApp';
+import { type AppPage, openApp, type LaunchOptions } from '../../dev/browser/openApp';
 
 export const FLOW_TIMEOUT_MS = 180_000;
 
@@ -14,16 +14,18 @@ export function setUpBrowser() {
   jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
   let browser: Browser;
+  const openedApps: AppPage[] = [];
   beforeAll(async () => {
     browser = await launchBrowser();
   });
   afterEach(async () => {
-    for (const context of browser.contexts()) {
-      await Promise.all(context.pages().map(moveToBackground));
-      await context.close();
-    }
+    for (const app of openedApps.splice(0)) await app.close();
   });
   afterAll(() => browser.close());
 
-  return (options?: LaunchOptions) => openApp(browser, appUrl, options);
+  return async (options?: LaunchOptions) => {
+    const app = await openApp(browser, appUrl, options);
+    openedApps.push(app);
+    return app;
+  };
 }

@@ -1,33 +1,21 @@
 import { Agent } from 'node:http';
 import NodeXmlHttpRequest from 'xhr2';
 
+import {
+  createListenStream,
+  createRemovalBody,
+  isListenUrl,
+  type ListenStream,
+  parseSessionId,
+  recordMessages,
+} from '../../../dev/listenStreams';
+
 // The emulator closes a socket after each response. Reusing it fails, and Firestore then backs off.
 NodeXmlHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
-// The emulator keeps the listeners of a closed stream and runs their queries after every commit,
-// so each test that goes offline or kills the app would slow down all later ones. This transport
-// follows the messages of each listen stream, and removes its listeners before the stream closes.
+type TrackedStream = ListenStream & { lastRequest?: Promise<unknown> };
 
-interface ListenStream {
-  targetIds: Set<number>;
-  messageCount: number;
-  database?: string;
-  lastRequest?: Promise<unknown>;
-}
-
-const streamsBySessionId = new Map<string | null, ListenStream>();
-
-function recordMessages(stream: ListenStream, body: string): void {
-  const fields = new URLSearchParams(body);
-  for (const [name, text] of fields) {
-    if (!name.endsWith('___data__')) continue;
-    const { database, addTarget, removeTarget } = JSON.parse(text);
-    stream.database = database;
-    if (addTarget) stream.targetIds.add(addTarget.targetId);
-    else stream.targetIds.delete(removeTarget);
-  }
-  stream.messageCount = Number(fields.get('ofs')) + Number(fields.get('count'));
-}
+const streamsBySessionId = new Map<string | null, TrackedStream>();
 
 function sendRequest(method: string, url: URL, body?: string): Promise<unknown> {
   return new Promise((resolve) => {
@@ -39,24 +27,20 @@ function sendRequest(method: string, url: URL, body?: string): Promise<unknown> 
   });
 }
 
-async function closeStream(terminateUrl: URL, stream: ListenStream): Promise<void> {
-  const { database, targetIds, messageCount, lastRequest } = stream;
-  await lastRequest;
-  const body = new URLSearchParams({ count: `${targetIds.size}`, ofs: `${messageCount}` });
-  [...targetIds].forEach((removeTarget, index) =>
-    body.set(`req${index}___data__`, JSON.stringify({ database, removeTarget })),
-  );
+/** Removes the stream's listeners first. See dev/listenStreams.ts. */
+async function closeStream(terminateUrl: URL, stream: TrackedStream): Promise<void> {
+  await stream.lastRequest;
   const messageUrl = new URL(terminateUrl.href);
   messageUrl.searchParams.delete('TYPE');
   messageUrl.searchParams.set('AID', '0');
-  await sendRequest('POST', messageUrl, body.toString());
+  await sendRequest('POST', messageUrl, createRemovalBody(stream));
   await sendRequest('GET', terminateUrl);
 }
 
 /** The global through which Firestore's React Native build sends its requests. */
 export class XMLHttpRequest extends NodeXmlHttpRequest {
   open(method: string, url: string, ...options: unknown[]) {
-    this.listenUrl = url.includes('/Listen/channel') ? new URL(url) : null;
+    this.listenUrl = isListenUrl(url) ? new URL(url) : null;
     super.open(method, url, ...options);
   }
 
@@ -68,14 +52,13 @@ export class XMLHttpRequest extends NodeXmlHttpRequest {
       return;
     }
     if (parameters && body) {
-      const stream = knownStream ?? { targetIds: new Set<number>(), messageCount: 0 };
+      const stream = knownStream ?? createListenStream();
       recordMessages(stream, body);
       stream.lastRequest = new Promise((resolve) => this.addEventListener('loadend', resolve));
       // Closing a stream aborts its request, and the messages in it would be lost.
       this.abort = () => {};
-      // The response to a stream's first request names its session.
       this.addEventListener('readystatechange', () => {
-        const sessionId = /"c","([^"]+)"/.exec(this.responseText ?? '')?.[1];
+        const sessionId = parseSessionId(this.responseText ?? '');
         if (sessionId) streamsBySessionId.set(sessionId, stream);
       });
     }
