@@ -9,7 +9,7 @@ import { addCalendarDays } from '@/domain/time/calendar';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { useAction } from '@/hooks/common/useAction';
 import { useClockValue } from '@/hooks/common/useClock';
-import { useLogEntries } from '@/hooks/log/useLogEntries';
+import { useEntriesOfType, useLogEntries } from '@/hooks/log/useLogEntries';
 import { lightColors } from '@/theme/colors';
 
 import { useReportText } from './useReportText';
@@ -22,9 +22,12 @@ export function useReport(child: Child, lastDate: string, dayCount: ReportDayCou
   const now = useClockValue(MINUTE_MS, (instant) => instant - (instant % MINUTE_MS));
   const dateBeforePeriod = addCalendarDays(lastDate, -dayCount);
   const { entries, status, retry } = useLogEntries(child.id, dateBeforePeriod, lastDate);
+  // The document's header gives the last weight, which can be older than the period.
+  const weightStatus = useEntriesOfType(child.id, 'weight').status;
+  const isLoaded = status === 'ready' && weightStatus !== 'loading';
   const report = useMemo(
-    () => (status === 'ready' ? createReport(entries, lastDate, dayCount, now) : null),
-    [status, entries, lastDate, dayCount, now],
+    () => (isLoaded ? createReport(entries, lastDate, dayCount, now) : null),
+    [isLoaded, entries, lastDate, dayCount, now],
   );
   const preview = report && { report, text: getDocumentText(report, isSynced) };
 
