@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { createContext, type ReactNode, use } from 'react';
 import { useColorScheme } from 'react-native';
-import { TamaguiProvider, Theme } from 'tamagui';
+import { TamaguiProvider, Theme } from '@tamagui/core';
 import { useStore } from 'zustand';
 
 import { type ColorName, darkColors, lightColors } from '@/theme/colors';

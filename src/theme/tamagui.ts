@@ -1,5 +1,5 @@
 import { createSystemFont, createV6Config } from '@tamagui/config/v6-base';
-import { createTamagui } from 'tamagui';
+import { createTamagui } from '@tamagui/core';
 
 import { darkColors, lightColors } from './colors';
 
@@ -46,7 +46,7 @@ export const tamaguiConfig = createTamagui({
 
 type DakkoConfig = typeof tamaguiConfig;
 
-declare module 'tamagui' {
+declare module '@tamagui/core' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
   interface TamaguiCustomConfig extends DakkoConfig {}
 }

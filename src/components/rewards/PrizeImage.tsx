@@ -1,4 +1,4 @@
-import type { ViewStyle } from 'tamagui';
+import type { ViewStyle } from '@tamagui/core';
 
 import { TintedImage } from '@/components/ui';
 

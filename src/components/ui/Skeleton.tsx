@@ -6,7 +6,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { styled, View } from 'tamagui';
+import { styled, View } from '@tamagui/core';
 
 import { Column, Row } from './layout';
 import { ListCard } from './ListRow';

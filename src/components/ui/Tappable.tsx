@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { styled, View, type ViewStyle } from 'tamagui';
+import { styled, View, type ViewStyle } from '@tamagui/core';
 
 const TappableFrame = styled(View, { opacity: '1 press:0.7', scale: '1 press:0.98' });
 

@@ -1,4 +1,4 @@
-import { Text as TamaguiText, type TextProps as TamaguiTextProps } from 'tamagui';
+import { Text as TamaguiText, type TextProps as TamaguiTextProps } from '@tamagui/core';
 
 import { useLanguage } from '@/context/LanguageProvider';
 import { FONT_FACES, TEXT_STYLES, type TextVariant } from '@/theme/typography';

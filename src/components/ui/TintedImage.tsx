@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ViewStyle } from 'tamagui';
+import type { ViewStyle } from '@tamagui/core';
 
 import { pickTone } from '@/theme/colors';
 
