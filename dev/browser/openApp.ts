@@ -17,6 +17,7 @@ export interface DeviceOptions {
   colorScheme?: 'light' | 'dark';
   viewport?: { width: number; height: number };
   deviceScaleFactor?: number;
+  reducedMotion?: 'reduce';
 }
 
 export interface LaunchOptions {
@@ -31,7 +32,7 @@ export interface LaunchOptions {
 
 export interface AppPage {
   page: Page;
-  /** Console errors and uncaught exceptions so far. */
+  /** Console errors, warnings and uncaught exceptions so far. */
   consoleErrors: string[];
   /** Closes the page, and removes its listeners from the emulator. */
   close(): Promise<void>;
@@ -53,6 +54,7 @@ export async function openApp(
     viewport: options.viewport ?? { width: 390, height: 844 },
     deviceScaleFactor: options.deviceScaleFactor ?? 1,
     colorScheme: options.colorScheme ?? 'light',
+    reducedMotion: options.reducedMotion,
     locale: options.language === 'ja' ? 'ja-JP' : 'en-US',
     timezoneId: getProcessTimeZone(),
     isMobile: true,
@@ -72,7 +74,7 @@ export async function openApp(
   const consoleErrors: string[] = [];
   page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    if (message.type() !== 'error') return;
+    if (!['error', 'warning'].includes(message.type())) return;
     const isRequestError = message.text().startsWith('Failed to load resource');
     consoleErrors.push(
       isRequestError ? `${message.text()} ${message.location().url}` : message.text(),

@@ -14,12 +14,14 @@ export interface SceneContext {
 /** One screenshot. A file in dev/screenshots exports `scenes: Scene[]`; its name is the area. */
 export interface Scene {
   name: string;
-  /** A function runs once for each variant, so it can create data that the scene uses up. */
+  /** A function runs once for each page, so it can create data that the scene uses up. */
   launch?: LaunchOptions | (() => Promise<LaunchOptions>);
   /** Drives the app to the state to capture, and resolves once that state is visible. */
   prepare(context: SceneContext): Promise<unknown>;
   /** Capture the skeletons instead of waiting until they are gone. */
   isLoadingState?: boolean;
+  /** The scene makes a request fail, so its console message is expected. Implied when offline. */
+  hasFailedRequest?: boolean;
 }
 
 export function getTestLogin(key: TestLoginKey): Login {

@@ -1,98 +1,105 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import type { Browser } from 'playwright-core';
 
-import { createI18n } from '@/i18n';
-
+import { captureScene, type Device, OUTPUT_DIRECTORY, type Variant } from '../browser/captureScene';
 import { launchBrowser } from '../browser/launchBrowser';
-import { openApp, type DeviceOptions } from '../browser/openApp';
+import { listUnvisitedRoutes } from '../browser/routes';
 import type { Scene } from '../browser/scenes';
 import { getAfternoonTimeZone } from '../browser/timeZone';
 import { readLogTimeZone, seedEmulators } from '../seed';
 import { importArea, listAreas, selectNames } from './areas';
 import { ensureTestEmulators } from './emulators';
-import { addCleanupTask, DEV_DIRECTORY, ROOT_DIRECTORY, runScript } from './processes';
+import { addCleanupTask, DEV_DIRECTORY, runScript } from './processes';
 import { serveWebBuild } from './webBuild';
 
 const SCENES_DIRECTORY = path.join(DEV_DIRECTORY, 'screenshots');
-const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
-/** Longer than the app's transitions and the balance's count-up. */
-const ANIMATION_DELAY_MS = 900;
 const WORKER_COUNT = 3;
+const SMALL_DEVICE: Device = { viewport: { width: 320, height: 640 }, fontScale: 1.3 };
 
-const VARIANTS: Record<string, DeviceOptions> = {
-  light: {},
-  dark: { colorScheme: 'dark' },
-  ja: { language: 'ja' },
-  small: { language: 'ja', viewport: { width: 320, height: 640 } },
-};
+/** The variants of one device share a page. */
+const DEVICES: { device: Device; variants: Variant[] }[] = [
+  {
+    device: {},
+    variants: [
+      { name: 'light', colorScheme: 'light' },
+      { name: 'dark', colorScheme: 'dark' },
+    ],
+  },
+  { device: { language: 'ja' }, variants: [{ name: 'ja', colorScheme: 'light' }] },
+  {
+    device: { ...SMALL_DEVICE, language: 'ja' },
+    variants: [{ name: 'small', colorScheme: 'light' }],
+  },
+  { device: SMALL_DEVICE, variants: [{ name: 'small-en', colorScheme: 'light' }] },
+];
+const VARIANT_NAMES = DEVICES.flatMap(({ variants }) => variants.map(({ name }) => name));
 
 async function loadScenes(area: string): Promise<Scene[]> {
   const { scenes } = await importArea<{ scenes: Scene[] }>(SCENES_DIRECTORY, area);
   return scenes.map((scene) => ({ ...scene, name: `${area}-${scene.name}` }));
 }
 
-/** A failed scene is captured too, because the picture usually shows the cause. */
-async function captureScene(browser: Browser, appUrl: string, scene: Scene, variant: string) {
-  const device = { deviceScaleFactor: 2, ...VARIANTS[variant] };
-  const launch = typeof scene.launch === 'function' ? await scene.launch() : scene.launch;
-  const { page, consoleErrors, close } = await openApp(browser, appUrl, { ...device, ...launch });
-  const { t } = createI18n(device.language ?? 'en');
-  try {
-    await scene.prepare({ page, t });
-    if (!scene.isLoadingState) {
-      const skeleton = page.getByRole('progressbar', { name: t('common.loading') });
-      await skeleton.first().waitFor({ state: 'hidden' });
-    }
-    await page.waitForTimeout(ANIMATION_DELAY_MS);
-  } finally {
-    for (const message of new Set(consoleErrors)) {
-      console.error(`${variant}/${scene.name} console error: ${message.slice(0, 600)}`);
-    }
-    await page
-      .screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${scene.name}.png`) })
-      .finally(close);
-  }
+function selectScenes(scenes: Scene[], namePattern = ''): Scene[] {
+  const selectedScenes = scenes.filter(({ name }) => new RegExp(namePattern).test(name));
+  if (selectedScenes.length === 0) throw new Error(`--scene=${namePattern} matches no scene`);
+  return selectedScenes;
 }
 
 runScript(async () => {
   const { values: options } = parseArgs({
     options: {
       only: { type: 'string' },
-      variant: { type: 'string' },
+      scene: { type: 'string' },
+      variant: { type: 'string', default: 'light,dark,ja,small' },
+      scale: { type: 'string', default: '1' },
       'app-url': { type: 'string' },
     },
   });
   const areas = selectNames('only', options.only, await listAreas(SCENES_DIRECTORY));
-  const variants = selectNames('variant', options.variant, Object.keys(VARIANTS));
+  const variantNames = selectNames('variant', options.variant, VARIANT_NAMES);
+  const deviceScaleFactor = Number(selectNames('scale', options.scale, ['1', '2', '3'])[0]);
 
   await ensureTestEmulators();
   // At any hour, the screens show an afternoon. Reused emulators keep the time zone of their seed.
   process.env.TZ = getAfternoonTimeZone(Date.now());
   await seedEmulators();
   process.env.TZ = await readLogTimeZone();
-  const scenes = (await Promise.all(areas.map(loadScenes))).flat();
+  const scenes = selectScenes((await Promise.all(areas.map(loadScenes))).flat(), options.scene);
   const appUrl = options['app-url'] ?? (await serveWebBuild('screenshots'));
   const browser = await launchBrowser();
   addCleanupTask(() => browser.close());
 
-  const failedNames: string[] = [];
-  const pendingCaptures = variants.flatMap((variant) =>
-    scenes.map((scene) => ({ variant, scene })),
-  );
+  const pendingCaptures = DEVICES.map(({ device, variants }) => ({
+    device: { ...device, deviceScaleFactor },
+    variants: variants.filter(({ name }) => variantNames.includes(name)),
+  }))
+    .filter(({ variants }) => variants.length > 0)
+    .flatMap((target) => scenes.map((scene) => ({ ...target, scene })));
+  const findings: string[] = [];
+  const visitedPaths: string[] = [];
+  function reportFinding(finding: string): void {
+    findings.push(finding);
+    console.error(finding);
+  }
   async function runWorker(): Promise<void> {
     for (let capture; (capture = pendingCaptures.shift());) {
-      const name = `${capture.variant}/${capture.scene.name}.png`;
-      await captureScene(browser, appUrl, capture.scene, capture.variant).catch(
-        (error: unknown) => {
-          failedNames.push(name);
-          console.error(`${name} failed: ${String(error)}`);
-        },
-      );
+      const { scene, device, variants } = capture;
+      const label = `${variants.map(({ name }) => name).join('+')}/${scene.name}`;
+      try {
+        const result = await captureScene(browser, appUrl, scene, device, variants);
+        visitedPaths.push(...result.visitedPaths);
+        for (const finding of result.findings) reportFinding(`${label} ${finding}`);
+      } catch (error) {
+        reportFinding(`${label} capture failed: ${String(error)}`);
+      }
     }
   }
   await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
-  console.log(`Screenshots are in ${OUTPUT_DIRECTORY}`);
-  if (failedNames.length > 0) console.error(`Failed scenes: ${failedNames.join(', ')}`);
-  return failedNames.length > 0 ? 1 : 0;
+
+  if (!options.only && !options.scene) {
+    const routes = await listUnvisitedRoutes(visitedPaths);
+    for (const route of routes) reportFinding(`route=${route} has no scene`);
+  }
+  console.log(`${scenes.length} scenes, ${findings.length} findings: ${OUTPUT_DIRECTORY}`);
+  return findings.length > 0 ? 1 : 0;
 });
