@@ -18,17 +18,23 @@ async function listTestLayers(jestArguments: string[]): Promise<string[]> {
     .flatMap((file) => path.relative(testsDirectory, file).split(path.sep, 1));
 }
 
+async function prepareEmulators(): Promise<void> {
+  const { isReused } = await ensureTestEmulators();
+  if (isReused) await buildFunctions();
+}
+
+/** Set APP_URL to test against a running Metro server instead of an export. */
+async function prepareWebBuild(): Promise<void> {
+  process.env.APP_URL ??= await serveWebBuild('test');
+}
+
 runScript(async () => {
   const jestArguments = process.argv.slice(2);
   const layers = await listTestLayers(jestArguments);
 
-  if (layers.some((layer) => layer !== 'unit')) {
-    const { isReused } = await ensureTestEmulators();
-    if (isReused) await buildFunctions();
-  }
-  if (layers.includes('browser')) {
-    // Set APP_URL to test against a running Metro server instead of an export.
-    process.env.APP_URL ??= await serveWebBuild('test');
-  }
+  await Promise.all([
+    layers.some((layer) => layer !== 'unit') && prepareEmulators(),
+    layers.includes('browser') && prepareWebBuild(),
+  ]);
   return waitForExit(await startProcess('jest', jestArguments));
 });
