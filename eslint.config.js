@@ -59,6 +59,16 @@ const TO_LOCALE_BAN = {
   selector: 'MemberExpression[property.name=/^toLocale/]',
   message: HERMES_MESSAGE,
 };
+const RECENT_API_MESSAGE = 'Node and Chromium have this API, but Hermes may lack it.';
+const RECENT_METHODS = 'toSorted|groupBy|fromAsync|withResolvers|isWellFormed|toWellFormed';
+const RECENT_GLOBALS = ['crypto', 'Iterator', 'FinalizationRegistry', 'localStorage'];
+const HERMES_BANS = [
+  TO_LOCALE_BAN,
+  {
+    selector: `MemberExpression[property.name=/^(${RECENT_METHODS})$/], Literal[regex.flags=/v/]`,
+    message: RECENT_API_MESSAGE,
+  },
+];
 const CURRENT_TIME_BAN = {
   selector: [
     "MemberExpression[object.name='Date'][property.name='now']",
@@ -112,13 +122,17 @@ module.exports = defineConfig([
   {
     files: ['index.ts', 'app/**', 'src/**'],
     rules: {
-      'no-restricted-globals': ['error', { name: 'Intl', message: HERMES_MESSAGE }],
-      'no-restricted-syntax': ['error', TO_LOCALE_BAN],
+      'no-restricted-globals': [
+        'error',
+        { name: 'Intl', message: HERMES_MESSAGE },
+        ...RECENT_GLOBALS.map((name) => ({ name, message: RECENT_API_MESSAGE })),
+      ],
+      'no-restricted-syntax': ['error', ...HERMES_BANS],
     },
   },
   {
     files: ['src/domain/**'],
-    rules: { 'no-restricted-syntax': ['error', TO_LOCALE_BAN, CURRENT_TIME_BAN] },
+    rules: { 'no-restricted-syntax': ['error', ...HERMES_BANS, CURRENT_TIME_BAN] },
   },
   {
     files: ['tests/**'],

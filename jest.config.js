@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Workers inherit these variables.
 process.env.TZ = 'Asia/Tokyo';
 // Keeps Node's fetch: Expo's replacement needs a native module.
@@ -15,6 +17,11 @@ const UNTRANSPILED_PACKAGES = [
   'kdbush',
 ];
 
+/** The screens' code is the same on both platforms, so Android repeats only these by default. */
+const ANDROID_FILES = process.env.TEST_ALL_PRESETS
+  ? '*'
+  : '{acceptance,platform,phone,videoView,*Adapter}*';
+
 function createNodeProject(name) {
   return {
     displayName: name,
@@ -25,14 +32,14 @@ function createNodeProject(name) {
   };
 }
 
-function createAppProject(platform) {
+function createAppProject(platform, filePattern) {
   const preset = `jest-expo/${platform}`;
   const { transform } = require(`${preset}/jest-preset`);
   return {
     displayName: platform,
     preset,
     roots: ['<rootDir>/tests', '<rootDir>/src', '<rootDir>/app'],
-    testMatch: ['<rootDir>/tests/app/**/*.test.tsx'],
+    testMatch: [`<rootDir>/tests/app/**/${filePattern}.test.tsx`],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     setupFiles: ['<rootDir>/tests/support/app/setupNativeModules.ts'],
@@ -42,8 +49,11 @@ function createAppProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // One core is left to the emulators. A single worker would spend much of its time waiting for them.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     ...['unit', 'rules', 'functions', 'operator', 'browser'].map(createNodeProject),
-    ...['ios', 'android'].map(createAppProject),
+    createAppProject('ios', '*'),
+    createAppProject('android', ANDROID_FILES),
   ],
 };
