@@ -10,6 +10,7 @@ import { handleRemoveCaregiver } from '../../functions/src/caregivers/removeCare
 import { createSceneMember } from '../browser/sceneData';
 import type { Scene, SceneContext } from '../browser/scenes';
 import { getSettingKey } from '../standins/settings';
+import { goOffline, pressButton, waitForText } from './support/actions';
 
 const CHILD_NAME = 'Haru';
 const LONG_NICKNAME = 'Grandma Setsuko Mori';
@@ -63,21 +64,8 @@ function launchJoin(query = '') {
   return async () => ({ path: `${JOIN_PATH}${query}`, login: await createSceneMember() });
 }
 
-function tapButton({ page }: SceneContext, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click();
-}
-
-function waitForText({ page }: SceneContext, text: string) {
-  return page.getByText(text).last().waitFor();
-}
-
-async function goOffline(context: SceneContext) {
-  await context.page.context().setOffline(true);
-  await waitForText(context, context.t('common.offlineBanner'));
-}
-
 async function createInvite(context: SceneContext) {
-  await tapButton(context, context.t('caregivers.invite.create'));
+  await pressButton(context, context.t('caregivers.invite.create'));
   await waitForText(context, context.t('caregivers.invite.waiting'));
 }
 
@@ -114,7 +102,7 @@ function createRevokedScene(
 
 async function queueEntryOffline(context: SceneContext) {
   await goOffline(context);
-  await tapButton(context, new RegExp(`^${context.t('log.buttons.sleep')}`));
+  await pressButton(context, new RegExp(`^${context.t('log.buttons.sleep')}`));
   await context.page.getByLabel(context.t('sync.labels.pending')).first().waitFor();
 }
 
@@ -130,7 +118,7 @@ export const scenes: Scene[] = [
     async prepare(context) {
       await waitForText(context, context.t('caregivers.invite.title'));
       await goOffline(context);
-      await tapButton(context, context.t('caregivers.invite.create'));
+      await pressButton(context, context.t('caregivers.invite.create'));
     },
   },
   { name: 'invite', launch: launchFamily('owner', 0), prepare: createInvite },
@@ -156,7 +144,7 @@ export const scenes: Scene[] = [
     name: 'revoke',
     launch: launchFamily('owner', 2),
     prepare: (context) =>
-      tapButton(context, context.t('caregivers.revoke.label', { nickname: LONG_NICKNAME })),
+      pressButton(context, context.t('caregivers.revoke.label', { nickname: LONG_NICKNAME })),
   },
   {
     name: 'family-caregiver',
@@ -167,9 +155,9 @@ export const scenes: Scene[] = [
     name: 'leave-offline',
     launch: launchFamily('caregiver'),
     async prepare(context) {
-      await tapButton(context, context.t('caregivers.leave.action'));
+      await pressButton(context, context.t('caregivers.leave.action'));
       await goOffline(context);
-      await tapButton(context, context.t('caregivers.leave.confirm'));
+      await pressButton(context, context.t('caregivers.leave.confirm'));
     },
   },
   {
@@ -184,9 +172,10 @@ export const scenes: Scene[] = [
   },
   {
     name: 'join-refused',
+    hasFailedRequest: true,
     launch: launchJoin(`?code=${UNKNOWN_CODE}`),
     async prepare(context) {
-      await tapButton(context, context.t('caregivers.join.submit'));
+      await pressButton(context, context.t('caregivers.join.submit'));
       await waitForText(context, context.t('failure.inviteInvalid'));
     },
   },
@@ -225,7 +214,7 @@ export const scenes: Scene[] = [
   {
     name: 'switcher',
     launch: launchAs('caregiver', '/'),
-    prepare: (context) => tapButton(context, new RegExp(`^${CHILD_NAME}`)),
+    prepare: (context) => pressButton(context, new RegExp(`^${CHILD_NAME}`)),
   },
   {
     name: 'details',
@@ -240,7 +229,7 @@ export const scenes: Scene[] = [
   {
     name: 'delete-child',
     launch: launchAs('owner', '/children/:childId'),
-    prepare: (context) => tapButton(context, context.t('children.delete')),
+    prepare: (context) => pressButton(context, context.t('children.delete')),
   },
   {
     name: 'delete-account-owner',
@@ -255,6 +244,6 @@ export const scenes: Scene[] = [
   createRevokedScene('revoked'),
   createRevokedScene('revoked-unsynced', queueEntryOffline),
   createRevokedScene('revoked-discard', queueEntryOffline, (context) =>
-    tapButton(context, context.t('caregivers.revoked.dismiss')),
+    pressButton(context, context.t('caregivers.revoked.dismiss')),
   ),
 ];

@@ -6,6 +6,7 @@ import { addCalendarDays, getLocalDate } from '@/domain/time/calendar';
 import { blockBackend } from '../browser/openApp';
 import { createSceneMember } from '../browser/sceneData';
 import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
+import { createFallbackScenes } from './support/fallbackScenes';
 
 const ROOM_PATH = '/chat/3-5';
 const login = getTestLogin('fifty');
@@ -97,6 +98,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'error',
+    hasFailedRequest: true,
     launch: { path: '/parents', login },
     async prepare({ page, t }) {
       await page.getByText(t('chat.otherRooms')).waitFor();
@@ -122,6 +124,7 @@ export const scenes: Scene[] = [
   { name: 'filtered', launch, prepare: (context) => submitMessage(context, 'シネ') },
   {
     name: 'send-failed',
+    hasFailedRequest: true,
     async launch() {
       const member = await createParent();
       const sentAt = new Date(addCalendarDays(getLocalDate(Date.now()), 2));
@@ -162,4 +165,5 @@ export const scenes: Scene[] = [
     launch: { path: '/chat/blocked', login },
     prepare: ({ page, t }) => page.getByText(t('chat.noBlocksTitle')).waitFor(),
   },
+  ...createFallbackScenes('blocked-members', { path: '/chat/blocked', login }),
 ];

@@ -6,6 +6,7 @@ import { MAX_CHILD_COUNT } from '@/hooks/children/childForm';
 import { blockBackend } from '../browser/openApp';
 import { createSceneMember } from '../browser/sceneData';
 import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
+import { goOffline, pressButton } from './support/actions';
 
 const CHILD_NAME = 'Haru';
 const LONG_CHILD_NAME = 'Maximiliana Sakurako';
@@ -31,13 +32,9 @@ async function createParentAtLimit() {
   return login;
 }
 
-function tapButton({ page }: SceneContext, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click();
-}
-
 function openSwitcher(context: SceneContext) {
   const labelEnd = context.t('children.switcherLabel', { name: '', age: '' }).slice(-10);
-  return tapButton(context, labelEnd);
+  return pressButton(context, labelEnd);
 }
 
 async function openFirstChild({ page, t }: SceneContext) {
@@ -47,13 +44,12 @@ async function openFirstChild({ page, t }: SceneContext) {
 
 /** One tap on Home's Sleep tile, which queues one entry. */
 function startSleep(context: SceneContext) {
-  return tapButton(context, new RegExp(`^${context.t('log.buttons.sleep')}`));
+  return pressButton(context, new RegExp(`^${context.t('log.buttons.sleep')}`));
 }
 
 async function queueEntryOffline(context: SceneContext) {
   await context.page.getByText(CHILD_NAME, { exact: true }).waitFor();
-  await context.page.context().setOffline(true);
-  await context.page.getByText(context.t('common.offlineBanner')).waitFor();
+  await goOffline(context);
   await startSleep(context);
 }
 
@@ -78,7 +74,7 @@ function createDroppedScene(): Scene {
       await queueEntryOffline(context);
       await deleteChildrenOnServer(uid);
       await context.page.context().setOffline(false);
-      await tapButton(context, context.t('sync.labels.dropped'));
+      await pressButton(context, context.t('sync.labels.dropped'));
     },
   };
 }
@@ -104,7 +100,7 @@ export const scenes: Scene[] = [
     launch: async () => ({ path: '/children/new', login: await createSceneMember() }),
     async prepare(context) {
       await context.page.getByLabel(context.t('children.name')).fill(`${LONG_CHILD_NAME} II`);
-      await tapButton(context, context.t('common.save'));
+      await pressButton(context, context.t('common.save'));
       await context.page.getByText(context.t('validation.childNameTooLong')).waitFor();
     },
   },
@@ -124,7 +120,7 @@ export const scenes: Scene[] = [
     launch: { path: '/children', login: twins },
     async prepare(context) {
       await openFirstChild(context);
-      await tapButton(context, context.t('children.delete'));
+      await pressButton(context, context.t('children.delete'));
     },
   },
   { name: 'switcher', launch: { login: twins }, prepare: openSwitcher },
@@ -168,11 +164,12 @@ export const scenes: Scene[] = [
     launch: async () => ({ login: await createParent() }),
     async prepare(context) {
       await queueEntryOffline(context);
-      await tapButton(context, context.t('sync.labels.pending'));
+      await pressButton(context, context.t('sync.labels.pending'));
     },
   },
   {
     name: 'sync-refused',
+    hasFailedRequest: true,
     launch: async () => ({ login: await createParent() }),
     async prepare(context) {
       await context.page.route(/documents:commit/, (route) =>
@@ -182,7 +179,7 @@ export const scenes: Scene[] = [
         }),
       );
       await startSleep(context);
-      await tapButton(context, context.t('sync.labels.refused'));
+      await pressButton(context, context.t('sync.labels.refused'));
     },
   },
   createDroppedScene(),
@@ -191,9 +188,15 @@ export const scenes: Scene[] = [
     launch: async () => ({ login: await createParent() }),
     async prepare(context) {
       await queueEntryOffline(context);
-      await tapButton(context, context.t('settings.title'));
-      await tapButton(context, context.t('settings.signOut'));
+      await pressButton(context, context.t('settings.title'));
+      await pressButton(context, context.t('settings.signOut'));
       await context.page.getByText(context.t('settings.signOutUnsynced')).waitFor();
     },
+  },
+
+  {
+    name: 'list-long-name',
+    launch: async () => ({ path: '/children', login: await createParent(LONG_CHILD_NAME) }),
+    prepare: ({ page, t }) => page.getByText(t('caregivers.notShared')).waitFor(),
   },
 ];

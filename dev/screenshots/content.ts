@@ -1,5 +1,6 @@
 import { blockBackend, setDeviceOffline } from '../browser/openApp';
 import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
+import { createFallbackScenes } from './support/fallbackScenes';
 
 const login = getTestLogin('hana');
 const newsLaunch = { path: '/content', login };
@@ -115,6 +116,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'error',
+    hasFailedRequest: true,
     launch: { path: '/content' },
     async prepare(context) {
       await openUncachedList(context, () => blockBackend(context.page));
@@ -134,4 +136,5 @@ export const scenes: Scene[] = [
     launch: { path: '/content/withdrawn' },
     prepare: ({ page, t }) => page.getByText(t('content.unavailable')).waitFor(),
   },
+  ...createFallbackScenes('detail', { path: '/content/withdrawn' }),
 ];

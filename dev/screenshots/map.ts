@@ -145,6 +145,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'error',
+    hasFailedRequest: true,
     launch: guestLaunch,
     async prepare(context) {
       await waitForAreas(context);

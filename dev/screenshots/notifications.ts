@@ -2,6 +2,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { createSceneMember } from '../browser/sceneData';
 import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
+import { createFallbackScenes } from './support/fallbackScenes';
 
 const login = getTestLogin('hana');
 
@@ -56,4 +57,5 @@ export const scenes: Scene[] = [
     prepare: ({ page, t }) =>
       page.getByText(t('notifications.remindersDetail')).scrollIntoViewIfNeeded(),
   },
+  ...createFallbackScenes('inbox', { path: '/notifications', login }),
 ];

@@ -1,5 +1,7 @@
-import { blockBackend } from '../browser/openApp';
+import { createSceneMember } from '../browser/sceneData';
 import { getTestLogin, type Scene } from '../browser/scenes';
+import { goOffline, pressButton, waitForText } from './support/actions';
+import { createFallbackScenes } from './support/fallbackScenes';
 
 const login = getTestLogin('hana');
 
@@ -30,19 +32,6 @@ export const scenes: Scene[] = [
     prepare: ({ page, t }) => page.getByText(t('points.kinds.earn')).first().waitFor(),
   },
   {
-    name: 'history-error',
-    launch: { path: '/rewards', login },
-    async prepare({ page, t }) {
-      await page.getByText(t('rewards.stock.inStock')).first().waitFor();
-      await blockBackend(page);
-      await page
-        .getByRole('button', { name: t('rewards.history') })
-        .last()
-        .click();
-      await page.getByText(t('common.loadErrorTitle')).waitFor();
-    },
-  },
-  {
     name: 'orders',
     launch: { path: '/orders', login },
     prepare: ({ page, t }) => page.getByText(t('orders.states.placed')).waitFor(),
@@ -65,4 +54,55 @@ export const scenes: Scene[] = [
       await page.getByRole('button', { name: t('orders.cancel') }).click();
     },
   },
+
+  {
+    name: 'none-affordable',
+    launch: { path: '/rewards', login: getTestLogin('zero') },
+    async prepare(context) {
+      await context.page.getByRole('radio', { name: context.t('rewards.affordable') }).click();
+      await waitForText(context, context.t('rewards.noneAffordable'));
+    },
+  },
+  {
+    name: 'prize-guest',
+    launch: { path: '/prizes/rakko-plush' },
+    prepare: (context) => waitForText(context, context.t('rewards.shippingTitle')),
+  },
+  {
+    name: 'prize-cached',
+    launch: { path: '/prizes/bib', login },
+    async prepare(context) {
+      await waitForText(context, context.t('rewards.shippingTitle'));
+      await goOffline(context);
+    },
+  },
+  {
+    name: 'prize-unavailable',
+    launch: { path: '/prizes/withdrawn' },
+    prepare: (context) => waitForText(context, context.t('failure.prizeUnavailable')),
+  },
+  {
+    name: 'exchange-errors',
+    launch: { path: '/exchange/bib', login: getTestLogin('zero') },
+    async prepare(context) {
+      await pressButton(context, context.t('rewards.confirmExchange'));
+      await waitForText(context, context.t('validation.phoneInvalid'));
+    },
+  },
+  {
+    name: 'history-empty',
+    launch: async () => ({ path: '/points', login: await createSceneMember() }),
+    prepare: (context) => waitForText(context, context.t('points.emptyTitle')),
+  },
+  {
+    name: 'order-not-found',
+    launch: { path: '/orders/missing', login },
+    hasFailedRequest: true,
+    prepare: (context) => waitForText(context, context.t('failure.orderNotFound')),
+  },
+  ...createFallbackScenes('prizes', { path: '/rewards', login }),
+  ...createFallbackScenes('prize', { path: '/prizes/bib' }),
+  ...createFallbackScenes('history', { path: '/points', login }),
+  ...createFallbackScenes('orders', { path: '/orders', login }),
+  ...createFallbackScenes('order', { path: '/orders/missing', login }),
 ];

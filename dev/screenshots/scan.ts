@@ -19,6 +19,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'rejected',
+    hasFailedRequest: true,
     launch,
     async prepare({ page, t }) {
       await page.getByTestId('sample-sticker-used').click();
@@ -39,5 +40,10 @@ export const scenes: Scene[] = [
       await page.context().setOffline(true);
       await page.getByText(t('scan.connectToRegister')).waitFor();
     },
+  },
+  {
+    name: 'typing',
+    launch,
+    prepare: ({ page, t }) => page.getByRole('tab', { name: t('scan.modes.typing') }).click(),
   },
 ];

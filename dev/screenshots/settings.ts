@@ -2,13 +2,11 @@ import { RECENT_SIGN_IN_MS } from '@/domain/accounts/recentSignIn';
 
 import { createSceneMember } from '../browser/sceneData';
 import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
+import { goOffline, pressButton, waitForText } from './support/actions';
 
+const LONG_NICKNAME = 'Grandma Setsuko Mori';
 const SETTINGS_LAUNCH = { path: '/settings', login: getTestLogin('hana') };
 const DELETION_LAUNCH = { ...SETTINGS_LAUNCH, path: '/account/delete' };
-
-function pressButton({ page }: SceneContext, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 async function scrollToText({ page }: SceneContext, text: string): Promise<void> {
   await page.getByText(text).last().scrollIntoViewIfNeeded();
@@ -88,5 +86,22 @@ export const scenes: Scene[] = [
       await pressButton(context, context.t('settings.deletion.confirm'));
       await context.page.getByText(context.t('settings.deletion.doneTitle')).waitFor();
     },
+  },
+
+  {
+    name: 'delete-offline',
+    launch: DELETION_LAUNCH,
+    async prepare(context) {
+      await waitForText(context, context.t('settings.deletion.export'));
+      await goOffline(context);
+    },
+  },
+  {
+    name: 'long-nickname',
+    launch: async () => ({
+      path: '/settings',
+      login: await createSceneMember({ nickname: LONG_NICKNAME }),
+    }),
+    prepare: (context) => waitForText(context, LONG_NICKNAME),
   },
 ];

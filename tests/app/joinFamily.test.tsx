@@ -186,7 +186,7 @@ describe('scanning', () => {
   it('offers the system settings when the camera is denied', async () => {
     const { openSystemSettings } = await openCamera(createDevice({ cameraPermission: 'denied' }));
 
-    await press('Open settings');
+    await press('Open phone settings');
 
     expect(openSystemSettings).toHaveBeenCalledTimes(1);
   });

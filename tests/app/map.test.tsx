@@ -66,7 +66,7 @@ describe('with 3 families in Naha', () => {
       device: createDevice({ locationPermission: 'denied' }),
     });
 
-    await findControl('Open Settings');
+    await findControl('Open phone settings');
     expect(await screen.findAllByRole('button', { name: OKINAWA_HEART })).not.toHaveLength(0);
     expect(screen.queryByRole('button', { name: /^Around Tokyo/ })).toBeNull();
   });

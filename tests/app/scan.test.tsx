@@ -75,7 +75,7 @@ describe('camera', () => {
   it('opens the typing tab with a settings link when permission is denied', async () => {
     const { openSystemSettings } = await openScan({ cameraPermission: 'denied' });
 
-    await press('Open settings');
+    await press('Open phone settings');
 
     expect(await findControl('Type number', 'tab')).toBeSelected();
     expect(openSystemSettings).toHaveBeenCalledTimes(1);

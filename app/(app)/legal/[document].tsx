@@ -1,28 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, Screen, ScrollBody, StackHeader, Text } from '@/components/ui';
+import { LegalDocument } from '@/components/settings/LegalDocument';
+import { Screen, StackHeader } from '@/components/ui';
 
 export default function LegalScreen() {
   const { t } = useTranslation();
-  const { document } = useLocalSearchParams<{ document: string }>();
-  const { title, sections } = t(document === 'privacy' ? 'legal.privacy' : 'legal.terms', {
-    returnObjects: true,
-  });
+  const name = useLocalSearchParams().document === 'privacy' ? 'privacy' : 'terms';
   return (
-    <Screen header={<StackHeader title={title} />}>
-      <ScrollBody>
-        <Card gap="5">
-          {sections.map(({ heading, body }) => (
-            <Column key={heading} gap="1">
-              <Text variant="heading" role="heading">
-                {heading}
-              </Text>
-              <Text lineHeight={1.6}>{body}</Text>
-            </Column>
-          ))}
-        </Card>
-      </ScrollBody>
+    <Screen header={<StackHeader title={t(`legal.${name}.title`)} />}>
+      <LegalDocument name={name} />
     </Screen>
   );
 }

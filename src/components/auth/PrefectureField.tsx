@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { Chip, Column, Overline, PickerField, Row, Sheet } from '@/components/ui';
 import { PREFECTURE_CODES } from '@/domain/accounts/schemas';
+import { usePrefectureName } from '@/hooks/common/usePrefectureName';
 import { useValidationText } from '@/hooks/common/useValidationText';
 
 /** JIS codes run from north to south, so each region is one range. */
@@ -22,14 +23,14 @@ export function PrefectureField() {
   const { t } = useTranslation();
   const { field, fieldState } = useController<{ prefecture: string }>({ name: 'prefecture' });
   const [isOpen, setIsOpen] = useState(false);
-  const namesByCode: Record<string, string> = t('prefectures', { returnObjects: true });
+  const getPrefectureName = usePrefectureName();
 
   return (
     <>
       <PickerField
         label={t('auth.prefecture')}
         icon="chevron-down"
-        valueText={namesByCode[field.value] ?? null}
+        valueText={field.value ? getPrefectureName(field.value) : null}
         placeholder={t('common.choose')}
         errorMessage={useValidationText(fieldState.error)}
         onPress={() => {
@@ -46,7 +47,7 @@ export function PrefectureField() {
                 {region.codes.map((code) => (
                   <Chip
                     key={code}
-                    label={namesByCode[code] ?? code}
+                    label={getPrefectureName(code)}
                     isChecked={code === field.value}
                     onPress={() => {
                       field.onChange(code);

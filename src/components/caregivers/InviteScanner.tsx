@@ -1,9 +1,18 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CameraProblemNotice } from '@/components/scan/CameraProblemNotice';
 import { CameraScreen } from '@/components/scan/CameraScreen';
-import { Button, Column, Notice, Screen, ScrollBody, StackHeader, Text } from '@/components/ui';
+import { SystemSettingsButton } from '@/components/settings/SystemSettingsButton';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Notice,
+  Screen,
+  ScrollBody,
+  StackHeader,
+  Text,
+} from '@/components/ui';
 import { parseInviteLink } from '@/domain/caregivers/inviteLink';
 import { useCameraPermission } from '@/hooks/scan/useCameraPermission';
 
@@ -30,7 +39,12 @@ export function InviteScanner({ modeSwitch, onScan, onTypeInstead }: InviteScann
     return (
       <Screen header={<StackHeader exit="close" center={modeSwitch} />}>
         <ScrollBody>
-          <CameraProblemNotice problem={problem} message={t(`caregivers.join.camera.${problem}`)} />
+          <EmptyState
+            pose="puzzled"
+            title={t(`scan.camera.${problem}Title`)}
+            message={t(`caregivers.join.camera.${problem}`)}
+          />
+          {problem === 'denied' && <SystemSettingsButton />}
           <Button label={t('caregivers.join.typeInstead')} onPress={onTypeInstead} />
         </ScrollBody>
       </Screen>

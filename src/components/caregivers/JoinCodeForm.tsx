@@ -2,7 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Button, Column, FormBody, IconButton, Text, TextField } from '@/components/ui';
+import { AuthIntro } from '@/components/auth/AuthIntro';
+import {
+  Button,
+  FormBody,
+  IconBadge,
+  IconButton,
+  ListCard,
+  ListRow,
+  TextField,
+} from '@/components/ui';
 import { useServices } from '@/context/RuntimeProvider';
 import {
   formatInviteCode,
@@ -49,12 +58,12 @@ export function JoinCodeForm({ text, onChangeText }: JoinCodeFormProps) {
 
   return (
     <FormBody>
-      <Column gap="1" marginTop="2">
-        <Text variant="subtitle" role="heading">
-          {t('caregivers.join.heading')}
-        </Text>
-        <Text color="muted">{t('caregivers.join.message')}</Text>
-      </Column>
+      <AuthIntro
+        pose={code ? 'cheering' : 'default'}
+        portraitSize={104}
+        title={t('caregivers.join.heading')}
+        message={t('caregivers.join.message')}
+      />
       <TextField
         label={t('caregivers.invite.codeLabel')}
         hint={code ? t('caregivers.join.ready') : undefined}
@@ -80,9 +89,18 @@ export function JoinCodeForm({ text, onChangeText }: JoinCodeFormProps) {
         }
       />
       <Button label={t('caregivers.join.submit')} isBusy={acceptance.isBusy} onPress={submit} />
-      <Text variant="detail" color="muted">
-        {t('caregivers.join.privacy')}
-      </Text>
+      <ListCard>
+        <ListRow
+          leading={<IconBadge name="notebook-outline" tone="sleep" />}
+          title={t('caregivers.join.sharedTitle')}
+          detail={t('caregivers.join.sharedDetail')}
+        />
+        <ListRow
+          leading={<IconBadge name="lock-outline" tone="points" />}
+          title={t('caregivers.scope.private.title')}
+          detail={t('caregivers.scope.private.detail')}
+        />
+      </ListCard>
     </FormBody>
   );
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { SystemSettingsButton } from '@/components/settings/SystemSettingsButton';
 import { Button, Notice } from '@/components/ui';
-import { useServices } from '@/context/RuntimeProvider';
-import { useToast } from '@/hooks/common/useToast';
 import type { LocationProblem } from '@/services/map';
 
 export function LocationNotice({
@@ -13,8 +12,6 @@ export function LocationNotice({
   onRetry?(): void;
 }) {
   const { t } = useTranslation();
-  const { openSystemSettings } = useServices();
-  const { showFailure } = useToast();
   return (
     <Notice
       tone="points"
@@ -22,13 +19,7 @@ export function LocationNotice({
       title={t(`map.problems.${problem}.title`)}
       message={t(`map.problems.${problem}.message`)}
     >
-      {problem === 'denied' && (
-        <Button
-          variant="secondary"
-          label={t('map.openSettings')}
-          onPress={() => openSystemSettings().catch(showFailure)}
-        />
-      )}
+      {problem === 'denied' && <SystemSettingsButton />}
       {problem === 'unavailable' && onRetry && (
         <Button variant="secondary" label={t('common.retry')} onPress={onRetry} />
       )}

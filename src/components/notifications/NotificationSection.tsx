@@ -1,14 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  IconBadge,
-  ListCard,
-  ListRow,
-  Notice,
-  SectionHeading,
-  SwitchRow,
-} from '@/components/ui';
+import { SystemSettingsButton } from '@/components/settings/SystemSettingsButton';
+import { IconBadge, ListCard, ListRow, Notice, SectionHeading, SwitchRow } from '@/components/ui';
 import { useRuntime } from '@/context/RuntimeProvider';
 import type { NotificationSettings } from '@/domain/accounts/schemas';
 import { useProfile } from '@/hooks/auth/useSession';
@@ -51,11 +44,7 @@ export function NotificationSection() {
           title={t('notifications.deniedTitle')}
           message={t('notifications.deniedMessage')}
         >
-          <Button
-            variant="secondary"
-            label={t('notifications.openSettings')}
-            onPress={() => services.openSystemSettings().catch(showFailure)}
-          />
+          <SystemSettingsButton />
         </Notice>
       )}
       <ListCard>

@@ -6,12 +6,10 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  Column,
   DiscardGuard,
   ErrorText,
   FormBody,
   FormTextField,
-  Row,
   SectionHeading,
   Text,
 } from '@/components/ui';
@@ -29,7 +27,7 @@ import { useToast } from '@/hooks/common/useToast';
 import { useOrders, usePlaceOrder } from '@/hooks/rewards/useOrders';
 
 import { PointAmount } from './PointAmount';
-import { PrizeImage } from './PrizeImage';
+import { PrizeRow } from './PrizeRow';
 
 function getInitialAddress(lastOrder: Order | undefined): ShippingAddress {
   if (!lastOrder) return { shipName: '', postalCode: '', address: '', phone: '' };
@@ -51,22 +49,16 @@ function ExchangeSummary({ prize }: { prize: Prize }) {
 
   return (
     <Card padding="3">
-      <Row gap="3">
-        <PrizeImage
-          prizeId={prize.id}
-          imageUrl={prize.imageUrl}
-          width={92}
-          height={76}
-          borderRadius="control"
-        />
-        <Column flex={1} gap="0.5">
-          <Text variant="strong">{selectText(prize.title, prize.titleJa)}</Text>
-          <PointAmount points={prize.cost} />
-          <Text variant="detail" color="muted">
-            {pointBalance !== null && getBalanceText(pointBalance)}
-          </Text>
-        </Column>
-      </Row>
+      <PrizeRow
+        prizeId={prize.id}
+        imageUrl={prize.imageUrl}
+        title={selectText(prize.title, prize.titleJa)}
+      >
+        <PointAmount points={prize.cost} />
+        <Text variant="detail" color="muted">
+          {pointBalance !== null && getBalanceText(pointBalance)}
+        </Text>
+      </PrizeRow>
     </Card>
   );
 }

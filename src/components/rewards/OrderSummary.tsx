@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Column, Row, Text } from '@/components/ui';
+import { Badge, Row, Text } from '@/components/ui';
 import type { Order } from '@/domain/rewards/schemas';
 import { useFormat } from '@/hooks/common/useFormat';
 
 import { PointAmount } from './PointAmount';
-import { PrizeImage } from './PrizeImage';
+import { PrizeRow } from './PrizeRow';
 
 const STATE_TONES = {
   placed: 'points',
@@ -18,24 +18,18 @@ export function OrderSummary({ order }: { order: Order }) {
   const { t } = useTranslation();
   const { formatDate, selectText } = useFormat();
   return (
-    <Row gap="3">
-      <PrizeImage
-        prizeId={order.prizeId}
-        imageUrl={order.prizeImageUrl}
-        width={92}
-        height={76}
-        borderRadius="control"
-      />
-      <Column flex={1} gap="0.5">
-        <Text variant="strong">{selectText(order.prizeTitle, order.prizeTitleJa)}</Text>
-        <Text variant="detail" color="muted">
-          {formatDate(order.createdAt, 'full')}
-        </Text>
-        <Row justifyContent="space-between" flexWrap="wrap" gap="1">
-          <PointAmount points={order.cost} />
-          <Badge tone={STATE_TONES[order.state]} label={t(`orders.states.${order.state}`)} />
-        </Row>
-      </Column>
-    </Row>
+    <PrizeRow
+      prizeId={order.prizeId}
+      imageUrl={order.prizeImageUrl}
+      title={selectText(order.prizeTitle, order.prizeTitleJa)}
+    >
+      <Text variant="detail" color="muted">
+        {formatDate(order.createdAt, 'full')}
+      </Text>
+      <Row justifyContent="space-between" flexWrap="wrap" gap="1">
+        <PointAmount points={order.cost} />
+        <Badge tone={STATE_TONES[order.state]} label={t(`orders.states.${order.state}`)} />
+      </Row>
+    </PrizeRow>
   );
 }

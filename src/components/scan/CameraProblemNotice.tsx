@@ -1,29 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice } from '@/components/ui';
-import { useServices } from '@/context/RuntimeProvider';
+import { SystemSettingsButton } from '@/components/settings/SystemSettingsButton';
+import { Notice } from '@/components/ui';
 
 export type CameraProblem = 'denied' | 'failed';
 
-interface CameraProblemNoticeProps {
-  problem: CameraProblem;
-  /** What the member can do instead. */
-  message: string;
-}
-
-export function CameraProblemNotice({ problem, message }: CameraProblemNoticeProps) {
+export function CameraProblemNotice({ problem }: { problem: CameraProblem }) {
   const { t } = useTranslation();
-  const { openSystemSettings } = useServices();
   return (
     <Notice
       tone="points"
       icon="camera-off-outline"
       title={t(`scan.camera.${problem}Title`)}
-      message={message}
+      message={t(`scan.camera.${problem}Message`)}
     >
-      {problem === 'denied' && (
-        <Button variant="secondary" label={t('scan.openSettings')} onPress={openSystemSettings} />
-      )}
+      {problem === 'denied' && <SystemSettingsButton />}
     </Notice>
   );
 }

@@ -9,6 +9,7 @@ import type { SerialScanner } from '@/hooks/scan/useSerialScanner';
 
 import { type CameraProblem, CameraProblemNotice } from './CameraProblemNotice';
 import { ScanFailure, ScanOfflineNotice } from './ScanFailure';
+import { StickerHint } from './StickerHint';
 
 const styles = StyleSheet.create({
   input: { minHeight: 62, paddingHorizontal: 8, fontSize: 21, textAlign: 'center' },
@@ -44,12 +45,7 @@ export function SerialForm({ scanner, cameraProblem }: SerialFormProps) {
 
   return (
     <FormBody>
-      {cameraProblem && (
-        <CameraProblemNotice
-          problem={cameraProblem}
-          message={t(`scan.camera.${cameraProblem}Message`)}
-        />
-      )}
+      {cameraProblem && <CameraProblemNotice problem={cameraProblem} />}
       <Text variant="subtitle" role="heading" marginTop="2">
         {t('scan.typeTitle')}
       </Text>
@@ -75,9 +71,7 @@ export function SerialForm({ scanner, cameraProblem }: SerialFormProps) {
         isBusy={scanner.isBusy}
         onPress={submit}
       />
-      <Text variant="detail" color="muted" textAlign="center">
-        {t('scan.whereToFind')}
-      </Text>
+      <StickerHint />
     </FormBody>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { IconBadge, ListCard, ListRow, SectionHeading, Text } from '@/components/ui';
@@ -43,6 +44,16 @@ export function DeletionSummary({ uid }: { uid: string }) {
   return (
     <>
       <Text color="muted">{t('settings.deletion.intro')}</Text>
+      {ownChildren.some(({ birthDate }) => birthDate !== null) && (
+        <ListCard>
+          <ListRow
+            leading={<IconBadge name="export-variant" tone="primary" />}
+            title={t('settings.deletion.export')}
+            detail={t('settings.deletion.exportDetail')}
+            onPress={() => router.navigate('/export')}
+          />
+        </ListCard>
+      )}
       <SectionHeading>{t('settings.deletion.lost')}</SectionHeading>
       <ListCard>
         <ListRow
@@ -99,6 +110,11 @@ export function DeletionSummary({ uid }: { uid: string }) {
             detail={t('settings.deletion.ordersDetail')}
           />
         )}
+        <ListRow
+          leading={<IconBadge name="chat-outline" tone="primary" />}
+          title={t('settings.deletion.messages')}
+          detail={t('settings.deletion.messagesDetail')}
+        />
         <ListRow
           leading={<IconBadge name="file-document-outline" tone="bath" />}
           title={t('settings.deletion.record')}

@@ -29,7 +29,7 @@ export function ProfileForm({ profile }: { profile: Profile }) {
         <PrefectureField />
         <ErrorText message={update.failureText} />
         <Button
-          label={t('settings.saveProfile')}
+          label={t('common.save')}
           isBusy={update.isBusy}
           onPress={form.handleSubmit(update.run)}
         />

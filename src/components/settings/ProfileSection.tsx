@@ -6,14 +6,17 @@ import type { Profile } from '@/domain/accounts/schemas';
 import { useChildren } from '@/hooks/children/useChildren';
 import { useChildText } from '@/hooks/children/useChildText';
 import { useIsOnline } from '@/hooks/common/useNetwork';
+import { usePrefectureName } from '@/hooks/common/usePrefectureName';
 
 function ProfileRow({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const prefectureNames: Record<string, string> = t('prefectures', { returnObjects: true });
+  const getPrefectureName = usePrefectureName();
   const { email, legacyMemberId } = profile;
   const loginText = legacyMemberId ? t('settings.memberId', { memberId: legacyMemberId }) : email;
-  const secondLine = isOnline ? prefectureNames[profile.prefecture] : t('settings.connectToChange');
+  const secondLine = isOnline
+    ? getPrefectureName(profile.prefecture)
+    : t('settings.connectToChange');
 
   return (
     <ListRow

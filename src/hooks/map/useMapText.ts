@@ -5,14 +5,14 @@ import { findNearestCapital } from '@/domain/map/areas';
 import type { Heart } from '@/domain/map/hearts';
 import type { Coordinates } from '@/domain/map/schemas';
 import { useFormat } from '@/hooks/common/useFormat';
+import { usePrefectureName } from '@/hooks/common/usePrefectureName';
 
 export function useMapText() {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const getPrefectureName = usePrefectureName();
 
   return useMemo(() => {
-    const namesByCode: Record<string, string> = t('prefectures', { returnObjects: true });
-    const getPrefectureName = (prefecture: string) => namesByCode[prefecture] ?? prefecture;
     const getAreaName = (coordinates: Coordinates) =>
       t('map.nearArea', {
         prefecture: getPrefectureName(findNearestCapital(coordinates).prefecture),
@@ -29,5 +29,5 @@ export function useMapText() {
             families: getFamilyText(heart.familyCount),
           });
     return { getPrefectureName, getAreaName, getFamilyText, getTotalText, getHeartLabel };
-  }, [t, formatNumber]);
+  }, [t, formatNumber, getPrefectureName]);
 }
