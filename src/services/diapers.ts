@@ -30,7 +30,7 @@ import type { LogEntry, TimeRange } from '@/domain/log/schemas';
 import { type Product, productSchema } from '@/domain/points/schemas';
 import { startsInRange } from '@/domain/sync/days';
 
-import { fetchDocuments, parseDocument } from './documents';
+import { fetchDocuments, tryParseDocument } from './documents';
 import { ignoreCacheFailure } from './storage';
 
 const RECENT_PACK_COUNT = 6;
@@ -101,7 +101,7 @@ export async function fetchStockBasis(
   fetchChanges: FetchChanges,
 ): Promise<StockBasis | null> {
   const snapshot = await getDocFromServer(doc(firestore, 'diaperStocks', uid));
-  const anchor = snapshot.exists() ? parseDocument(snapshot, stockAnchorSchema) : null;
+  const anchor = tryParseDocument(snapshot, stockAnchorSchema);
   const packs = await fetchPacks(firestore, uid, anchor?.countedAt ?? 0, MAX_PACK_COUNT);
   const basis = createStockBasis(anchor, packs);
   if (!basis) return null;

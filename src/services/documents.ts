@@ -10,12 +10,18 @@ export function parseDocument<Value>(snapshot: DocumentSnapshot, schema: z.ZodTy
   return schema.parse({ ...snapshot.data(), id: snapshot.id });
 }
 
+/** Null for a missing or malformed document. */
+export function tryParseDocument<Value>(
+  snapshot: DocumentSnapshot,
+  schema: z.ZodType<Value>,
+): Value | null {
+  if (!snapshot.exists()) return null;
+  return schema.safeParse({ ...snapshot.data(), id: snapshot.id }).data ?? null;
+}
+
 /** Leaves out malformed documents, so that one of them cannot take down a whole list. */
 export function parseDocuments<Value>(snapshot: QuerySnapshot, schema: z.ZodType<Value>): Value[] {
-  return snapshot.docs.flatMap((document) => {
-    const result = schema.safeParse({ ...document.data(), id: document.id });
-    return result.success ? [result.data] : [];
-  });
+  return snapshot.docs.flatMap((document) => tryParseDocument(document, schema) ?? []);
 }
 
 /** Rejects while offline, where `getDocs` would succeed with zero documents. */

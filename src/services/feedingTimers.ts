@@ -18,6 +18,7 @@ import {
 import type { CareActions } from './care/types';
 import type { createSession } from './session';
 import { DEVICE_OWNER, getStorageKey, readStoredValue, writeStoredValue } from './storage';
+import { createTaskQueue } from './tasks';
 import type { Services } from './types';
 
 const EMPTY_STATE: TimerState = { timers: {}, guestFeeds: [] };
@@ -50,7 +51,8 @@ export function createFeedingTimers(
   care: Care,
 ) {
   const store = createStore<TimerState>(() => EMPTY_STATE);
-  let lastTask: Promise<unknown> = Promise.resolve();
+  /** Keeps two fast taps from overwriting each other. */
+  const enqueueTask = createTaskQueue();
 
   function getOwnerId(): string {
     return session.store.getState().uid ?? DEVICE_OWNER;
@@ -58,13 +60,6 @@ export function createFeedingTimers(
 
   async function readState(ownerId: string): Promise<TimerState | null> {
     return readStoredValue(storage, getStateKey(ownerId), timerStateSchema);
-  }
-
-  /** Runs tasks in call order, so that two fast taps do not overwrite each other. */
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
-    return result;
   }
 
   function updateState(getNextState: (state: TimerState) => TimerState, ownerId = getOwnerId()) {
@@ -86,9 +81,10 @@ export function createFeedingTimers(
       if (!guestState) return store.setState(ownState);
 
       const state = mergeTimerStates(ownState, guestState);
+      // Both parts are in storage already, so a failed write must not hide them.
+      store.setState(state);
       await writeStoredValue(storage, getStateKey(ownerId), state);
       await storage.removeItem(getStateKey(DEVICE_OWNER));
-      if (ownerId === getOwnerId()) store.setState(state);
     });
   }
 

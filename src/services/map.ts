@@ -20,9 +20,14 @@ export type LocationProblem = 'denied' | 'outsideJapan' | 'unavailable';
 export type CellResult =
   { cellId: string; problem: null } | { cellId: null; problem: LocationProblem };
 
+/** Leaves out malformed counts, so that one of them cannot take down the whole map. */
 export async function fetchMapCounts(firestore: Firestore, band: AgeBand): Promise<MapCounts> {
   const snapshot = await getDocFromServer(doc(firestore, 'mapCounts', band));
-  return snapshot.exists() ? mapCountsSchema.parse(snapshot.data()) : { counts: {} };
+  const { keyType, valueType } = mapCountsSchema.shape.counts;
+  const countEntries = Object.entries(snapshot.get('counts') ?? {}).filter(
+    ([code, count]) => keyType.safeParse(code).success && valueType.safeParse(count).success,
+  );
+  return mapCountsSchema.parse({ counts: Object.fromEntries(countEntries) });
 }
 
 /** The only reader of the device's position, of which it returns nothing finer than the cell. */

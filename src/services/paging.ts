@@ -34,10 +34,10 @@ export async function fetchPage<Item>(
       : firstPageQuery,
   );
   const lastDocument = snapshot.docs[PAGE_SIZE - 1];
-  return {
-    items: parseDocuments(snapshot, itemSchema),
-    nextCursor: lastDocument
-      ? pageCursorSchema.parse({ ...lastDocument.get(timestampField), id: lastDocument.id })
-      : null,
-  };
+  // In descending order, a null or a number follows every timestamp, so it ends the list too.
+  const nextCursor = pageCursorSchema.safeParse({
+    ...lastDocument?.get(timestampField),
+    id: lastDocument?.id,
+  });
+  return { items: parseDocuments(snapshot, itemSchema), nextCursor: nextCursor.data ?? null };
 }

@@ -7,17 +7,23 @@ import type { z } from 'zod';
 
 import { MINUTE_MS } from '@/domain/time/durations';
 
+import { AppError } from './failures';
 import type { Runtime } from './runtime';
 import { DEVICE_OWNER, getStorageKey, ignoreCacheFailure } from './storage';
 
 /** The first key of a member's queries that a change of the balance makes stale. */
 export const LEDGER_QUERY_KEY = 'ledger';
 
+/** An `AppError` is a timeout, for which the screen has waited long enough, or a local failure. */
+function shouldRetry(failureCount: number, error: Error): boolean {
+  return failureCount === 0 && !(error instanceof AppError);
+}
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // The first attempt also runs offline, because it is what restores the stored copy.
-      queries: { networkMode: 'offlineFirst', staleTime: MINUTE_MS, retry: 1 },
+      queries: { networkMode: 'offlineFirst', staleTime: MINUTE_MS, retry: shouldRetry },
       // An action is never queued for later.
       mutations: { networkMode: 'always' },
     },
@@ -50,5 +56,5 @@ export function createQueryPersister(
       const data = schema.parse(persisted.state.data);
       return { ...persisted, state: { ...persisted.state, data } };
     },
-  }).persisterFn;
+  });
 }

@@ -6,6 +6,7 @@ import { createStore } from 'zustand/vanilla';
 import { type Profile, profileSchema } from '@/domain/accounts/schemas';
 
 import { getOutboxKeyPrefix } from './care/careContext';
+import { tryParseDocument } from './documents';
 import {
   DEVICE_OWNER,
   getStorageKey,
@@ -14,14 +15,15 @@ import {
   readStoredValue,
   writeStoredValue,
 } from './storage';
+import { keepRunning } from './tasks';
 import { applyNetworkTimeout } from './timeout';
 import type { Services } from './types';
 
 const STORAGE_KEY = getStorageKey(DEVICE_OWNER, 'session');
 
 const storedSessionSchema = z.object({
-  uid: z.string().nullable(),
-  profile: profileSchema.nullable(),
+  uid: z.string(),
+  profile: profileSchema.nullable().catch(null),
 });
 
 export interface SessionState {
@@ -58,7 +60,12 @@ export function createSession({ firebase, storage, clock }: Services) {
   function update(changes: Partial<SessionState>): void {
     store.setState(changes);
     const { uid, profile } = store.getState();
-    writeStoredValue(storage, STORAGE_KEY, { uid, profile }).catch(ignoreCacheFailure);
+    // A removal succeeds on a full storage too, so a restart cannot bring a session back.
+    const write =
+      uid === null
+        ? storage.removeItem(STORAGE_KEY)
+        : writeStoredValue(storage, STORAGE_KEY, { uid, profile });
+    write.catch(ignoreCacheFailure);
   }
 
   async function removeStoredData(uid: string, { keepsOutbox }: { keepsOutbox: boolean }) {
@@ -94,7 +101,7 @@ export function createSession({ firebase, storage, clock }: Services) {
   }
 
   function applyProfile(snapshot: DocumentSnapshot): void {
-    const profile = profileSchema.safeParse({ ...snapshot.data(), id: snapshot.id }).data;
+    const profile = tryParseDocument(snapshot, profileSchema);
     if (profile) update({ profile, isProfileMissing: false });
   }
 
@@ -108,19 +115,25 @@ export function createSession({ firebase, storage, clock }: Services) {
     }
   }
 
+  /** Returns the function that stops the listener, which restarts after an error. */
+  function watchProfile(uid: string): () => void {
+    return keepRunning(clock, (onError) => ({
+      stop: onSnapshot(
+        doc(firebase.firestore, 'users', uid),
+        { includeMetadataChanges: true },
+        applyProfileSnapshot,
+        onError,
+      ),
+    })).stop;
+  }
+
   function start(): () => void {
     let unsubscribeProfile: (() => void) | undefined;
     const unsubscribeAuth = onAuthStateChanged(firebase.auth, (user) => {
       unsubscribeProfile?.();
       const uid = user?.uid ?? null;
       applyUid(uid);
-      if (uid === null) return;
-      unsubscribeProfile = onSnapshot(
-        doc(firebase.firestore, 'users', uid),
-        { includeMetadataChanges: true },
-        applyProfileSnapshot,
-        ignoreCacheFailure,
-      );
+      if (uid !== null) unsubscribeProfile = watchProfile(uid);
     });
     return () => {
       unsubscribeAuth();

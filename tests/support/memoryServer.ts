@@ -86,6 +86,10 @@ export function createMemoryServer() {
   function createRemote(uid: string, isOnline: () => boolean): CareRemote {
     const listChildren = () =>
       [...children.values()].filter((child) => [child.userId, ...child.caregiverIds].includes(uid));
+    const getChildList = () => ({
+      children: listChildren(),
+      readableIds: listChildren().map(({ id }) => id),
+    });
     const hasAccess = (childId: string) =>
       listChildren().some(({ id, deleted }) => id === childId && !deleted);
 
@@ -147,7 +151,7 @@ export function createMemoryServer() {
           }
           return writeEntry(document);
         }),
-      fetchChildren: () => request(listChildren),
+      fetchChildren: () => request(getChildList),
       fetchEntries: (childId, range) =>
         readLog(childId, (entries) => {
           if (state.fetchCountUntilFailure === 0) throw new AppError('offline', 'Fetch failed');
@@ -167,7 +171,7 @@ export function createMemoryServer() {
           (entries) => entries.find((e) => !e.deleted && e.startAt >= minStartAt)?.startAt ?? null,
         ),
       fetchCursor: (childId) => readLog(childId, () => getCursor(childId)),
-      watchChildren: ({ onValue }) => watch(() => onValue(listChildren())),
+      watchChildren: ({ onValue }) => watch(() => onValue(getChildList())),
       watchEntries: (childId, since, { onValue, onError }) =>
         watch(() => {
           if (!hasAccess(childId))

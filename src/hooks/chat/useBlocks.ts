@@ -4,6 +4,7 @@ import { useRuntime } from '@/context/RuntimeProvider';
 import { type Block, blockSchema } from '@/domain/chat/schemas';
 import { useCachedQuery } from '@/hooks/common/useCachedQuery';
 import { createBlock, deleteBlock, fetchBlocks } from '@/services/chat/moderation';
+import { createQueryPersister } from '@/services/queryCache';
 
 const BLOCKS_QUERY_KEY = 'blocks';
 const blocksSchema = z.array(blockSchema);
@@ -18,23 +19,30 @@ export function useBlocks(uid: string) {
 }
 
 export function useBlockActions(uid: string) {
-  const { services, queryClient } = useRuntime();
+  const runtime = useRuntime();
+  const { services, queryClient } = runtime;
   const queryKey = [uid, BLOCKS_QUERY_KEY];
 
-  function updateBlocks(update: (blocks: Block[]) => Block[]): void {
-    queryClient.setQueryData<Block[]>(queryKey, (blocks = []) => update(blocks));
-    // Only a fetch updates the stored copy.
-    void queryClient.invalidateQueries({ queryKey });
+  /**
+   * Replaces the block with `blockId`, and fetches nothing: Firestore answers a query from an equal
+   * one that is still pending, whose result can be older than the write.
+   */
+  async function replaceBlock(blockId: string, newBlocks: Block[]): Promise<void> {
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData<Block[]>(queryKey, (blocks = []) =>
+      blocks.filter(({ id }) => id !== blockId).concat(newBlocks),
+    );
+    await createQueryPersister(runtime, uid, blocksSchema).persistQueryByKey(queryKey, queryClient);
   }
 
   return {
     async blockMember(blockedUserId: string, blockedNickname: string): Promise<void> {
       const block = await createBlock(services, { userId: uid, blockedUserId, blockedNickname });
-      updateBlocks((blocks) => [...blocks, block]);
+      await replaceBlock(block.id, [block]);
     },
     async unblockMember(blockId: string): Promise<void> {
       await deleteBlock(services, blockId);
-      updateBlocks((blocks) => blocks.filter(({ id }) => id !== blockId));
+      await replaceBlock(blockId, []);
     },
   };
 }

@@ -1,8 +1,8 @@
 import {
   type InfiniteData,
+  type InfiniteQueryObserverBaseResult,
   type QueryPersister,
   useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useQuery,
 } from '@tanstack/react-query';
 import type { Firestore } from 'firebase/firestore';
@@ -38,7 +38,7 @@ export function useCachedQuery<Data>({
   const runtime = useRuntime();
   const { clock, firebase } = runtime.services;
   const persister = useMemo(
-    () => createQueryPersister(runtime, ownerId, schema),
+    () => createQueryPersister(runtime, ownerId, schema).persisterFn,
     [runtime, ownerId, schema],
   );
   return useQuery({
@@ -55,7 +55,7 @@ interface PagedQueryOptions<Item> extends QueryIdentity {
   staleTime?: number;
 }
 
-export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+export type PagedQuery<Item> = InfiniteQueryObserverBaseResult<Item[]>;
 
 /** Restores only the first page, because a refresh fetches every restored page again. */
 function createStoredPagesSchema(itemSchema: z.ZodType) {
@@ -83,7 +83,7 @@ export function usePagedQuery<Item>({
   const runtime = useRuntime();
   const { clock, firebase } = runtime.services;
   const persister = useMemo(
-    () => createQueryPersister(runtime, ownerId, createStoredPagesSchema(itemSchema)),
+    () => createQueryPersister(runtime, ownerId, createStoredPagesSchema(itemSchema)).persisterFn,
     [runtime, ownerId, itemSchema],
   );
   return useInfiniteQuery<Page<Item>, Error, Item[], unknown[], PageCursor | null>({

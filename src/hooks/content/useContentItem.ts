@@ -7,7 +7,7 @@ import { fetchContent } from '@/services/content';
 import { DEVICE_OWNER } from '@/services/storage';
 
 import { useContentSection } from './useContentSection';
-import { useCampaignQuery } from './useMatchingCampaigns';
+import { useCampaignQuery } from './useCampaignQuery';
 
 const optionalContentSchema = contentSchema.nullable();
 

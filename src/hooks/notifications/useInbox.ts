@@ -6,9 +6,10 @@ import { addReadIds, buildInbox, type InboxItem } from '@/domain/notifications/i
 import { useProfile } from '@/hooks/auth/useSession';
 import { useToday } from '@/hooks/common/useClock';
 import { useToast } from '@/hooks/common/useToast';
-import { useMatchingCampaigns } from '@/hooks/content/useMatchingCampaigns';
+import { useCampaignQuery } from '@/hooks/content/useCampaignQuery';
 import { useOrders } from '@/hooks/rewards/useOrders';
-import { useNextExpiry } from '@/hooks/rewards/usePoints';
+import { useEarliestLots, useNextExpiry } from '@/hooks/rewards/usePoints';
+import { useAccountQuery } from '@/hooks/sync/useAccountQuery';
 import { getStorageKey, readStoredValue, writeStoredValue } from '@/services/storage';
 
 const READ_IDS_NAME = 'inboxReadIds';
@@ -39,7 +40,9 @@ function useReadIds(uid: string) {
 export function useInbox(uid: string) {
   const today = useToday();
   const areCampaignsOn = useProfile()?.notifications.campaigns;
-  const campaigns = useMatchingCampaigns();
+  const { matches: campaigns = [], query: campaignsQuery } = useCampaignQuery();
+  const accountQuery = useAccountQuery();
+  const lotsQuery = useEarliestLots(uid);
   const ordersQuery = useOrders(uid);
   const expiry = useNextExpiry(uid);
   const { readIds, markRead } = useReadIds(uid);
@@ -49,5 +52,15 @@ export function useInbox(uid: string) {
     today,
   );
   const unreadItems = readIds ? items.filter(({ id }) => !readIds.includes(id)) : [];
-  return { items, unreadItems, markRead, ordersQuery };
+  const sourceQueries = [campaignsQuery, ordersQuery, lotsQuery];
+  const query = {
+    /** An inbox without items is empty only once every source has answered. */
+    isLoaded: accountQuery.isLoaded && sourceQueries.every(({ data }) => data !== undefined),
+    isError: [accountQuery, ...sourceQueries].some(({ isError }) => isError),
+    refetch() {
+      if (accountQuery.isError) accountQuery.refetch();
+      return Promise.all(sourceQueries.map(({ refetch }) => refetch()));
+    },
+  };
+  return { items, unreadItems, markRead, query, ordersQuery };
 }

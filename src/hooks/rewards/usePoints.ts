@@ -18,13 +18,17 @@ export function usePointTxns(uid: string) {
   });
 }
 
-export function useNextExpiry(uid: string) {
-  const japanToday = useJapanToday();
-  const { data: lots } = useCachedQuery({
+export function useEarliestLots(uid: string) {
+  return useCachedQuery({
     ownerId: uid,
     key: [LEDGER_QUERY_KEY, 'lots'],
     schema: lotsSchema,
     fetchData: (firestore) => fetchEarliestLots(firestore, uid),
   });
+}
+
+export function useNextExpiry(uid: string) {
+  const japanToday = useJapanToday();
+  const { data: lots } = useEarliestLots(uid);
   return lots ? getNextExpiry(lots, japanToday) : null;
 }

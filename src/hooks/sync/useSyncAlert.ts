@@ -1,8 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import { useRuntime, useServices } from '@/context/RuntimeProvider';
+import { useRuntime } from '@/context/RuntimeProvider';
 import { SECOND_MS } from '@/domain/time/durations';
+import { useDelayedFlag } from '@/hooks/common/useDelayedFlag';
 import { useIsOnline } from '@/hooks/common/useNetwork';
 import { useSyncStatus } from '@/hooks/log/useSyncStatus';
 
@@ -10,23 +12,6 @@ import { useSyncStatus } from '@/hooks/log/useSyncStatus';
 const PENDING_DELAY_MS = 3 * SECOND_MS;
 
 export type SyncAlert = 'refused' | 'dropped' | 'pending';
-
-/** True once `isActive` has been true for `delayMs` without interruption. */
-function useDelayedFlag(isActive: boolean, delayMs: number): boolean {
-  const { clock } = useServices();
-  const [hasElapsed, setHasElapsed] = useState(false);
-
-  useEffect(() => {
-    if (!isActive) return;
-    const cancelTimeout = clock.scheduleTimeout(() => setHasElapsed(true), delayMs);
-    return () => {
-      cancelTimeout();
-      setHasElapsed(false);
-    };
-  }, [clock, isActive, delayMs]);
-
-  return isActive && hasElapsed;
-}
 
 /** Shows `message` each time `count` rises, but not for the count found at mount. */
 function useErrorToastOnIncrease(count: number, message: string): void {
@@ -39,16 +24,21 @@ function useErrorToastOnIncrease(count: number, message: string): void {
   }, [toasts, count, message]);
 }
 
+export function useUnreadableCount(): number {
+  return useStore(useRuntime().care.store, (state) => state.unreadableCount);
+}
+
 /** The most urgent sync state worth showing, or null. A new failure also shows a toast. */
 export function useSyncAlert(): SyncAlert | null {
   const { t } = useTranslation();
   const { pendingCount, refusedCount, droppedNotice } = useSyncStatus();
+  const unreadableCount = useUnreadableCount();
   const isOnline = useIsOnline();
   const isSlow = useDelayedFlag(pendingCount > 0, PENDING_DELAY_MS);
   useErrorToastOnIncrease(refusedCount, t('sync.refusedToast'));
   useErrorToastOnIncrease(droppedNotice?.entryCount ?? 0, t('sync.droppedToast'));
 
-  if (refusedCount > 0) return 'refused';
+  if (refusedCount > 0 || unreadableCount > 0) return 'refused';
   if (droppedNotice) return 'dropped';
   return pendingCount > 0 && (isSlow || !isOnline) ? 'pending' : null;
 }

@@ -14,7 +14,7 @@ import { DAY_MS } from '@/domain/time/durations';
 import type { CareContext } from './careContext';
 import { createDayCache } from './dayCache';
 import type { EntryBatch } from './remote';
-import { createTaskQueue } from './tasks';
+import { createTaskQueue } from '../tasks';
 
 /** One child's confirmed entries: fills the day cache from storage and from the server. */
 export function createChildLog(context: CareContext, childId: string) {

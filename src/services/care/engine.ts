@@ -7,7 +7,7 @@ import { createPuller } from './puller';
 import { createPusher } from './pusher';
 import { createReplica } from './replica';
 import { createServerClock } from './serverClock';
-import { createTaskQueue } from './tasks';
+import { createTaskQueue } from '../tasks';
 
 export interface SyncConditions {
   /** The device is online, and requests carry this member's credentials. */

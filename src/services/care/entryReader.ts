@@ -51,7 +51,7 @@ export function createEntryReader({ remote }: CareContext, replica: Replica) {
 
   /** Every child's live entries of `type` as the server has them, since the device can be behind. */
   async function fetchHouseholdEntries(type: EntryType, range: TimeRange): Promise<LogEntry[]> {
-    const children = (await remote.fetchChildren()).filter((child) => !child.deleted);
+    const children = (await remote.fetchChildren()).children.filter((child) => !child.deleted);
     const winners = await Promise.all(
       children.map(async ({ id }) =>
         fetchWinners(id, await remote.fetchEntriesOfType(id, type, range)),

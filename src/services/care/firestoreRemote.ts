@@ -36,6 +36,7 @@ import { applyNetworkTimeout } from '../timeout';
 import type { Services } from '../types';
 import {
   type CareRemote,
+  type ChildList,
   type DecidePush,
   type EntryBatch,
   type Observer,
@@ -48,6 +49,7 @@ const ENTRY_PAGE_SIZE = 250;
 const MAX_FILTER_VALUE_COUNT = 30;
 
 const syncedAtSchema = z.object({ syncedAt: instantSchema });
+const startAtSchema = z.object({ startAt: instantSchema });
 const serverTimeSchema = z.object({ now: z.number() });
 
 function encodeChild({ id, ...child }: Child): DocumentData {
@@ -65,6 +67,13 @@ function encodeEntry({ id, ...entry }: LogEntry): DocumentData {
 
 function getCursor(snapshot: QuerySnapshot): number {
   return Math.max(0, ...parseDocuments(snapshot, syncedAtSchema).map(({ syncedAt }) => syncedAt));
+}
+
+function parseChildList(snapshot: QuerySnapshot): ChildList {
+  return {
+    children: parseDocuments(snapshot, childSchema),
+    readableIds: snapshot.docs.map(({ id }) => id),
+  };
 }
 
 function splitFilterValues(values: string[]): string[][] {
@@ -229,7 +238,8 @@ export function createFirestoreRemote(
       orderBy('startAt'),
       limit(1),
     );
-    return parseDocuments(await fetchSnapshot(firstEntryQuery), logEntrySchema)[0]?.startAt ?? null;
+    // Parsing the whole entry would make a log that starts with a malformed one look empty.
+    return parseDocuments(await fetchSnapshot(firstEntryQuery), startAtSchema)[0]?.startAt ?? null;
   }
 
   async function fetchCursor(childId: string) {
@@ -276,7 +286,7 @@ export function createFirestoreRemote(
     // The SDK answers a query that equals a listener's from that listener's last snapshot, so the
     // limit differs to force a request.
     fetchChildren: async () =>
-      parseDocuments(await fetchSnapshot(getChildrenQuery(CHILD_LIMIT + 1)), childSchema),
+      parseChildList(await fetchSnapshot(getChildrenQuery(CHILD_LIMIT + 1))),
     fetchEntries,
     fetchEntriesOfType,
     fetchOtherVersions,
@@ -284,7 +294,7 @@ export function createFirestoreRemote(
     fetchCursor,
     watchChildren: ({ onValue, onError }) =>
       watchServer(getChildrenQuery(CHILD_LIMIT), {
-        onValue: (snapshot) => onValue(parseDocuments(snapshot, childSchema)),
+        onValue: (snapshot) => onValue(parseChildList(snapshot)),
         onError,
       }),
     watchEntries,

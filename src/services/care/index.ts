@@ -29,6 +29,8 @@ export interface CareState {
   /** The children and entries that the server has not confirmed, refused ones included. */
   pendingCount: number;
   refusedCount: number;
+  /** The outbox records that are corrupt, and so are neither shown nor sent. */
+  unreadableCount: number;
   droppedNotice: DroppedNotice | null;
   revokedShares: RevokedShare[];
 }
@@ -44,6 +46,7 @@ const GUEST_STATE: CareState = {
   isConnected: false,
   pendingCount: 0,
   refusedCount: 0,
+  unreadableCount: 0,
   droppedNotice: null,
   revokedShares: [],
 };
@@ -74,6 +77,7 @@ export function createCare(
         .listChanges()
         .filter((change) => !replica.isRevokedChange(change)).length,
       refusedCount: engine.countRefused(),
+      unreadableCount: replica.outbox.countUnreadable(),
       droppedNotice: replica.getDroppedNotice(),
       revokedShares: replica.getRevokedShares(),
     });
@@ -165,7 +169,7 @@ export function createCare(
     start,
     close,
     onChildRemoved,
-    /** Fetches the children now. After a failure, the listener delivers them later. */
+    /** Reads storage again if that failed, and fetches the children now. After a failure, the listener delivers them later. */
     pullChildren: async () => engine?.pullChildren().catch(ignoreCacheFailure),
     readEntries: async (childId: string, range: TimeRange) =>
       getEngine().reader.readEntries(childId, range),
@@ -176,6 +180,7 @@ export function createCare(
     flushChild: async (childId: string) => getEngine().flushChild(childId),
     dismissRevokedShare: async (childId: string) =>
       getEngine().replica.dismissRevokedShare(childId),
+    discardUnreadable: async () => getEngine().replica.outbox.discardUnreadable(),
     dismissDroppedNotice: () => engine?.replica.dismissDroppedNotice(),
   };
 }

@@ -2,7 +2,7 @@ import { type Change, changeSchema, getSubjectId } from '@/domain/sync/changes';
 
 import { listStorageKeys, parseStoredText, writeStoredValue } from '../storage';
 import { type CareContext, getOutboxKeyPrefix } from './careContext';
-import { createTaskQueue } from './tasks';
+import { createTaskQueue } from '../tasks';
 
 const recordSchema = changeSchema.array();
 
@@ -10,10 +10,12 @@ const recordSchema = changeSchema.array();
  * The changes that the server has not confirmed. Each action appends one record under a key of its
  * own, so it is atomic and its cost does not depend on what is already stored.
  */
-export function createOutbox({ uid, storage }: CareContext) {
+export function createOutbox({ uid, storage, notify }: CareContext) {
   const keyPrefix = getOutboxKeyPrefix(uid);
   const recordsBySequence = new Map<number, Change[]>();
   const latestChangesById = new Map<string, Change>();
+  /** Records that fail `recordSchema`. They stay in storage until `discardUnreadable`. */
+  let unreadableKeys: string[] = [];
   const enqueueRemoval = createTaskQueue();
   let lastSequence = 0;
 
@@ -25,12 +27,22 @@ export function createOutbox({ uid, storage }: CareContext) {
   async function restore(): Promise<void> {
     const rows = await storage.multiGet(await listStorageKeys(storage, keyPrefix));
     const records = rows
-      .map(([key, text]) => ({ sequence: Number(key.slice(keyPrefix.length)), text }))
+      .map(([key, text]) => ({ key, sequence: Number(key.slice(keyPrefix.length)), text }))
+      .filter(({ sequence }) => Number.isInteger(sequence))
       .sort((first, second) => first.sequence - second.sequence);
-    for (const { sequence, text } of records) {
-      addRecord(sequence, parseStoredText(text, recordSchema) ?? []);
+    unreadableKeys = [];
+    for (const { key, sequence, text } of records) {
+      const changes = parseStoredText(text, recordSchema);
+      if (changes) addRecord(sequence, changes);
+      else unreadableKeys.push(key);
       lastSequence = sequence;
     }
+  }
+
+  async function discardUnreadable(): Promise<void> {
+    await storage.multiRemove(unreadableKeys);
+    unreadableKeys = [];
+    notify();
   }
 
   async function append(changes: Change[]): Promise<void> {
@@ -78,6 +90,8 @@ export function createOutbox({ uid, storage }: CareContext) {
     restore,
     append,
     remove,
+    discardUnreadable,
+    countUnreadable: () => unreadableKeys.length,
     findChange: (subjectId: string) => latestChangesById.get(subjectId),
     listChanges,
     listChildChanges: () => listChanges().filter((change) => change.kind === 'child'),

@@ -4,7 +4,7 @@ import type { ChildLog } from './childLog';
 import type { CareContext } from './careContext';
 import type { CareRemote } from './remote';
 import type { Replica } from './replica';
-import { keepRunning } from './tasks';
+import { keepRunning } from '../tasks';
 
 /** Keeps one child's log up to date until `stop` or the first failure. */
 function startLogPull(remote: CareRemote, log: ChildLog, onError: () => void) {
@@ -59,7 +59,7 @@ export function createPuller({ clock, remote }: CareContext, replica: Replica) {
   function keepChildrenPulled() {
     return keepRunning(clock, (onError) => ({
       stop: remote.watchChildren({
-        onValue: (children) => void replica.acceptChildList(children).catch(onError),
+        onValue: (childList) => void replica.acceptChildList(childList).catch(onError),
         onError,
       }),
     }));

@@ -8,7 +8,7 @@ import type { CareContext } from './careContext';
 import { PushDeniedError } from './remote';
 import type { Replica } from './replica';
 import type { ServerClock } from './serverClock';
-import { createRetryTimer, createTaskQueue } from './tasks';
+import { createRetryTimer, createTaskQueue } from '../tasks';
 
 /** Sends the outbox to the server, children first. */
 export function createPusher(

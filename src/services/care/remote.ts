@@ -13,6 +13,12 @@ export interface Observer<Value> {
   onError(error: unknown): void;
 }
 
+export interface ChildList {
+  children: Child[];
+  /** Every child that the member can read, including a malformed one that `children` lacks. */
+  readableIds: string[];
+}
+
 export interface EntryBatch {
   entries: LogEntry[];
   /** The latest `syncedAt` among `entries`. */
@@ -28,7 +34,7 @@ export interface CareRemote {
   /** Runs `decide` in a transaction, and resolves with the document that the server then holds. */
   pushChild(childId: string, decide: DecidePush<Child>): Promise<Child>;
   pushEntry(entryId: string, decide: DecidePush<LogEntry>): Promise<LogEntry>;
-  fetchChildren(): Promise<Child[]>;
+  fetchChildren(): Promise<ChildList>;
   fetchEntries(childId: string, range: TimeRange): Promise<LogEntry[]>;
   fetchEntriesOfType(childId: string, type: EntryType, range: TimeRange): Promise<LogEntry[]>;
   /** The other versions of the entries that `versions` belong to. May repeat some of `versions`. */
@@ -37,7 +43,7 @@ export interface CareRemote {
   fetchFirstStartAt(childId: string, minStartAt: number): Promise<number | null>;
   /** The latest `syncedAt` among the child's entries, or 0. */
   fetchCursor(childId: string): Promise<number>;
-  watchChildren(observer: Observer<Child[]>): () => void;
+  watchChildren(observer: Observer<ChildList>): () => void;
   /** Reports the entries with `syncedAt >= since` in that order, then each change. May repeat. */
   watchEntries(childId: string, since: number, observer: Observer<EntryBatch>): () => void;
 }

@@ -9,8 +9,9 @@ import { getStorageKey, ignoreCacheFailure, readStoredValue, writeStoredValue } 
 import { type ChildLog, createChildLog } from './childLog';
 import type { CareContext } from './careContext';
 import { createOutbox } from './outbox';
+import type { ChildList } from './remote';
 import { createRevokedShares } from './revokedShares';
-import { createTaskQueue } from './tasks';
+import { createTaskQueue } from '../tasks';
 
 export interface DroppedNotice {
   childName: string;
@@ -122,12 +123,12 @@ export function createReplica(context: CareContext) {
     );
   }
 
-  /** `received` is all that the member can read, so access to any other shared child has ended. */
-  function acceptChildList(received: Child[]): Promise<void> {
+  /** Access to a shared child has ended if it is deleted or missing from `readableIds`. */
+  function acceptChildList({ children: received, readableIds }: ChildList): Promise<void> {
     acceptedListCount += 1;
     return enqueueChildrenUpdate(() => {
-      const isAccessible = ({ id, userId }: Child) =>
-        userId === uid || received.some((child) => child.id === id && !child.deleted);
+      const isAccessible = ({ id, userId, deleted }: Child) =>
+        userId === uid || (readableIds.includes(id) && !deleted);
       const nextChildren = mergeChildren(confirmedChildren ?? [], received).filter(isAccessible);
       revokedShares.update(children, applyChildChanges(nextChildren, outbox.listChildChanges()));
       return confirmChildren(nextChildren);
@@ -136,10 +137,10 @@ export function createReplica(context: CareContext) {
 
   async function pullChildren(): Promise<void> {
     const previousListCount = acceptedListCount;
-    const received = await remote.fetchChildren();
+    const childList = await remote.fetchChildren();
     // A list that arrived meanwhile can be newer, and this one would then end a new share.
     if (acceptedListCount !== previousListCount) return pullChildren();
-    await acceptChildList(received);
+    await acceptChildList(childList);
   }
 
   /** Discards the unsynced entries of a child whose access has ended. */

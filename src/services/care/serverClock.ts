@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { getClockOffsetMs } from '@/domain/sync/conflicts';
 
-import { getStorageKey, readStoredValue, writeStoredValue } from '../storage';
+import { getStorageKey, ignoreCacheFailure, readStoredValue, writeStoredValue } from '../storage';
 import type { CareContext } from './careContext';
 
 /** The server's time, estimated from the device's clock and the last measured offset. */
@@ -18,7 +18,7 @@ export function createServerClock({ uid, storage, clock, remote }: CareContext) 
     const sentAt = clock.getNow();
     const serverTime = await remote.fetchServerTime();
     offsetMs = getClockOffsetMs(sentAt, serverTime, clock.getNow());
-    await writeStoredValue(storage, offsetKey, offsetMs);
+    await writeStoredValue(storage, offsetKey, offsetMs).catch(ignoreCacheFailure);
   }
 
   return { restore, measureOffset, getNow: () => clock.getNow() + offsetMs };

@@ -22,6 +22,12 @@ interface RoomFeedState {
   earlierStatus: 'none' | 'available' | 'loading' | 'error';
 }
 
+interface PageObserver {
+  /** Called for the first snapshot. */
+  onLoad?(page: MessagePage): void;
+  onError(): void;
+}
+
 /** The messages of one room: a listener on the newest page, and one on each earlier page. */
 export function createRoomFeed({ services, session }: Runtime, uid: string, roomId: AgeBand) {
   const { firebase, storage, clock } = services;
@@ -33,10 +39,13 @@ export function createRoomFeed({ services, session }: Runtime, uid: string, room
   }));
   /** Query cursors by message ID. A message from the stored tail has none. */
   const documents = new Map<string, DocumentSnapshot>();
+  /** The messages that the listener of an earlier page covers. */
+  const pagedIds = new Set<string>();
   let stopNewestPage: (() => void) | undefined;
   let earlierStopFunctions: (() => void)[] = [];
 
   const getMessages = () => store.getState().messages ?? [];
+  const showError = () => store.setState({ isError: true });
 
   function parsePage(snapshot: QuerySnapshot): MessagePage {
     snapshot.forEach((document) => documents.set(document.id, document));
@@ -47,6 +56,55 @@ export function createRoomFeed({ services, session }: Runtime, uid: string, room
   function stopEarlierPages(): void {
     earlierStopFunctions.forEach((stopPage) => stopPage());
     earlierStopFunctions = [];
+    pagedIds.clear();
+  }
+
+  /** Also calls `onError` if the first snapshot takes longer than `NETWORK_TIMEOUT_MS`. */
+  function subscribeToPage(
+    cursor: ChatMessage | null,
+    onChange: (snapshot: QuerySnapshot) => void,
+    onError: () => void,
+  ): () => void {
+    const cancelTimeout = clock.scheduleTimeout(onError, NETWORK_TIMEOUT_MS);
+    const unsubscribe = subscribeToMessages(firebase.firestore, {
+      roomId,
+      maxCount: PAGE_SIZE,
+      cursor: cursor ? documents.get(cursor.id) : undefined,
+      onChange(snapshot) {
+        cancelTimeout();
+        onChange(snapshot);
+      },
+      onError,
+    });
+    return () => {
+      cancelTimeout();
+      unsubscribe();
+    };
+  }
+
+  /** Keeps the page before `cursor` live. */
+  function watchPage(cursor: ChatMessage, { onLoad, onError }: PageObserver): () => void {
+    let isLoaded = false;
+    function applyPage(snapshot: QuerySnapshot): void {
+      const page = parsePage(snapshot);
+      for (const { id } of page.messages) pagedIds.add(id);
+      store.setState({ messages: mergePage(getMessages(), page, cursor) });
+      if (!isLoaded) onLoad?.(page);
+      isLoaded = true;
+    }
+    const stopPage = subscribeToPage(cursor, applyPage, onError);
+    earlierStopFunctions.push(stopPage);
+    return stopPage;
+  }
+
+  /** Covers a message that has left the newest page, and the 49 that will leave it next. */
+  function watchDisplacedMessages(): void {
+    const messages = getMessages();
+    const firstIndex = messages.findIndex(({ id }) => !pagedIds.has(id));
+    const cursor = messages[firstIndex + PAGE_SIZE];
+    if (firstIndex === -1 || !cursor) return;
+    for (const { id } of messages.slice(firstIndex, firstIndex + PAGE_SIZE)) pagedIds.add(id);
+    watchPage(cursor, { onError: showError });
   }
 
   function storeTail(): void {
@@ -68,6 +126,7 @@ export function createRoomFeed({ services, session }: Runtime, uid: string, room
       earlierStatus: isContinuous ? earlierStatus : initialStatus,
     }));
     storeTail();
+    watchDisplacedMessages();
   }
 
   function loadEarlier(): void {
@@ -76,22 +135,14 @@ export function createRoomFeed({ services, session }: Runtime, uid: string, room
     if (!cursor || earlierStatus === 'none' || earlierStatus === 'loading') return;
 
     store.setState({ earlierStatus: 'loading' });
-    let isLoaded = false;
-    const stopPage = subscribeToMessages(firebase.firestore, {
-      roomId,
-      maxCount: PAGE_SIZE,
-      cursor: documents.get(cursor.id),
-      onChange(snapshot) {
-        const page = parsePage(snapshot);
-        store.setState({
-          messages: mergePage(getMessages(), page, cursor),
-          ...(!isLoaded && { earlierStatus: page.isFull ? 'available' : 'none' }),
-        });
-        isLoaded = true;
+    const stopPage = watchPage(cursor, {
+      onLoad: ({ isFull }) => store.setState({ earlierStatus: isFull ? 'available' : 'none' }),
+      onError() {
+        // A retry starts a listener of its own.
+        stopPage();
+        store.setState({ earlierStatus: 'error' });
       },
-      onError: () => store.setState({ earlierStatus: 'error' }),
     });
-    earlierStopFunctions.push(stopPage);
   }
 
   async function restoreTail(): Promise<void> {
@@ -110,24 +161,10 @@ export function createRoomFeed({ services, session }: Runtime, uid: string, room
     stop();
     store.setState({ isError: false, earlierStatus: 'none' });
     restoreTail().catch(ignoreCacheFailure);
-    const onError = () => store.setState({ isError: true });
-    const cancelTimeout = clock.scheduleTimeout(onError, NETWORK_TIMEOUT_MS);
-    const unsubscribe = subscribeToMessages(firebase.firestore, {
-      roomId,
-      maxCount: PAGE_SIZE,
-      onChange(snapshot) {
-        cancelTimeout();
-        applyNewestPage(snapshot);
-      },
-      onError,
-    });
-    stopNewestPage = () => {
-      cancelTimeout();
-      unsubscribe();
-    };
+    stopNewestPage = subscribeToPage(null, applyNewestPage, showError);
   }
 
-  /** No listener covers a message that left the newest page while the room was open. */
+  /** Shows a committed deletion without waiting for the listener. */
   function markDeleted(messageId: string): void {
     store.setState({
       messages: getMessages().map((message) =>

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 
-import type { Clock } from '../types';
+import type { Clock } from './types';
 
 const MIN_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 2 * MINUTE_MS;
