@@ -3,19 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { BandMap, MapSkeleton } from '@/components/map/BandMap';
 import { BandPicker } from '@/components/map/BandPicker';
-import { Screen, ScrollBody, StackHeader, Text } from '@/components/ui';
+import { QueryFallback, Screen, ScrollBody, StackHeader, Text } from '@/components/ui';
 import type { AgeBand } from '@/domain/children/age';
 import { getChildBand } from '@/domain/children/ageBands';
 import { useUid } from '@/hooks/auth/useSession';
 import { useChildren } from '@/hooks/children/useChildren';
 import { useJapanToday } from '@/hooks/common/useClock';
 import { useIsOnline } from '@/hooks/common/useNetwork';
+import { useAccountQuery } from '@/hooks/sync/useAccountQuery';
 
 export default function MapScreen() {
   const { t } = useTranslation();
   const uid = useUid();
   const isOnline = useIsOnline();
   const { activeChild, isLoaded } = useChildren();
+  const accountQuery = useAccountQuery();
   const today = useJapanToday();
   const [pickedBand, setPickedBand] = useState<AgeBand>('0-2');
   const band = activeChild ? getChildBand(activeChild, today) : pickedBand;
@@ -37,7 +39,7 @@ export default function MapScreen() {
     return (
       <Screen header={<StackHeader center={heading} />}>
         <ScrollBody>
-          <MapSkeleton />
+          <QueryFallback query={accountQuery} skeleton={<MapSkeleton />} />
         </ScrollBody>
       </Screen>
     );

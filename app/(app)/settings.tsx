@@ -8,6 +8,7 @@ import { DisplaySection } from '@/components/settings/DisplaySection';
 import { MapSection } from '@/components/settings/MapSection';
 import { NotificationOfflineNote } from '@/components/settings/NotificationOfflineNote';
 import { ProfileSection } from '@/components/settings/ProfileSection';
+import { AccountFallback } from '@/components/sync/AccountFallback';
 import { Card, Screen, ScrollBody, StackHeader } from '@/components/ui';
 import { useProfile, useUid } from '@/hooks/auth/useSession';
 
@@ -25,6 +26,7 @@ export default function SettingsScreen() {
             <GuestBanner />
           </Card>
         )}
+        {uid && <AccountFallback />}
         <NotificationSection />
         {profile && <NotificationOfflineNote />}
         {profile && <MapSection profile={profile} />}

@@ -24,7 +24,7 @@ export const scenes: Scene[] = [
   {
     name: 'exchange',
     launch: { path: '/exchange/bib', login },
-    prepare: ({ page, t }) => page.getByText(t('rewards.shippingAddress')).waitFor(),
+    prepare: ({ page }) => page.waitForFunction('document.querySelector("input")?.value'),
   },
   {
     name: 'history',

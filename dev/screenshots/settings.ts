@@ -61,12 +61,7 @@ export const scenes: Scene[] = [
   {
     name: 'delete',
     launch: DELETION_LAUNCH,
-    async prepare({ page, t }) {
-      await page.getByText(t('settings.deletion.lost')).waitFor();
-      await page
-        .getByText(t('settings.deletion.entries'), { exact: true })
-        .waitFor({ state: 'hidden' });
-    },
+    prepare: (context) => waitForText(context, context.t('settings.deletion.export')),
   },
   { name: 'delete-confirm', launch: DELETION_LAUNCH, prepare: openConfirmation },
   {

@@ -116,11 +116,10 @@ const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row',
     gap: 2,
-    padding: 3,
     borderRadius: 999,
     backgroundColor: '#00000059',
   },
-  chip: { paddingHorizontal: 12, paddingVertical: 7, borderRadius: 999 },
+  chip: { minHeight: 44, justifyContent: 'center', paddingHorizontal: 12, borderRadius: 999 },
   selectedChip: { backgroundColor: '#FFFFFF33' },
   label: { fontSize: 12, color: '#ECF2EE' },
 });

@@ -39,7 +39,16 @@ function createBrowserFirebaseHandles(): FirebaseHandles {
   };
 }
 
+/** A phone's multiline input grows with its text by default. */
+function enableTextareaGrowth(): void {
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
+}
+
 export function createBrowserServices(): Services {
+  enableTextareaGrowth();
   const deviceServices = createDeviceServices();
   const { clockOffsetMs } = readSettings();
   return {

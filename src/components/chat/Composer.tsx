@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Platform, StyleSheet, TextInput } from 'react-native';
+import { ActivityIndicator, StyleSheet, TextInput } from 'react-native';
 
 import { Column, DiscardGuard, ErrorText, Icon, Row, Tappable, Text } from '@/components/ui';
 import { useLanguage } from '@/context/LanguageProvider';
@@ -26,8 +26,6 @@ const styles = StyleSheet.create({
     lineHeight: 22,
     outlineWidth: 0,
     outlineStyle: 'solid',
-    // A phone's input grows with its text by default.
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
   latin: { fontFamily: 'DMSans_400Regular' },
 });

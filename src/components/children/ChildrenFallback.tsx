@@ -1,15 +1,12 @@
 import { ListSkeleton, QueryFallback, ScrollBody } from '@/components/ui';
-import { useRuntime } from '@/context/RuntimeProvider';
+import { useAccountQuery } from '@/hooks/sync/useAccountQuery';
 
 /** Shown until a new device has received the member's children. The sync retries by itself. */
 export function ChildrenFallback() {
-  const { care } = useRuntime();
+  const query = useAccountQuery();
   return (
     <ScrollBody>
-      <QueryFallback
-        query={{ isError: false, refetch: care.retrySync }}
-        skeleton={<ListSkeleton rowCount={3} />}
-      />
+      <QueryFallback query={query} skeleton={<ListSkeleton rowCount={3} />} />
     </ScrollBody>
   );
 }

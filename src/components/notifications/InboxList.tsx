@@ -66,21 +66,21 @@ function InboxRow({ item, isUnread, onPress }: InboxRowProps) {
 
 export function InboxList({ uid }: { uid: string }) {
   const { t } = useTranslation();
-  const { items, unreadItems, markRead, ordersQuery } = useInbox(uid);
+  const { items, unreadItems, markRead, query } = useInbox(uid);
   const padding = usePagePadding();
-  const refreshControl = useRefreshControl(ordersQuery.refetch);
+  const refreshControl = useRefreshControl(query.refetch);
 
   if (items.length === 0) {
     return (
       <ScrollBody>
-        {ordersQuery.data ? (
+        {query.isLoaded ? (
           <EmptyState
             pose="sleeping"
             title={t('notifications.emptyTitle')}
             message={t('notifications.emptyMessage')}
           />
         ) : (
-          <QueryFallback query={ordersQuery} skeleton={<ListSkeleton rowCount={3} />} />
+          <QueryFallback query={query} skeleton={<ListSkeleton rowCount={3} />} />
         )}
       </ScrollBody>
     );

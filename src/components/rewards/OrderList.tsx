@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { ContentCardSkeleton } from '@/components/content/ContentCard';
 import { CARD_STYLE, EmptyState, PagedList, Tappable } from '@/components/ui';
 import { useOrders } from '@/hooks/rewards/useOrders';
 
@@ -11,6 +12,7 @@ export function OrderList({ uid }: { uid: string }) {
   return (
     <PagedList
       query={useOrders(uid)}
+      skeleton={<ContentCardSkeleton cardCount={4} />}
       empty={
         <EmptyState
           title={t('orders.emptyTitle')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GuestBanner } from '@/components/auth/GuestBanner';
 import { useOpenMemberRoute } from '@/components/navigation/MemberGate';
+import { AccountFallback } from '@/components/sync/AccountFallback';
 import {
   Card,
   Chip,
@@ -65,7 +66,10 @@ export function PrizeGrid() {
   const header = (
     <Column gap="2" paddingBottom="2">
       {uid ? (
-        <BalanceCard uid={uid} />
+        <>
+          <BalanceCard uid={uid} />
+          <AccountFallback />
+        </>
       ) : (
         <Card>
           <GuestBanner />

@@ -30,8 +30,9 @@ function ProfileRow({ profile }: { profile: Profile }) {
 
 export function ProfileSection({ profile }: { profile: Profile | null }) {
   const { t } = useTranslation();
-  const { children } = useChildren();
+  const { children, isLoaded } = useChildren();
   const { getChildName } = useChildText();
+  const names = children.map(getChildName).join(t('children.nameSeparator'));
 
   return (
     <ListCard>
@@ -39,7 +40,7 @@ export function ProfileSection({ profile }: { profile: Profile | null }) {
       <ListRow
         leading={<IconBadge name="baby-face-outline" tone="points" />}
         title={t('children.title')}
-        detail={children.map(getChildName).join(t('children.nameSeparator'))}
+        detail={isLoaded && children.length === 0 ? t('children.addFirst') : names}
         onPress={() => router.navigate('/children')}
       />
     </ListCard>

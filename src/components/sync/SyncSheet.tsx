@@ -4,16 +4,21 @@ import { Button, Notice, Sheet } from '@/components/ui';
 import { useRuntime } from '@/context/RuntimeProvider';
 import { useIsOnline } from '@/hooks/common/useNetwork';
 import { useSyncStatus } from '@/hooks/log/useSyncStatus';
+import { useUnreadableCount } from '@/hooks/sync/useSyncAlert';
+
+import { UnreadableNotice } from './UnreadableNotice';
 
 export function SyncSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const { care } = useRuntime();
   const isOnline = useIsOnline();
   const { pendingCount, refusedCount, droppedNotice, dismissDroppedNotice } = useSyncStatus();
+  const unreadableCount = useUnreadableCount();
   const waitingCount = pendingCount - refusedCount;
 
   return (
     <Sheet title={t('sync.title')} onClose={onClose}>
+      {unreadableCount > 0 && <UnreadableNotice recordCount={unreadableCount} />}
       {droppedNotice && (
         <Notice
           tone="points"
@@ -49,7 +54,7 @@ export function SyncSheet({ onClose }: { onClose(): void }) {
           message={t(isOnline ? 'sync.pendingOnline' : 'sync.pendingOffline')}
         />
       )}
-      {pendingCount === 0 && !droppedNotice && (
+      {pendingCount === 0 && !droppedNotice && unreadableCount === 0 && (
         <Notice
           tone="primary"
           icon="cloud-check-outline"

@@ -29,6 +29,5 @@ export function useContentSection(section: ContentSection) {
 export function useContentList(section: ContentSection): PagedQuery<Content> {
   const { query, matches } = useContentSection(section);
   const isSearching = matches?.length === 0 && query.hasNextPage;
-  // The cast restores the link between `data` and the status fields, which a spread loses.
-  return { ...query, data: isSearching ? undefined : matches } as PagedQuery<Content>;
+  return { ...query, data: isSearching ? undefined : matches };
 }
