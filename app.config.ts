@@ -92,7 +92,8 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
-    'expo-router',
+    // The sitemap is a developer's list of routes, which any link could open.
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-image',
     './plugins/withHardwareManifest',

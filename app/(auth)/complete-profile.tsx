@@ -12,6 +12,7 @@ import {
   useProfile,
   useUid,
 } from '@/hooks/auth/useSession';
+import { useInviteReturnPath } from '@/hooks/caregivers/useInviteReturnPath';
 
 export default function CompleteProfileScreen() {
   const { t } = useTranslation();
@@ -22,11 +23,17 @@ export default function CompleteProfileScreen() {
   // A legacy member stays until the profile arrives, and then to see a balance above 0.
   const showsBalance = isLegacySignUp && uid !== null && profile?.pointBalance !== 0;
   const isFinished = !isProfileMissing && !showsBalance;
+  const invitePath = useInviteReturnPath();
+
+  const leaveScreen = useCallback(() => {
+    router.dismissTo('/');
+    if (invitePath) router.navigate(invitePath);
+  }, [invitePath]);
 
   useFocusEffect(
     useCallback(() => {
-      if (isFinished) router.dismissTo('/');
-    }, [isFinished]),
+      if (isFinished) leaveScreen();
+    }, [isFinished, leaveScreen]),
   );
 
   if (showsBalance && profile) {
@@ -34,7 +41,7 @@ export default function CompleteProfileScreen() {
       // The key discards the form's scroll offset.
       <Screen key="balance" header={<Column height={16} />}>
         <FormBody>
-          <CarriedOverBalance profile={profile} onDone={() => router.dismissTo('/')} />
+          <CarriedOverBalance profile={profile} onDone={leaveScreen} />
         </FormBody>
       </Screen>
     );

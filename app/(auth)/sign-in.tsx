@@ -1,6 +1,7 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { AuthIntro } from '@/components/auth/AuthIntro';
 import { SignInForm } from '@/components/auth/SignInForm';
@@ -10,11 +11,15 @@ import { useUid } from '@/hooks/auth/useSession';
 import { useInviteReturnPath } from '@/hooks/caregivers/useInviteReturnPath';
 
 /** A deep link can set `returnTo`, so only a path inside the app is followed. */
-const APP_PATH_PATTERN = /^\/[a-z]/;
+const returnToSchema = z
+  .string()
+  .regex(/^\/[a-z]/)
+  .nullable()
+  .catch(null);
 
 export default function SignInScreen() {
   const { t } = useTranslation();
-  const { returnTo = '' } = useLocalSearchParams<{ returnTo?: string }>();
+  const returnTo = returnToSchema.parse(useLocalSearchParams().returnTo);
   const uid = useUid();
   const invitePath = useInviteReturnPath();
   const message = t(returnTo === '/scan' ? 'auth.signInToScan' : 'auth.signInMessage');
@@ -22,7 +27,7 @@ export default function SignInScreen() {
   useFocusEffect(
     useCallback(() => {
       if (uid === null) return;
-      if (APP_PATH_PATTERN.test(returnTo)) router.dismissTo(returnTo);
+      if (returnTo) router.dismissTo(returnTo);
       else goBack();
     }, [uid, returnTo]),
   );

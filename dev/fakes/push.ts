@@ -45,6 +45,7 @@ export function createFakePushService(): PushService {
       return 'granted';
     },
     getToken: async () => ((await getPermission()) === 'granted' ? FAKE_TOKEN : null),
+    revokeToken: () => Promise.resolve(),
     onMessage(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

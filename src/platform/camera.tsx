@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Camera, CameraViewProps } from '@/services/types';
 
+import { createPermission } from './permissions';
+
 function PhoneCameraView({ ref, isTorchOn, onQrCode, onError }: CameraViewProps) {
   const cameraRef = useRef<CameraView>(null);
 
@@ -32,7 +34,9 @@ function PhoneCameraView({ ref, isTorchOn, onQrCode, onError }: CameraViewProps)
 }
 
 export const phoneCamera: Camera = {
-  getPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
-  requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
+  ...createPermission(
+    ExpoCamera.getCameraPermissionsAsync,
+    ExpoCamera.requestCameraPermissionsAsync,
+  ),
   View: PhoneCameraView,
 };

@@ -9,9 +9,10 @@ import {
 import { MINUTE_MS } from '@/domain/time/durations';
 import type { CoarseLocation } from '@/services/types';
 
+import { createPermission } from './permissions';
+
 export const phoneLocation: CoarseLocation = {
-  getPermission: async () => (await getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await requestForegroundPermissionsAsync()).status,
+  ...createPermission(getForegroundPermissionsAsync, requestForegroundPermissionsAsync),
   async getPosition() {
     const { coords } =
       (await getLastKnownPositionAsync({ maxAge: 15 * MINUTE_MS })) ??

@@ -3,13 +3,9 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import { MESSAGE_CATEGORIES } from '@/domain/notifications/delivery';
-import type {
-  PermissionState,
-  PushMessage,
-  PushService,
-  Reminder,
-  ReminderScheduler,
-} from '@/services/types';
+import type { PushMessage, PushService, Reminder, ReminderScheduler } from '@/services/types';
+
+import { createPermission } from './permissions';
 
 /** Also the `defaultChannel` in app.config.ts. */
 const CHANNEL_ID = 'default';
@@ -28,22 +24,14 @@ async function createAndroidChannel(): Promise<void> {
   });
 }
 
-/** Android 13 reports the status `denied` before the first prompt, so `canAskAgain` decides. */
-async function getPermission(): Promise<PermissionState> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
-}
-
-async function requestPermission(): Promise<PermissionState> {
+async function showPermissionPrompt() {
   // Android shows its prompt only for an app that has a channel.
   await createAndroidChannel();
-  const { granted } = await Notifications.requestPermissionsAsync();
-  return granted ? 'granted' : 'denied';
+  return Notifications.requestPermissionsAsync();
 }
 
 async function getToken(): Promise<string | null> {
-  if ((await getPermission()) !== 'granted') return null;
+  if (!(await Notifications.getPermissionsAsync()).granted) return null;
   try {
     return z.string().parse((await Notifications.getDevicePushTokenAsync()).data);
   } catch {
@@ -94,7 +82,12 @@ export function createPushService(): PushService {
       shouldSetBadge: false,
     }),
   });
-  return { getPermission, requestPermission, getToken, onMessage };
+  return {
+    ...createPermission(Notifications.getPermissionsAsync, showPermissionPrompt),
+    getToken,
+    revokeToken: Notifications.unregisterForNotificationsAsync,
+    onMessage,
+  };
 }
 
 async function replaceScheduledReminders(reminders: Reminder[]): Promise<void> {

@@ -12,6 +12,7 @@ import {
 } from 'firebase/firestore';
 
 import { type Content, type ContentKind, contentSchema } from '@/domain/content/schemas';
+import { idSchema } from '@/domain/ids';
 
 import { parseDocument } from './documents';
 import { fetchPage, type Page, PAGE_SIZE, type PageCursor } from './paging';
@@ -59,6 +60,7 @@ export async function fetchContent(
   firestore: Firestore,
   contentId: string,
 ): Promise<Content | null> {
+  if (!idSchema.safeParse(contentId).success) return null;
   try {
     const snapshot = await getDocFromServer(doc(firestore, 'content', contentId));
     return snapshot.exists() ? parseDocument(snapshot, contentSchema) : null;

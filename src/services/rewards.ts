@@ -10,6 +10,7 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { idSchema } from '@/domain/ids';
 import {
   cancelOrderResponseSchema,
   type Order,
@@ -56,6 +57,7 @@ export function fetchOrderPage(
 }
 
 export async function fetchOrder(firestore: Firestore, orderId: string): Promise<Order | null> {
+  if (!idSchema.safeParse(orderId).success) return null;
   const snapshot = await getDocFromServer(doc(firestore, 'orders', orderId));
   return snapshot.exists() ? parseDocument(snapshot, orderSchema) : null;
 }

@@ -87,6 +87,8 @@ export interface PushService {
   requestPermission(): Promise<PermissionState>;
   /** Null without permission, or in a build without push credentials. */
   getToken(): Promise<string | null>;
+  /** Stops delivery to the token until the next `getToken`. Android needs the network for it. */
+  revokeToken(): Promise<void>;
   /** Returns the unsubscribe function. */
   onMessage(listener: (message: PushMessage) => void): () => void;
 }

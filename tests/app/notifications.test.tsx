@@ -1,6 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { Switch } from 'react-native';
 
 import { addCalendarDays, getLocalDate } from '@/domain/time/calendar';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
@@ -25,6 +23,8 @@ import {
   updateDocument,
   writeDocument,
 } from '../support/backend';
+import { addCaregiver } from '../support/backendCaregivers';
+import { callFunction } from '../support/backendCallables';
 import { createContent } from '../support/backendContent';
 import { createChild, createEntries } from '../support/backendLog';
 
@@ -67,12 +67,9 @@ function openApp(member, path, pushPermission = 'granted') {
 }
 
 async function setToggle(name, isOn) {
-  // The testing library does not recognize the role of Android's native switch.
-  const getSwitch = () =>
-    screen.UNSAFE_getAllByType(Switch).find(({ props }) => props['aria-label'] === name);
-  await screen.findByLabelText(name);
-  fireEvent(getSwitch(), 'valueChange', isOn);
-  await waitFor(() => expect(getSwitch().props.value).toBe(isOn));
+  const namePattern = new RegExp(`^${name}`);
+  await press(namePattern, 'switch');
+  await screen.findByRole('switch', { name: namePattern, checked: isOn });
 }
 
 /**
@@ -252,6 +249,18 @@ describe('reminders', () => {
 
     await waitForReminderPaths(device, ['/points']);
   });
+
+  it('cancels the reminders of a child whose share is revoked', async () => {
+    const [owner, caregiver] = await Promise.all([createMember(), createSubscriber()]);
+    const child = await createLoggedChild(owner.uid);
+    await addCaregiver(child.id, caregiver.uid);
+    const device = await openApp(caregiver, '/settings');
+    await waitForReminderPaths(device, ['/points', '/sleep']);
+
+    await callFunction(owner, 'removeCaregiver', { childId: child.id, caregiverId: caregiver.uid });
+
+    await waitForReminderPaths(device, ['/points']);
+  });
 });
 
 describe('sign-out', () => {
@@ -276,5 +285,18 @@ describe('sign-out', () => {
     await signOut();
 
     expect(screen).toHavePathname('/');
+  });
+
+  it('revokes the token on the first connection after an offline sign-out', async () => {
+    const member = await createMember();
+    const { connectivity, push } = await openApp(member, '/settings');
+    await waitForStoredToken(member.uid, TEST_PUSH_TOKEN);
+    connectivity.setOnline(false);
+    await signOut();
+    expect(push.revokeToken).not.toHaveBeenCalled();
+
+    connectivity.setOnline(true);
+
+    await waitFor(() => expect(push.revokeToken).toHaveBeenCalledTimes(1));
   });
 });

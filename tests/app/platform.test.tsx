@@ -1,19 +1,32 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, render } from '@testing-library/react-native';
-import { requireOptionalNativeModule } from 'expo';
+import { reloadAppAsync, requireOptionalNativeModule } from 'expo';
 import { CameraView } from 'expo-camera';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { getCalendars } from 'expo-localization';
+import { AppState, Platform } from 'react-native';
 
 import { phoneCamera } from '@/platform/camera';
 import { readFirebaseOptions } from '@/platform/configuration';
+import { createConnectivity } from '@/platform/connectivity';
 import { DatePicker } from '@/platform/DatePicker';
+import { createPermission } from '@/platform/permissions';
 import { createTextRecognizer } from '@/platform/textRecognizer';
+import { reloadOnTimeZoneChange } from '@/platform/timeZone';
 
 import { createDevice, findControl, press, renderApp, screen } from '../support/app';
 
 // These packages are the native side of the adapters under test.
 jest.mock('@react-native-community/datetimepicker', () => () => null);
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getCalendars: jest.fn(),
+}));
 jest.mock('expo-camera', () => ({
   CameraView: () => null,
   Camera: { requestCameraPermissionsAsync: async () => ({ status: 'denied' }) },
@@ -28,6 +41,7 @@ jest.mock('expo-text-extractor', () => ({
 }));
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
+  reloadAppAsync: jest.fn(),
   requireOptionalNativeModule: jest.fn(jest.requireActual('expo').requireOptionalNativeModule),
 }));
 
@@ -51,6 +65,71 @@ describe('camera', () => {
   it('returns the answer to a permission request', async () => {
     expect(await phoneCamera.requestPermission()).toBe('denied');
   });
+});
+
+describe('permission', () => {
+  const PROMPTABLE_DENIAL = { granted: false, canAskAgain: true, status: 'denied' };
+
+  function createFixedPermission(response) {
+    const fetchResponse = async () => response;
+    return createPermission(fetchResponse, fetchResponse);
+  }
+
+  it('can be requested again after a one-time grant has expired', async () => {
+    expect(await createFixedPermission(PROMPTABLE_DENIAL).getPermission()).toBe('undetermined');
+  });
+
+  it('is not requested twice in one launch', async () => {
+    const permission = createFixedPermission(PROMPTABLE_DENIAL);
+
+    void permission.requestPermission();
+
+    expect(await permission.getPermission()).toBe('denied');
+  });
+
+  it('is denied when the system no longer prompts', async () => {
+    const permission = createFixedPermission({ ...PROMPTABLE_DENIAL, canAskAgain: false });
+
+    expect(await permission.getPermission()).toBe('denied');
+  });
+});
+
+describe('connectivity', () => {
+  it.each([
+    [true, true],
+    [false, false],
+    [null, true],
+  ])('reads isConnected=%s as isOnline=%s', (isConnected, expected) => {
+    const listener = jest.fn();
+    createConnectivity().subscribe(listener);
+
+    jest.mocked(NetInfo.addEventListener).mock.lastCall[0]({ isConnected });
+
+    expect(listener.mock.calls).toEqual([[expected]]);
+  });
+});
+
+describe('time zone', () => {
+  it.each([
+    ['Pacific/Honolulu', ['inactive', 'background', 'active'], 1],
+    ['Pacific/Honolulu', ['inactive', 'active'], 0],
+    ['Asia/Tokyo', ['background', 'active'], 0],
+  ])(
+    'from Asia/Tokyo to %s over the states %j reloads %i times',
+    (timeZone, states, expectedCount) => {
+      jest.mocked(reloadAppAsync).mockClear();
+      jest
+        .mocked(getCalendars)
+        .mockReturnValueOnce([{ timeZone: 'Asia/Tokyo' }])
+        .mockReturnValue([{ timeZone }]);
+      reloadOnTimeZoneChange();
+      const [, emitState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+
+      states.forEach((state) => emitState(state));
+
+      expect(reloadAppAsync).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 });
 
 describe('text recognizer', () => {
@@ -94,6 +173,14 @@ describe('date picker', () => {
 
     expect(screen.UNSAFE_queryByType(DateTimePicker)).toBeNull();
     expect(await findControl('Birth date: Choose a date')).toBeVisible();
+  });
+});
+
+describe('text', () => {
+  it('resolves the line height ratio to points', async () => {
+    await renderApp({ path: '/legal/terms' });
+
+    expect(screen.getAllByRole('heading')[0]).toHaveStyle({ fontSize: 20, lineHeight: 26 });
   });
 });
 

@@ -64,6 +64,15 @@ describe('import', () => {
     expect(await countLiveEntries(child.id)).toBe(0);
   });
 
+  it('goes back from the preview to the paste step', async () => {
+    await openPreview();
+    await findControl('Import 10 entries');
+
+    await press('Back');
+
+    expect(await findControl('Paste')).toBeVisible();
+  });
+
   it('names the cause for other text', async () => {
     await openPreview('Buy milk');
 

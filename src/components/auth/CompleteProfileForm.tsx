@@ -9,6 +9,7 @@ import {
   type ProfileFormValues,
 } from '@/hooks/auth/signUpForm';
 import { useCompleteProfile, useSignOut } from '@/hooks/auth/useAccountActions';
+import { useInviteReturnPath } from '@/hooks/caregivers/useInviteReturnPath';
 
 import { ProfileFields } from './ProfileFields';
 
@@ -16,6 +17,7 @@ export function CompleteProfileForm({ uid }: { uid: string }) {
   const { t } = useTranslation();
   const completeProfile = useCompleteProfile();
   const signOut = useSignOut();
+  const invitePath = useInviteReturnPath();
   const form = useForm<ProfileFormValues>({
     resolver: zodResolver(profileFormSchema),
     defaultValues: EMPTY_PROFILE_FORM,
@@ -23,7 +25,7 @@ export function CompleteProfileForm({ uid }: { uid: string }) {
 
   return (
     <FormProvider {...form}>
-      <ProfileFields />
+      <ProfileFields asksForChild={!invitePath} />
       <ErrorText message={completeProfile.failureText ?? signOut.failureText} />
       <Button
         label={t('auth.completeSubmit')}

@@ -13,6 +13,8 @@ export function PasswordField(props: Omit<FormTextFieldProps<PasswordValues>, 'n
       name="password"
       label={t('auth.password')}
       secureTextEntry={!isVisible}
+      // A visible password would otherwise get the Japanese keyboard on iOS.
+      keyboardType="ascii-capable"
       autoCapitalize="none"
       autoCorrect={false}
       trailing={

@@ -14,7 +14,9 @@ export function MemberGate({ children }: { children(uid: string): ReactNode }) {
   const [returnTo] = useState(useUnstableGlobalHref());
 
   if (uid === null) return <Redirect href={getSignInHref(returnTo)} />;
-  if (isProfileMissing) return <Redirect href="/complete-profile" />;
+  if (isProfileMissing) {
+    return <Redirect href={{ pathname: '/complete-profile', params: { returnTo } }} />;
+  }
   return children(uid);
 }
 

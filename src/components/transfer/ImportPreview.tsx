@@ -1,7 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorText, Notice, Screen, StackHeader, Text } from '@/components/ui';
+import {
+  Button,
+  ErrorText,
+  Notice,
+  Screen,
+  StackHeader,
+  Text,
+  useBackOverride,
+} from '@/components/ui';
 import type { Child } from '@/domain/children/schemas';
 import { areNamesDifferent, type PastedExport } from '@/domain/transfer/pastedText';
 import { useIsOnline } from '@/hooks/common/useNetwork';
@@ -97,6 +105,7 @@ function PreviewActions({
 /** What an import would do. Nothing has been saved yet. */
 export function ImportPreview(props: ImportPreviewProps) {
   const { t } = useTranslation();
+  useBackOverride(true, props.onClose);
   return (
     <Screen
       header={<StackHeader title={t('transfer.preview.title')} />}

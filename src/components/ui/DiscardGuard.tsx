@@ -8,18 +8,26 @@ import { ConfirmSheet } from './Sheet';
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /**
- * Asks before going back from a form with unsaved input. Other navigation, such as the `replace`
- * or `dismissTo` that follows a successful submit, passes without a question.
+ * Calls `onBack` instead of leaving the route by the header's button, Android's back button or the
+ * iOS swipe. Other navigation, such as the `replace` or `dismissTo` after a submit, passes.
  */
+export function useBackOverride(
+  isActive: boolean,
+  onBack: (action: NavigationAction) => void,
+): void {
+  const navigation = useNavigation();
+  usePreventRemove(isActive, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) onBack(action);
+    else navigation.dispatch(action);
+  });
+}
+
+/** Asks before going back from a form with unsaved input. */
 export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) setBlockedAction(action);
-    else navigation.dispatch(action);
-  });
+  useBackOverride(hasUnsavedInput, setBlockedAction);
 
   if (!blockedAction) return null;
   return (

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
 
@@ -8,6 +9,11 @@ import { Text } from './Text';
 
 /** An error beside the field or action that it concerns. Renders nothing without `message`. */
 export function ErrorText({ message }: { message?: string | null }) {
+  useEffect(() => {
+    // iOS ignores `aria-live`.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <Row role="alert" aria-live="polite" gap="1.5" alignItems="flex-start">

@@ -68,7 +68,13 @@ export function usePagePadding() {
 export function ScrollBody({ children }: { children: ReactNode }) {
   const padding = usePagePadding();
   return (
-    <ScrollView contentContainerStyle={{ ...padding, flexGrow: 1, gap: 12 }}>{children}</ScrollView>
+    <ScrollView
+      // Otherwise this view takes the first tap in a child `Sheet` to dismiss the keyboard.
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ ...padding, flexGrow: 1, gap: 12 }}
+    >
+      {children}
+    </ScrollView>
   );
 }
 
@@ -78,6 +84,7 @@ export function FormBody({ children }: { children: ReactNode }) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={120}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ ...padding, flexGrow: 1, gap: 16 }}
     >

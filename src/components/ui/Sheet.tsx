@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SchemeOverride, useScheme } from '@/context/ThemeProvider';
@@ -10,6 +11,9 @@ import { Button, IconButton } from './Button';
 import { Column, Row } from './layout';
 import { ErrorText } from './Notice';
 import { Text } from './Text';
+
+/** iOS presents nothing while a modal fades out, so a sheet that replaces another would not open. */
+const HAS_NATIVE_ANIMATION = Platform.OS !== 'ios';
 
 interface SheetProps {
   title: string;
@@ -27,48 +31,58 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={HAS_NATIVE_ANIMATION ? 'fade' : 'none'}
       onRequestClose={onClose}
     >
       <SchemeOverride scheme={useScheme()}>
-        <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-          <Column
-            flex={1}
-            justifyContent="flex-end"
-            paddingTop={insets.top + 48}
-            backgroundColor="scrim"
-          >
-            <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Animated.View
+          entering={HAS_NATIVE_ANIMATION ? undefined : FadeIn.duration(160)}
+          style={StyleSheet.absoluteFill}
+        >
+          <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
             <Column
-              flexShrink={1}
-              borderTopLeftRadius="sheet"
-              borderTopRightRadius="sheet"
-              backgroundColor="surface"
+              flex={1}
+              justifyContent="flex-end"
+              paddingTop={insets.top + 48}
+              backgroundColor="scrim"
             >
-              <Row gap="2" paddingLeft="4" paddingRight="2" paddingTop="3" paddingBottom="1">
-                <Text variant="subtitle" role="heading" flex={1}>
-                  {title}
-                </Text>
-                <IconButton
-                  variant="plain"
-                  icon="close"
-                  label={t('common.close')}
-                  onPress={onClose}
-                />
-              </Row>
-              <ScrollView keyboardShouldPersistTaps="handled">
-                <Column
-                  gap="3"
-                  paddingHorizontal="4"
-                  paddingTop="1"
-                  paddingBottom={insets.bottom + 16}
-                >
-                  {children}
-                </Column>
-              </ScrollView>
+              <Pressable
+                accessible={false}
+                aria-hidden
+                onPress={onClose}
+                style={StyleSheet.absoluteFill}
+              />
+              <Column
+                flexShrink={1}
+                borderTopLeftRadius="sheet"
+                borderTopRightRadius="sheet"
+                backgroundColor="surface"
+              >
+                <Row gap="2" paddingLeft="4" paddingRight="2" paddingTop="3" paddingBottom="1">
+                  <Text variant="subtitle" role="heading" flex={1}>
+                    {title}
+                  </Text>
+                  <IconButton
+                    variant="plain"
+                    icon="close"
+                    label={t('common.close')}
+                    onPress={onClose}
+                  />
+                </Row>
+                <ScrollView keyboardShouldPersistTaps="handled">
+                  <Column
+                    gap="3"
+                    paddingHorizontal="4"
+                    paddingTop="1"
+                    paddingBottom={insets.bottom + 16}
+                  >
+                    {children}
+                  </Column>
+                </ScrollView>
+              </Column>
             </Column>
-          </Column>
-        </KeyboardAvoidingView>
+          </KeyboardAvoidingView>
+        </Animated.View>
       </SchemeOverride>
     </Modal>
   );

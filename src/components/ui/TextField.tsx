@@ -1,5 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { type FieldPath, type FieldValues, useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useLanguage } from '@/context/LanguageProvider';
@@ -69,6 +70,7 @@ export function FormTextField<Values extends FieldValues>({
   nextName,
   ...props
 }: FormTextFieldProps<Values>) {
+  const { t } = useTranslation();
   const { setFocus } = useFormContext<Values>();
   const {
     field: { ref, value, onChange },
@@ -76,7 +78,13 @@ export function FormTextField<Values extends FieldValues>({
   } = useController<Values>({ name });
   const validationText = useValidationText(fieldState.error);
   const nextFieldProps: TextInputProps = nextName
-    ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(nextName) }
+    ? {
+        enterKeyHint: 'next',
+        // iOS adds this button to a number pad, in English by default.
+        inputAccessoryViewButtonLabel: t('common.next'),
+        submitBehavior: 'submit',
+        onSubmitEditing: () => setFocus(nextName),
+      }
     : {};
 
   return (

@@ -19,13 +19,28 @@ export function createPushToken(
   /** One save for each sign-in and launch, or two phones would overwrite each other forever. */
   let savedUid: string | null = null;
 
-  async function saveToken(): Promise<void> {
+  /** Null until the device has been online without a member since the last save. */
+  let revocation: Promise<void> | null = null;
+
+  /** A session that ended offline, or by a revoked login, has left the token in its profile. */
+  function revokeToken(): void {
+    revocation ??= services.push.revokeToken().catch(() => {
+      // The next change of the network state tries again.
+      revocation = null;
+    });
+  }
+
+  async function syncToken(): Promise<void> {
     const { uid, profile } = session.store.getState();
     if (uid !== savedUid) savedUid = null;
     const isGranted = pushPermission.store.getState().permission === 'granted';
-    if (!profile || savedUid || !isGranted || !network.store.getState().isOnline) return;
+    if (!isGranted || !network.store.getState().isOnline) return;
+    if (uid === null) return revokeToken();
+    if (!profile || savedUid) return;
 
     savedUid = profile.id;
+    await revocation;
+    revocation = null;
     deviceToken = await services.push.getToken();
     if (deviceToken === null || deviceToken === profile.pushToken) return;
     await updateProfile(services, profile.id, { pushToken: deviceToken });
@@ -33,7 +48,7 @@ export function createPushToken(
 
   function start(): () => void {
     // Firestore retries a write that timed out, and the next launch repeats one that was refused.
-    const handleChange = () => void saveToken().catch(() => undefined);
+    const handleChange = () => void syncToken().catch(() => undefined);
     const unsubscribeFunctions = [
       session.store.subscribe(handleChange),
       network.store.subscribe(handleChange),

@@ -15,6 +15,7 @@ export function createTestPush(initialPermission: PermissionState) {
       return permission;
     }),
     getToken: async () => (permission === 'granted' ? TEST_PUSH_TOKEN : null),
+    revokeToken: jest.fn(() => Promise.resolve()),
     onMessage(listener: (message: PushMessage) => void) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
