@@ -62,5 +62,5 @@ export function useInbox(uid: string) {
       return Promise.all(sourceQueries.map(({ refetch }) => refetch()));
     },
   };
-  return { items, unreadItems, markRead, query, ordersQuery };
+  return { items, unreadItems, markRead, query };
 }
