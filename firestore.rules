@@ -1,8 +1,7 @@
 rules_version = '2';
 
-// Whatever is not allowed here is denied. In particular, no client can read or write serials,
-// registrationCounters, accountDeletions, chatReviews, mapPresence, mapTallies, legacyMembers,
-// legacyAttempts, caregiverInvites or inviteAttempts. Cloud Functions bypass these rules.
+// Whatever is not allowed here is denied, so a collection without a match is server-only (see
+// docs/backend.md). Cloud Functions bypass these rules.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isUser(uid) {
@@ -195,8 +194,10 @@ service cloud.firestore {
           && firstVersion.get('supersedesEntryId', null) == null;
       }
 
+      // The server derives an imported entry's ID, and skips the entry if that ID is taken.
       function isValidCreation(entry) {
-        return entry.isAuthorRemoved == false
+        return !entryId.matches('import-.*')
+          && entry.isAuthorRemoved == false
           && (entry.supersedesEntryId == null
             || isFirstVersionOfChild(entry.supersedesEntryId, entry.childId));
       }

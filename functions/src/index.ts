@@ -27,6 +27,12 @@ import {
   placeOrderRequestSchema,
 } from '../../src/domain/rewards/schemas';
 import { SECOND_MS } from '../../src/domain/time/durations';
+import {
+  importEntriesRequestSchema,
+  listImportsRequestSchema,
+  previewImportRequestSchema,
+  undoImportRequestSchema,
+} from '../../src/domain/transfer/schemas';
 import { handleCompleteSignUp } from './accounts/completeSignUp';
 import { handleDeleteAccount, handleResumeDeletions } from './accounts/deleteAccount';
 import { handleAcceptCaregiverInvite } from './caregivers/acceptInvite';
@@ -38,6 +44,10 @@ import { handleReportCreated, reportSchema } from './chat/reports';
 import { getCaregiverIds } from './children/childStore';
 import { handlePurgeChild } from './children/purgeChild';
 import { handleSyncPublication } from './content/syncPublication';
+import { handleImportEntries } from './imports/importEntries';
+import { handleListImports } from './imports/listImports';
+import { handlePreviewImport } from './imports/previewImport';
+import { handleUndoImport } from './imports/undoImport';
 import { handleSignInLegacyMember } from './legacy/signInLegacyMember';
 import { handleReconcilePresence, handleReviewPresence } from './map/reconcilePresence';
 import { handleUpdatePresence, updatePresenceRequestSchema } from './map/updatePresence';
@@ -47,8 +57,6 @@ import { handleCancelOrder } from './rewards/cancelOrder';
 import { handlePlaceOrder } from './rewards/placeOrder';
 import { createGuestCallable, createMemberCallable } from './shared/callable';
 import { parseDocument } from './shared/documents';
-
-export * from './imports';
 
 initializeApp();
 setGlobalOptions({ region: FUNCTIONS_REGION });
@@ -97,6 +105,16 @@ export const removeCaregiver = createMemberCallable(
   removeCaregiverRequestSchema,
   handleRemoveCaregiver,
 );
+export const previewImport = createMemberCallable(
+  previewImportRequestSchema,
+  (firestore, _now, uid, request) => handlePreviewImport(firestore, uid, request),
+);
+export const importEntries = createMemberCallable(importEntriesRequestSchema, handleImportEntries);
+export const listImports = createMemberCallable(
+  listImportsRequestSchema,
+  (firestore, _now, uid, request) => handleListImports(firestore, uid, request),
+);
+export const undoImport = createMemberCallable(undoImportRequestSchema, handleUndoImport);
 export const getServerTime = createMemberCallable(z.object({}), async (_firestore, now) => ({
   now,
 }));

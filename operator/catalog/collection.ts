@@ -2,7 +2,7 @@ import type { Command } from 'commander';
 import type { DocumentData, DocumentSnapshot } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
-import { parseDocument, readPages } from '../../functions/src/shared/documents';
+import { parseDocument, readDocuments } from '../../functions/src/shared/documents';
 import type { Cell } from '../../src/domain/transfer/csv';
 import { type OperatorContext, OperatorError } from '../context';
 import { addImportOptions, parseArgument, writeInBatches } from '../tables/importCommand';
@@ -111,12 +111,10 @@ export async function printItems<Item>(
 ): Promise<void> {
   const firstPageQuery = context.getFirestore().collection(name).limit(PAGE_SIZE);
   context.print(formatRow(['id', 'status', ...Object.keys(columns)]));
-  for await (const page of readPages(firstPageQuery, PAGE_SIZE, (query) => query.get())) {
-    for (const snapshot of page) {
-      const item = parseDocument(schema, snapshot);
-      const status = isWithdrawn(snapshot) ? 'withdrawn' : getStatus(item);
-      const cells = Object.values(columns).map((getCell) => getCell(item));
-      context.print(formatRow([snapshot.id, status, ...cells]));
-    }
+  for await (const snapshot of readDocuments(firstPageQuery, PAGE_SIZE)) {
+    const item = parseDocument(schema, snapshot);
+    const status = isWithdrawn(snapshot) ? 'withdrawn' : getStatus(item);
+    const cells = Object.values(columns).map((getCell) => getCell(item));
+    context.print(formatRow([snapshot.id, status, ...cells]));
   }
 }

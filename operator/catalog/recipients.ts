@@ -14,7 +14,7 @@ const recipientSchema = profileSchema.pick({ id: true, pushToken: true, notifica
 
 async function fetchChildren(firstPageQuery: Query): Promise<Child[]> {
   const children: Child[] = [];
-  for await (const page of readPages(firstPageQuery, CHILD_PAGE_SIZE, (query) => query.get())) {
+  for await (const page of readPages(firstPageQuery, CHILD_PAGE_SIZE)) {
     children.push(...page.map((snapshot) => parseDocument(childSchema, snapshot)));
   }
   return children.filter(({ deleted }) => !deleted);
@@ -22,11 +22,15 @@ async function fetchChildren(firstPageQuery: Query): Promise<Child[]> {
 
 /** The children that the members own or are caregivers of. */
 async function fetchMemberChildren(firestore: Firestore, uids: string[]): Promise<Child[]> {
-  const children = firestore.collection('children');
   const results = await Promise.all([
-    fetchChildren(children.where('userId', 'in', uids).limit(CHILD_PAGE_SIZE)),
     fetchChildren(
-      children.where('caregiverIds', 'array-contains-any', uids).limit(CHILD_PAGE_SIZE),
+      firestore.collection('children').where('userId', 'in', uids).limit(CHILD_PAGE_SIZE),
+    ),
+    fetchChildren(
+      firestore
+        .collection('children')
+        .where('caregiverIds', 'array-contains-any', uids)
+        .limit(CHILD_PAGE_SIZE),
     ),
   ]);
   return results.flat();
@@ -42,7 +46,7 @@ export async function* readRecipientTokens(firestore: Firestore, campaign: Conte
     .limit(MEMBER_PAGE_SIZE);
   let previousToken: string | null = null;
 
-  for await (const page of readPages(firstPageQuery, MEMBER_PAGE_SIZE, (query) => query.get())) {
+  for await (const page of readPages(firstPageQuery, MEMBER_PAGE_SIZE)) {
     const members = page
       .map((snapshot) => parseDocument(recipientSchema, snapshot))
       .filter(({ notifications }) => notifications.campaigns);

@@ -10,9 +10,8 @@ async function verifyLedger(context: OperatorContext): Promise<void> {
   const firstPageQuery = firestore.collection('users').limit(MEMBER_PAGE_SIZE);
   let memberCount = 0;
   let mismatchCount = 0;
-  const pages = readPages(firstPageQuery.select(), MEMBER_PAGE_SIZE, (query) => query.get());
+  const pages = readPages(firstPageQuery.select(), MEMBER_PAGE_SIZE);
   for await (const page of pages) {
-    if (page.length === 0) break;
     const uids = page.map(({ id }) => id);
     const mismatches = await findMismatches(firestore, uids);
     for (const { uid, description } of mismatches) context.print(formatRow([uid, description]));

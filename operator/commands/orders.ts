@@ -40,7 +40,7 @@ async function readOrdersInState(context: OperatorContext, state: Order['state']
     .where('state', '==', state)
     .limit(PAGE_SIZE);
   const orders: Order[] = [];
-  for await (const page of readPages(firstPageQuery, PAGE_SIZE, (query) => query.get())) {
+  for await (const page of readPages(firstPageQuery, PAGE_SIZE)) {
     orders.push(...page.map((snapshot) => parseDocument(orderSchema, snapshot)));
     context.reportProgress('Read', orders.length);
   }

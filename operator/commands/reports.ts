@@ -23,7 +23,7 @@ const REVIEW_STATES = ['pending', 'restored', 'upheld'] as const;
 const COLUMNS = ['reviewId', 'hiddenOn', 'uid', 'nickname', 'reasons', 'text'];
 
 /** `chatReviews/{roomId}_{messageId}` */
-const reviewSchema = z.object({
+export const reviewSchema = z.object({
   id: z.string(),
   roomId: ageBandSchema,
   messageId: z.string(),
@@ -44,8 +44,7 @@ async function listReviews(context: OperatorContext, stateText: string): Promise
     .where('state', '==', state)
     .limit(REVIEW_PAGE_SIZE);
   context.print(formatRow(COLUMNS));
-  for await (const page of readPages(firstPageQuery, REVIEW_PAGE_SIZE, (query) => query.get())) {
-    if (page.length === 0) return;
+  for await (const page of readPages(firstPageQuery, REVIEW_PAGE_SIZE)) {
     const reviews = page.map((snapshot) => parseDocument(reviewSchema, snapshot));
     const messages = await firestore.getAll(
       ...reviews.map((review) => firestore.doc(getMessagePath(review))),

@@ -1,7 +1,7 @@
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { readPages } from '../../functions/src/shared/documents';
+import { readDocuments } from '../../functions/src/shared/documents';
 import { pointLotSchema, pointTxnSchema } from '../../src/domain/points/schemas';
 
 /** The most values that an `in` filter takes. */
@@ -30,15 +30,12 @@ async function sumPoints(
 ) {
   const sumsByUid = new Map<string, number>();
   const mismatches: Mismatch[] = [];
-  const pages = readPages(firstPageQuery, LEDGER_PAGE_SIZE, (query) => transaction.get(query));
-  for await (const page of pages) {
-    for (const snapshot of page) {
-      const uid = z.string().parse(snapshot.get('userId'));
-      const { data: points = 0, error } = pointsSchema.safeParse(snapshot.data());
-      sumsByUid.set(uid, (sumsByUid.get(uid) ?? 0) + points);
-      for (const { path, message } of error?.issues ?? []) {
-        mismatches.push({ uid, description: `${snapshot.ref.path} ${path.join('.')}: ${message}` });
-      }
+  for await (const snapshot of readDocuments(firstPageQuery, LEDGER_PAGE_SIZE, transaction)) {
+    const uid = z.string().parse(snapshot.get('userId'));
+    const { data: points = 0, error } = pointsSchema.safeParse(snapshot.data());
+    sumsByUid.set(uid, (sumsByUid.get(uid) ?? 0) + points);
+    for (const { path, message } of error?.issues ?? []) {
+      mismatches.push({ uid, description: `${snapshot.ref.path} ${path.join('.')}: ${message}` });
     }
   }
   return { sumsByUid, mismatches };

@@ -1,4 +1,4 @@
-import type { DocumentData, DocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentData, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { parseOptionalDocument } from '../../functions/src/shared/documents';
@@ -18,6 +18,10 @@ export interface StateChange {
   skippedState?: string;
   /** Written together with the state. */
   fields: DocumentData;
+}
+
+function getRef(firestore: Firestore, { collectionName }: StateChange, id: string) {
+  return firestore.doc(`${collectionName}/${id}`);
 }
 
 function planChange(snapshots: DocumentSnapshot[], change: StateChange) {
@@ -43,12 +47,11 @@ function* splitIntoChunks(ids: string[]) {
 /** Resolves with the IDs that need the change. Rejects with every illegal transition. */
 async function validateChange(context: OperatorContext, ids: string[], change: StateChange) {
   const firestore = context.getFirestore();
-  const collection = firestore.collection(change.collectionName);
   const pendingIds: string[] = [];
   const errors: string[] = [];
   let checkedCount = 0;
   for (const chunk of splitIntoChunks(ids)) {
-    const snapshots = await firestore.getAll(...chunk.map((id) => collection.doc(id)));
+    const snapshots = await firestore.getAll(...chunk.map((id) => getRef(firestore, change, id)));
     const plan = planChange(snapshots, change);
     pendingIds.push(...plan.pendingIds);
     errors.push(...plan.errors);
@@ -62,18 +65,22 @@ async function validateChange(context: OperatorContext, ids: string[], change: S
 /** Checks each state again in a transaction, since a member can cancel or register at any time. */
 async function commitChange(context: OperatorContext, ids: string[], change: StateChange) {
   const firestore = context.getFirestore();
-  const collection = firestore.collection(change.collectionName);
   let changedCount = 0;
   for (const chunk of splitIntoChunks(ids)) {
     changedCount += await runTransaction(firestore, async (transaction) => {
-      const snapshots = await transaction.getAll(...chunk.map((id) => collection.doc(id)));
+      const snapshots = await transaction.getAll(
+        ...chunk.map((id) => getRef(firestore, change, id)),
+      );
       const { pendingIds, errors } = planChange(snapshots, change);
       if (errors.length > 0) {
         const summary = `Stopped at changedCount=${changedCount}, because these changed during the run:`;
         throw new OperatorError([summary, ...errors].join('\n  '));
       }
       for (const id of pendingIds) {
-        transaction.update(collection.doc(id), { ...change.fields, state: change.toState });
+        transaction.update(getRef(firestore, change, id), {
+          ...change.fields,
+          state: change.toState,
+        });
       }
       return pendingIds.length;
     });

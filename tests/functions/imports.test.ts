@@ -12,9 +12,11 @@ import { createAuthUser } from '../support/backend';
 import { callFunction } from '../support/backendCallables';
 import { connectHandlers, describeRefusal, NOW } from '../support/backendHandlers';
 
-const { firestore } = connectHandlers();
+const { firestore, createProfile } = connectHandlers();
 
 const [OWNER, PARTNER] = ['owner', 'partner'];
+
+beforeAll(() => Promise.all([OWNER, PARTNER, 'stranger'].map((uid) => createProfile({ uid }))));
 
 function parseDays(firstDate: string, dayCount: number): ImportedEntry[] {
   return parsePiyoLogExport(formatPiyoLogExport(createPiyoLogDays(firstDate, dayCount))).entries;
@@ -130,6 +132,14 @@ describe('importEntries', () => {
     const { importId } = await importEntries(ONE_DAY);
 
     expect(await importEntries(ONE_DAY, { importId })).toMatchObject({ addedCount: 10 });
+  });
+
+  it('refuses an owner whose account deletion has removed the profile', async () => {
+    const { importEntries } = await createSharedChild({ userId: 'deleted' });
+
+    await expect(importEntries(ONE_DAY, { uid: 'deleted' })).rejects.toMatchObject(
+      describeRefusal('profileMissing'),
+    );
   });
 
   it("refuses another member's import ID", async () => {

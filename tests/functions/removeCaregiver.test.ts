@@ -9,7 +9,8 @@ import { connectCaregivers } from '../support/backendInvites';
 
 const backend = connectHandlers();
 const { firestore, createProfile } = backend;
-const { createChild, readChild, joinChild, readEntries } = connectCaregivers(backend);
+const { createChild, readChild, createInvite, acceptInvite, joinChild, readEntries } =
+  connectCaregivers(backend);
 
 async function createFamily() {
   const ownerId = await createProfile({ nickname: 'Mama' });
@@ -44,6 +45,27 @@ describe('removeCaregiver', () => {
     await removeCaregiver(family[caller], family.childId, family.caregiverId);
 
     expect(await removeCaregiver(family[caller], family.childId, family.caregiverId)).toEqual({});
+  });
+
+  it('cancels the open invite, so that the caregiver cannot join again with it', async () => {
+    const { ownerId, caregiverId, childId } = await createFamily();
+    const { code } = await createInvite(ownerId, childId);
+
+    await removeCaregiver(ownerId, childId, caregiverId);
+
+    await expect(acceptInvite(caregiverId, code)).rejects.toMatchObject(
+      describeRefusal('inviteInvalid'),
+    );
+  });
+
+  it('keeps the open invite when a stranger asks to leave', async () => {
+    const { ownerId, childId } = await createFamily();
+    const strangerId = await createProfile();
+    const { code } = await createInvite(ownerId, childId);
+
+    await removeCaregiver(strangerId, childId, strangerId);
+
+    expect(await acceptInvite(await createProfile(), code)).toEqual({ childId });
   });
 
   it('refuses a caregiver who removes another', async () => {

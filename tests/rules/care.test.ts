@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { type DocumentData, setLogLevel } from 'firebase/firestore';
+import type { DocumentData } from 'firebase/firestore';
 
 import { CHILD_NAME_MAX_LENGTH } from '@/domain/children/schemas';
 import {
@@ -18,27 +17,22 @@ import {
 } from '@/domain/log/schemas';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 
-import { loadRules } from '../support/backendRules';
 import { createChild, createEntry, START_AT } from '../support/rulesDocuments';
-import { expectAllowed, expectDenied } from '../support/rulesProject';
+import { connectRules, expectAllowed, expectDenied } from '../support/rulesProject';
 
+/** A role's name is its uid. */
 type Role = 'owner' | 'otherMember' | 'userWithoutProfile' | 'guest';
 
 const MAX_SIDE_SEC = MAX_ENTRY_DURATION_MS / SECOND_MS;
 
 const getFutureDate = (minuteCount: number) => new Date(Date.now() + minuteCount * MINUTE_MS);
 
-let environment: RulesTestEnvironment;
-let clients: Record<Role, ReturnType<typeof connectClient>>;
-
-function connectClient(uid: string | null) {
-  return (
-    uid ? environment.authenticatedContext(uid) : environment.unauthenticatedContext()
-  ).firestore();
-}
+const { connectAs, writeAsServer } = connectRules();
 
 const write = (role: Role, path: string, fields: DocumentData) =>
-  clients[role].doc(path).set(fields);
+  connectAs(role === 'guest' ? null : role)
+    .doc(path)
+    .set(fields);
 
 /** Resolves with the path of a document that the owner has written. */
 async function createDocument(collectionName: string, fields: DocumentData): Promise<string> {
@@ -48,15 +42,6 @@ async function createDocument(collectionName: string, fields: DocumentData): Pro
 }
 
 beforeAll(async () => {
-  // The SDK logs a warning for each denied write.
-  setLogLevel('error');
-  environment = await loadRules(`demo-rules-${randomUUID().slice(0, 8)}`);
-  clients = {
-    owner: connectClient('owner'),
-    otherMember: connectClient('otherMember'),
-    userWithoutProfile: connectClient('userWithoutProfile'),
-    guest: connectClient(null),
-  };
   const documents = {
     'users/owner': {},
     'users/otherMember': {},
@@ -66,15 +51,8 @@ beforeAll(async () => {
     'children/otherChild': createChild({ userId: 'otherMember' }),
     'children/orphanedChild': createChild({ userId: 'userWithoutProfile' }),
   };
-  await environment.withSecurityRulesDisabled(async (context) => {
-    const firestore = context.firestore();
-    await Promise.all(
-      Object.entries(documents).map(([path, data]) => firestore.doc(path).set(data)),
-    );
-  });
+  await Promise.all(Object.entries(documents).map(([path, fields]) => writeAsServer(path, fields)));
 });
-
-afterAll(() => environment.cleanup());
 
 describe.each([
   ['children', createChild],
@@ -88,10 +66,10 @@ describe.each([
   });
 
   it('lets a member read a missing document', () =>
-    expectAllowed(clients.owner.doc(`${name}/missing`).get()));
+    expectAllowed(connectAs('owner').doc(`${name}/missing`).get()));
 
   it('denies a guest a missing document', () =>
-    expectDenied(clients.guest.doc(`${name}/missing`).get()));
+    expectDenied(connectAs(null).doc(`${name}/missing`).get()));
 
   it.each(['otherMember', 'guest'] as const)("denies %s a create in the owner's name", (role) =>
     expectDenied(write(role, `${name}/${randomUUID()}`, createFields())),
@@ -105,6 +83,11 @@ describe.each([
   it('denies another member taking a document over', async () => {
     const path = await createDocument(name, createFields());
     await expectDenied(write('otherMember', path, createFields({ userId: 'otherMember' })));
+  });
+
+  it('denies a missing field', () => {
+    const { deleted: _deleted, ...fields } = createFields();
+    return expectDenied(createDocument(name, fields));
   });
 
   it('denies a decreasing updatedAt', async () => {
@@ -133,6 +116,7 @@ describe('a child', () => {
 
   it.each([
     { name: 'a'.repeat(CHILD_NAME_MAX_LENGTH + 1) },
+    { name: [] },
     { birthDate: null },
     { birthDate: '2026-13-01' },
     { dueDate: 20270420 },
@@ -170,6 +154,7 @@ describe('an entry', () => {
 
   it.each([
     { type: 'walk' },
+    { childId: 1 },
     { startAt: START_AT },
     { endAt: new Date(START_AT - 1) },
     { endAt: new Date(START_AT + MAX_ENTRY_DURATION_MS + 1) },
@@ -187,7 +172,7 @@ describe('an entry', () => {
     { heightCm: HEIGHT_CM_RANGE.min - 0.1 },
     { heightCm: HEIGHT_CM_RANGE.max + 0.1 },
     { title: 'a'.repeat(TITLE_MAX_LENGTH + 1) },
-    { title: 1 },
+    { title: [] },
     { dose: 'a'.repeat(DOSE_MAX_LENGTH + 1) },
     { reaction: 'loved' },
   ])('denies %j', (fields) => expectDenied(createDocument('logEntries', createEntry(fields))));
@@ -209,6 +194,18 @@ describe('an entry', () => {
   ])('is denied for %s', (_name, childId) =>
     expectDenied(createDocument('logEntries', createEntry({ childId }))),
   );
+
+  describe('with the ID of an imported entry', () => {
+    const createPath = () => `logEntries/import-${randomUUID()}`;
+
+    it('cannot be created', () => expectDenied(write('owner', createPath(), createEntry())));
+
+    it('can be edited', async () => {
+      const path = createPath();
+      await writeAsServer(path, createEntry());
+      await expectAllowed(write('owner', path, createEntry({ note: 'Edited' })));
+    });
+  });
 
   it('cannot change its child', async () => {
     const path = await createDocument('logEntries', createEntry());

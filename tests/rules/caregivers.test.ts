@@ -221,6 +221,11 @@ describe('supersedesEntryId', () => {
     expectDenied(writeEntry('caregiver', { supersedesEntryId })),
   );
 
+  it('cannot name an entry whose ID is outside the ID pattern', async () => {
+    await writeAsServer('logEntries/a.b', createEntry({ childId: 'shared' }));
+    await expectDenied(writeEntry('caregiver', { supersedesEntryId: 'a.b' }));
+  });
+
   it('cannot name the entry itself', () =>
     expectDenied(writeEntry('caregiver', { supersedesEntryId: 'self' }, 'self')));
 

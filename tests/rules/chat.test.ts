@@ -109,6 +109,18 @@ describe('reading', () => {
     await expectDenied(connectAs(getUid(role)).doc(path).get());
   });
 
+  it('lets a member get a missing message', async () => {
+    expect((await connectAs(otherUid).doc(`${MESSAGES_PATH}/missing`).get()).exists).toBe(false);
+  });
+
+  describe('an unknown room', () => {
+    const getMessages = () => connectAs(otherUid).collection('chatRooms/private/messages');
+
+    it('denies a get', () => expectDenied(getMessages().doc('missing').get()));
+    it('denies a list', () =>
+      expectDenied(getMessages().where('hidden', '==', false).limit(50).get()));
+  });
+
   it('denies a query that includes hidden messages', () =>
     expectDenied(connectAs(otherUid).collection(MESSAGES_PATH).limit(50).get()));
   it('denies a limit of 51', () => expectDenied(queryVisibleMessages(otherUid).limit(51).get()));
@@ -222,6 +234,13 @@ describe('the rate limit', () => {
     await expectDenied(getRateLimitReference(authorUid).update({ sentAt: new Date(0) }));
   });
 
+  it('denies a reset that names an earlier message', async () => {
+    await writeAsServer(`${MESSAGES_PATH}/earlier`, createMessageFields());
+    const fields = createRateLimitFields('earlier', { sentAt: new Date(0) });
+
+    await expectDenied(getRateLimitReference(authorUid).set(fields));
+  });
+
   it('denies a deletion', async () => {
     await sendMessage();
 
@@ -262,6 +281,7 @@ describe('changing a message', () => {
     ['an edit', {}, { text: 'Edited' }],
     ['a soft deletion that keeps the text', {}, { deleted: true }],
     ['a soft deletion that changes the nickname', {}, { ...SOFT_DELETION, nickname: 'Other' }],
+    ['emptying the text without deleting', { deleted: false }, { text: '' }],
     ['hiding', {}, { hidden: true }],
     ['undoing a soft deletion', SOFT_DELETION, { deleted: false }],
     ['restoring a hidden message', { hidden: true }, { hidden: false }],
@@ -270,6 +290,13 @@ describe('changing a message', () => {
     const path = await storeMessage(storedFields);
 
     await expectDenied(connectAs(authorUid).doc(path).update(changes));
+  });
+
+  it('denies an author without a profile a soft deletion', async () => {
+    const uid = randomUUID();
+    const path = await storeMessage({ userId: uid });
+
+    await expectDenied(connectAs(uid).doc(path).update(SOFT_DELETION));
   });
 
   it('denies the author a hard deletion', async () => {

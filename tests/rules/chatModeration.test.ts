@@ -72,6 +72,12 @@ describe('reports', () => {
     return expectDenied(writeReport(ownerUid));
   });
 
+  it('denies a report in an unknown room', async () => {
+    await writeAsServer(`chatRooms/private/messages/${messageId}`, { userId: authorUid });
+
+    await expectDenied(writeReport(ownerUid, { roomId: 'private' }));
+  });
+
   it('denies a banned member', async () => {
     await writeAsServer(`users/${ownerUid}`, { isBanned: true });
 
@@ -151,10 +157,16 @@ describe('blocks', () => {
   it.each([
     { blockedUserId: 'other' },
     { blockedNickname: 'a'.repeat(21) },
-    { blockedNickname: null },
+    { blockedNickname: [] },
     { createdAt: new Date(0) },
     { note: 'Rude' },
   ])('denies the fields %j', (fields) => expectDenied(writeBlock(ownerUid, fields)));
+
+  it.each([0, 129])('denies a blockedUserId of %i characters', (characterCount) => {
+    authorUid = 'a'.repeat(characterCount);
+
+    return expectDenied(writeBlock(ownerUid));
+  });
 
   it('denies blocking oneself', () => {
     authorUid = ownerUid;

@@ -1,33 +1,14 @@
-import { randomUUID } from 'node:crypto';
+import { connectRules, expectDenied } from '../support/rulesProject';
 
-import { type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { setLogLevel } from 'firebase/firestore';
-
-import { loadRules } from '../support/backendRules';
-import { expectDenied } from '../support/rulesProject';
-
-let environment: RulesTestEnvironment;
+const { connectAs, writeAsServer } = connectRules();
 
 beforeAll(async () => {
-  // The SDK logs a warning for each denied write.
-  setLogLevel('error');
-  environment = await loadRules(`demo-rules-${randomUUID().slice(0, 8)}`);
-  await environment.withSecurityRulesDisabled(async (context) => {
-    const content = context.firestore().collection('content');
-    await content.doc('published').set({ isPublished: true });
-    await content.doc('draft').set({ isPublished: false });
-  });
+  await writeAsServer('content/published', { isPublished: true });
+  await writeAsServer('content/draft', { isPublished: false });
 });
 
-afterAll(() => environment.cleanup());
-
 describe.each(['member', null])('uid=%s', (uid) => {
-  function getContent() {
-    const context = uid
-      ? environment.authenticatedContext(uid)
-      : environment.unauthenticatedContext();
-    return context.firestore().collection('content');
-  }
+  const getContent = () => connectAs(uid).collection('content');
 
   it('gets published content', async () => {
     expect((await getContent().doc('published').get()).exists).toBe(true);

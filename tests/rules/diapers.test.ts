@@ -1,26 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import { type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { type DocumentData, serverTimestamp, setLogLevel } from 'firebase/firestore';
+import { type DocumentData, serverTimestamp } from 'firebase/firestore';
 
 import { MAX_DIAPER_COUNT } from '@/domain/diapers/schemas';
 import { DAY_MS } from '@/domain/time/durations';
 
-import { loadRules } from '../support/backendRules';
-import { expectDenied } from '../support/rulesProject';
+import { connectRules, expectDenied } from '../support/rulesProject';
 
-let environment: RulesTestEnvironment;
+const { connectAs, writeAsServer, createMember } = connectRules();
+
 let ownerUid: string;
 
 const getDateFromNow = (dayCount: number) => new Date(Date.now() + dayCount * DAY_MS);
 
 /** The owner's document, as `uid` sees it. */
-function getStockReference(uid: string | null) {
-  const context = uid
-    ? environment.authenticatedContext(uid)
-    : environment.unauthenticatedContext();
-  return context.firestore().doc(`diaperStocks/${ownerUid}`);
-}
+const getStockReference = (uid: string | null) => connectAs(uid).doc(`diaperStocks/${ownerUid}`);
 
 function writeStock(uid: string | null, fields: DocumentData = {}) {
   return getStockReference(uid).set({
@@ -31,25 +25,11 @@ function writeStock(uid: string | null, fields: DocumentData = {}) {
   });
 }
 
-function createProfile(uid: string) {
-  return environment.withSecurityRulesDisabled((context) =>
-    context.firestore().doc(`users/${uid}`).set({}),
-  );
-}
-
-beforeAll(async () => {
-  // The SDK logs a warning for each denied write.
-  setLogLevel('error');
-  environment = await loadRules(`demo-rules-${randomUUID().slice(0, 8)}`);
-  await createProfile('otherMember');
-});
+beforeAll(() => writeAsServer('users/otherMember', {}));
 
 beforeEach(async () => {
-  ownerUid = randomUUID();
-  await createProfile(ownerUid);
+  ownerUid = await createMember();
 });
-
-afterAll(() => environment.cleanup());
 
 it.each([0, MAX_DIAPER_COUNT])('lets the owner store remainingCount=%s', async (remainingCount) => {
   await writeStock(ownerUid, { remainingCount });

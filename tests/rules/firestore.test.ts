@@ -1,10 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
-import { assertSucceeds, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { setLogLevel } from 'firebase/firestore';
-
-import { loadRules } from '../support/backendRules';
-import { expectDenied } from '../support/rulesProject';
+import { connectRules, expectDenied } from '../support/rulesProject';
 
 const ROLES = ['owner', 'otherMember', 'guest'] as const;
 type Role = (typeof ROLES)[number];
@@ -20,6 +14,7 @@ const SERVER_COLLECTIONS = [
   'caregiverInvites',
   'inviteAttempts',
   'logImports',
+  'pointAdjustments',
   'undeclaredCollection',
 ];
 const ALL_COLLECTIONS = [
@@ -30,41 +25,22 @@ const ALL_COLLECTIONS = [
   ...SERVER_COLLECTIONS,
 ];
 
-let environment: RulesTestEnvironment;
-let clients: Record<Role | 'newUser', ReturnType<typeof connectClient>>;
+const { connectAs, writeAsServer } = connectRules();
 
 /** A role's name is its uid. Every collection holds one document with the ID `owner`. */
-function connectClient(uid: string | null) {
-  return (
-    uid ? environment.authenticatedContext(uid) : environment.unauthenticatedContext()
-  ).firestore();
-}
+const connectRole = (role: Role) => connectAs(role === 'guest' ? null : role);
 
-beforeAll(async () => {
-  // The SDK logs a warning for each denied write.
-  setLogLevel('error');
-  environment = await loadRules(`demo-rules-${randomUUID().slice(0, 8)}`);
-  clients = {
-    owner: connectClient('owner'),
-    otherMember: connectClient('otherMember'),
-    newUser: connectClient('newUser'),
-    guest: connectClient(null),
-  };
-  await environment.withSecurityRulesDisabled(async (context) => {
-    const firestore = context.firestore();
-    await Promise.all([
-      firestore.doc('users/otherMember').set({ pointBalance: 0 }),
-      ...ALL_COLLECTIONS.map((name) => firestore.doc(`${name}/owner`).set({ userId: 'owner' })),
-    ]);
-  });
-});
+beforeAll(() =>
+  Promise.all([
+    writeAsServer('users/otherMember', { pointBalance: 0 }),
+    ...ALL_COLLECTIONS.map((name) => writeAsServer(`${name}/owner`, { userId: 'owner' })),
+  ]),
+);
 
-afterAll(() => environment.cleanup());
-
-const getDocument = (role: Role, name: string) => clients[role].doc(`${name}/owner`).get();
+const getDocument = (role: Role, name: string) => connectRole(role).doc(`${name}/owner`).get();
 
 const listOwnerDocuments = (role: Role, name: string) =>
-  clients[role].collection(name).where('userId', '==', 'owner').limit(20).get();
+  connectRole(role).collection(name).where('userId', '==', 'owner').limit(20).get();
 
 describe('users', () => {
   it('lets the owner get the profile', async () => {
@@ -72,7 +48,7 @@ describe('users', () => {
   });
 
   it('lets a user get their own missing profile', async () => {
-    expect((await assertSucceeds(clients.newUser.doc('users/newUser').get())).exists).toBe(false);
+    expect((await connectAs('newUser').doc('users/newUser').get()).exists).toBe(false);
   });
 
   it.each(['otherMember', 'guest'] as const)('denies a get by %s', (role) =>
@@ -82,7 +58,7 @@ describe('users', () => {
   it.each(ROLES)('denies a list by %s', (role) => expectDenied(listOwnerDocuments(role, 'users')));
 
   it('denies a user creating their own profile', () =>
-    expectDenied(clients.newUser.doc('users/newUser').set({ pointBalance: 0 })));
+    expectDenied(connectAs('newUser').doc('users/newUser').set({ pointBalance: 0 })));
 });
 
 describe.each(OWNED_COLLECTIONS)('%s', (name) => {
@@ -103,15 +79,15 @@ describe.each(OWNED_COLLECTIONS)('%s', (name) => {
   );
 
   it('denies a list without the userId filter', () =>
-    expectDenied(clients.owner.collection(name).limit(20).get()));
+    expectDenied(connectAs('owner').collection(name).limit(20).get()));
 });
 
 describe('a missing order', () => {
   it('can be read by a member', async () => {
-    expect((await clients.owner.doc('orders/missing').get()).exists).toBe(false);
+    expect((await connectAs('owner').doc('orders/missing').get()).exists).toBe(false);
   });
 
-  it('is denied to a guest', () => expectDenied(clients.guest.doc('orders/missing').get()));
+  it('is denied to a guest', () => expectDenied(connectAs(null).doc('orders/missing').get()));
 });
 
 describe.each(PUBLIC_COLLECTIONS)('%s', (name) => {
@@ -120,7 +96,7 @@ describe.each(PUBLIC_COLLECTIONS)('%s', (name) => {
   });
 
   it.each(ROLES)('lets %s list', async (role) => {
-    expect((await clients[role].collection(name).limit(20).get()).size).toBe(1);
+    expect((await connectRole(role).collection(name).limit(20).get()).size).toBe(1);
   });
 });
 
@@ -132,14 +108,14 @@ describe.each(SERVER_COLLECTIONS)('%s', (name) => {
 
 describe.each(ALL_COLLECTIONS)('writes to %s', (name) => {
   it.each(ROLES)('denies a create by %s', (role) =>
-    expectDenied(clients[role].doc(`${name}/new`).set({ userId: role })),
+    expectDenied(connectRole(role).doc(`${name}/new`).set({ userId: role })),
   );
 
   it.each(ROLES)('denies an update by %s', (role) =>
-    expectDenied(clients[role].doc(`${name}/owner`).update({ pointBalance: 1000 })),
+    expectDenied(connectRole(role).doc(`${name}/owner`).update({ pointBalance: 1000 })),
   );
 
   it.each(ROLES)('denies a delete by %s', (role) =>
-    expectDenied(clients[role].doc(`${name}/owner`).delete()),
+    expectDenied(connectRole(role).doc(`${name}/owner`).delete()),
   );
 });

@@ -1,45 +1,23 @@
-import { randomUUID } from 'node:crypto';
-
-import { assertFails, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { deleteField, type DocumentData, setLogLevel } from 'firebase/firestore';
+import { deleteField, type DocumentData } from 'firebase/firestore';
 
 import { NICKNAME_MAX_LENGTH, PREFECTURE_CODES } from '@/domain/accounts/schemas';
 
-import { loadRules } from '../support/backendRules';
+import { connectRules, expectDenied } from '../support/rulesProject';
 
 const NOTIFICATIONS = { campaigns: false, chat: true, reminders: true };
 
-let environment: RulesTestEnvironment;
+const { connectAs, createMember } = connectRules();
+
 let ownerUid: string;
 
-function getProfileReference(uid: string | null) {
-  const context = uid
-    ? environment.authenticatedContext(uid)
-    : environment.unauthenticatedContext();
-  return context.firestore().doc(`users/${ownerUid}`);
-}
+const getProfileReference = (uid: string | null) => connectAs(uid).doc(`users/${ownerUid}`);
 
-async function expectUpdateDenied(uid: string | null, changes: DocumentData) {
-  expect(await assertFails(getProfileReference(uid).update(changes))).toMatchObject({
-    code: 'permission-denied',
-  });
-}
+const expectUpdateDenied = (uid: string | null, changes: DocumentData) =>
+  expectDenied(getProfileReference(uid).update(changes));
 
-beforeAll(async () => {
-  // The SDK logs a warning for each denied write.
-  setLogLevel('error');
-  environment = await loadRules(`demo-rules-${randomUUID().slice(0, 8)}`);
+beforeEach(async () => {
+  ownerUid = await createMember({ prefecture: '13', pointBalance: 0, pushToken: 'token' });
 });
-
-beforeEach(() => {
-  ownerUid = randomUUID();
-  const profile = { nickname: 'Hana', prefecture: '13', pointBalance: 0, pushToken: 'token' };
-  return environment.withSecurityRulesDisabled((context) =>
-    context.firestore().doc(`users/${ownerUid}`).set(profile),
-  );
-});
-
-afterAll(() => environment.cleanup());
 
 it.each([
   { nickname: 'は'.repeat(NICKNAME_MAX_LENGTH) },
@@ -70,10 +48,12 @@ it.each([
   { prefecture: 13 },
   { mapVisible: 'true' },
   { pushToken: '' },
-  { pushToken: 1 },
+  { pushToken: ['token'] },
   { notifications: true },
   { notifications: { campaigns: true } },
+  { notifications: { ...NOTIFICATIONS, campaigns: 1 } },
   { notifications: { ...NOTIFICATIONS, chat: 1 } },
+  { notifications: { ...NOTIFICATIONS, reminders: 1 } },
   { notifications: { ...NOTIFICATIONS, orders: true } },
   { nickname: 'Mika', pointBalance: 100 },
   { email: 'other@example.com' },

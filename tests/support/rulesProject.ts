@@ -1,8 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { assertFails, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { type DocumentData, setLogLevel } from 'firebase/firestore';
+import { deleteApp, initializeApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  doc,
+  type DocumentData,
+  getFirestore,
+  setDoc,
+  setLogLevel,
+} from 'firebase/firestore';
 
+import { TEST_PORTS } from '../../dev/emulatorConfig';
+import { EMULATOR_HOST } from './backend';
 import { loadRules } from './backendRules';
 
 export function expectAllowed(request: Promise<unknown>) {
@@ -15,27 +25,37 @@ export async function expectDenied(request: Promise<unknown>) {
 
 /** Loads the rules into a project of the test file's own. */
 export function connectRules() {
+  const projectId = `demo-rules-${randomUUID().slice(0, 8)}`;
+  const clientsByUid = new Map<string | null, ReturnType<typeof createClient>>();
   let environment: RulesTestEnvironment;
+
+  // `withSecurityRulesDisabled` would open a connection for each write.
+  const server = getFirestore(initializeApp({ projectId }, projectId));
+  connectFirestoreEmulator(server, EMULATOR_HOST, TEST_PORTS.firestore, { mockUserToken: 'owner' });
 
   beforeAll(async () => {
     // The SDK logs a warning for each denied write.
     setLogLevel('error');
-    environment = await loadRules(`demo-rules-${randomUUID().slice(0, 8)}`);
+    environment = await loadRules(projectId);
   });
-  afterAll(() => environment.cleanup());
+  afterAll(() => Promise.all([environment.cleanup(), deleteApp(server.app)]));
 
-  /** A null `uid` is a guest. */
-  function connectAs(uid: string | null) {
+  function createClient(uid: string | null) {
     const context = uid
       ? environment.authenticatedContext(uid)
       : environment.unauthenticatedContext();
     return context.firestore();
   }
 
+  /** A null `uid` is a guest. */
+  function connectAs(uid: string | null) {
+    const client = clientsByUid.get(uid) ?? createClient(uid);
+    clientsByUid.set(uid, client);
+    return client;
+  }
+
   function writeAsServer(path: string, fields: DocumentData) {
-    return environment.withSecurityRulesDisabled((context) =>
-      context.firestore().doc(path).set(fields, { merge: true }),
-    );
+    return setDoc(doc(server, path), fields, { merge: true });
   }
 
   async function createMember(profile: DocumentData = {}) {

@@ -2,7 +2,8 @@ import { type Auth, FirebaseAuthError } from 'firebase-admin/auth';
 import { type Firestore, Timestamp } from 'firebase-admin/firestore';
 
 import { isSignInRecent } from '../../../src/domain/accounts/recentSignIn';
-import { readPages } from '../shared/documents';
+import { readDocuments } from '../shared/documents';
+import { runJob } from '../shared/job';
 import { Refusal } from '../shared/refusal';
 import { runTransaction } from '../shared/transaction';
 import { DELETION_STEPS } from './deletionSteps';
@@ -55,22 +56,15 @@ export async function handleDeleteAccount(
   return {};
 }
 
-/** Finishes every interrupted deletion. A failure is thrown only after the others are done. */
+/** Finishes every interrupted deletion. */
 export async function handleResumeDeletions(firestore: Firestore, auth: Auth): Promise<void> {
   const firstPageQuery = firestore
     .collection('accountDeletions')
     .where('isComplete', '==', false)
     .limit(MARKER_PAGE_SIZE);
-  const errors: Error[] = [];
-
-  for await (const markers of readPages(firstPageQuery, MARKER_PAGE_SIZE, (query) => query.get())) {
-    for (const { id: uid } of markers) {
-      await finishDeletion(firestore, auth, uid).catch((cause: unknown) => {
-        errors.push(new Error(`deletion failed for uid=${uid}`, { cause }));
-      });
+  await runJob('deletion', async (runTask) => {
+    for await (const { id: uid } of readDocuments(firstPageQuery, MARKER_PAGE_SIZE)) {
+      await runTask(`uid=${uid}`, () => finishDeletion(firestore, auth, uid));
     }
-  }
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `deletion sweep ended with errorCount=${errors.length}`);
-  }
+  });
 }

@@ -9,21 +9,17 @@ import {
 } from '../../../src/domain/caregivers/schemas';
 import { MINUTE_MS } from '../../../src/domain/time/durations';
 import { readLiveChild, updateChild } from '../children/childStore';
+import { getDigest } from '../shared/digest';
 import { parseOptionalDocument, requireProfile } from '../shared/documents';
 import { Refusal } from '../shared/refusal';
 import { runTransaction } from '../shared/transaction';
-import {
-  assertBelowCaregiverLimit,
-  findInvitingChild,
-  getInviteRef,
-  hashInviteCode,
-} from './invites';
+import { assertBelowCaregiverLimit, findInvitingChild, getInviteRef } from './invites';
 
 export const MAX_FAILURE_COUNT = 5;
 export const FAILURE_WINDOW_MS = 15 * MINUTE_MS;
 
 /** `inviteAttempts/{uid}`. Server-only. */
-const attemptLogSchema = z.object({
+export const attemptLogSchema = z.object({
   failureTimes: z.array(z.int()),
   /** Lets a call whose response was lost succeed again, although its invite is removed. */
   lastAcceptance: z.object({ codeHash: z.string(), childId: z.string() }).nullable(),
@@ -69,7 +65,7 @@ export function handleAcceptCaregiverInvite(
   uid: string,
   { code }: AcceptCaregiverInviteRequest,
 ): Promise<AcceptCaregiverInviteResponse> {
-  const codeHash = hashInviteCode(code);
+  const codeHash = getDigest(code);
 
   return runTransaction(firestore, async (transaction) => {
     const profile = requireProfile(await transaction.get(firestore.doc(`users/${uid}`)));

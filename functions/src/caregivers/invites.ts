@@ -1,4 +1,4 @@
-import { createHash, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import { type Firestore, Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
@@ -17,19 +17,20 @@ import {
 import type { Child } from '../../../src/domain/children/schemas';
 import { instantSchema } from '../../../src/domain/time/schemas';
 import { readLiveChild, requireOwnChild } from '../children/childStore';
+import { getDigest } from '../shared/digest';
 import { parseOptionalDocument, requireProfile } from '../shared/documents';
 import { Refusal } from '../shared/refusal';
 import { runTransaction } from '../shared/transaction';
 
 /** `caregiverInvites/{childId}`, so a child has at most one invite. Server-only. */
-const inviteSchema = z.object({ id: z.string(), codeHash: z.string(), expiresAt: instantSchema });
+export const inviteSchema = z.object({
+  id: z.string(),
+  codeHash: z.string(),
+  expiresAt: instantSchema,
+});
 
 export function getInviteRef(firestore: Firestore, childId: string) {
   return firestore.doc(`caregiverInvites/${childId}`);
-}
-
-export function hashInviteCode(code: string): string {
-  return createHash('sha256').update(code).digest('hex');
 }
 
 function generateInviteCode(): string {
@@ -76,7 +77,7 @@ export function handleCreateCaregiverInvite(
     const child = requireOwnChild(await readLiveChild(firestore, transaction, childId), uid);
     assertBelowCaregiverLimit(child);
     transaction.set(getInviteRef(firestore, childId), {
-      codeHash: hashInviteCode(code),
+      codeHash: getDigest(code),
       expiresAt: Timestamp.fromMillis(expiresAt),
     });
     return { code, expiresAt };

@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { RemoveCaregiverRequest } from '../../../src/domain/caregivers/schemas';
 import { readLiveChild, requireOwnChild, updateChild } from '../children/childStore';
 import { runTransaction } from '../shared/transaction';
+import { getInviteRef } from './invites';
 
 /**
  * Ends the caregiver's access, which triggers `transferCaregiverEntries`. Changes nothing if
@@ -26,6 +27,8 @@ export function handleRemoveCaregiver(
         Object.entries(child.memberNicknames).filter(([id]) => id !== caregiverId),
       ),
     });
+    // The caregiver may have seen the open invite's code, and could join again with it.
+    transaction.delete(getInviteRef(firestore, childId));
     return {};
   });
 }

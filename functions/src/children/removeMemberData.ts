@@ -1,23 +1,17 @@
-import type { Firestore, Query } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { handleRemoveCaregiver } from '../caregivers/removeCaregiver';
 import { handleTransferEntries } from '../caregivers/transferEntries';
-import { deleteDocuments, readPages, WRITE_PAGE_SIZE } from '../shared/documents';
+import { deleteDocuments, readDocuments, WRITE_PAGE_SIZE } from '../shared/documents';
 import { readLiveChild, updateChild } from './childStore';
 import { handlePurgeChild } from './purgeChild';
-
-/** The limit of `firstPageQuery` is `WRITE_PAGE_SIZE`. */
-async function* readDocuments(firstPageQuery: Query) {
-  for await (const page of readPages(firstPageQuery, WRITE_PAGE_SIZE, (query) => query.get())) {
-    yield* page;
-  }
-}
 
 /** Removes the children that `uid` owns, with every member's entries. */
 export async function deleteOwnedChildren(firestore: Firestore, uid: string): Promise<void> {
   const children = readDocuments(
     firestore.collection('children').where('userId', '==', uid).limit(WRITE_PAGE_SIZE),
+    WRITE_PAGE_SIZE,
   );
   for await (const { id: childId, ref } of children) {
     // The tombstone comes first, so that no caregiver adds an entry behind the purge.
@@ -36,6 +30,7 @@ export async function leaveSharedChildren(firestore: Firestore, uid: string): Pr
       .collection('children')
       .where('caregiverIds', 'array-contains', uid)
       .limit(WRITE_PAGE_SIZE),
+    WRITE_PAGE_SIZE,
   );
   for await (const { id: childId } of children) {
     await handleRemoveCaregiver(firestore, Date.now(), uid, { childId, caregiverId: uid });
@@ -53,7 +48,7 @@ export async function releaseAuthoredEntries(firestore: Firestore, uid: string):
     .limit(WRITE_PAGE_SIZE);
   const transferredChildIds = new Set<string>();
 
-  for await (const entry of readDocuments(firstPageQuery)) {
+  for await (const entry of readDocuments(firstPageQuery, WRITE_PAGE_SIZE)) {
     const childId = z.string().parse(entry.get('childId'));
     if (transferredChildIds.has(childId)) continue;
     await handleTransferEntries(firestore, childId, uid);

@@ -3,6 +3,7 @@ import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore'
 import { isInPublicationPeriod } from '../../../src/domain/content/publication';
 import { contentSchema } from '../../../src/domain/content/schemas';
 import { parseDocument, readPages } from '../shared/documents';
+import { runJob } from '../shared/job';
 
 const CONTENT_PAGE_SIZE = 200;
 
@@ -41,24 +42,15 @@ async function syncItem(snapshot: QueryDocumentSnapshot, now: number): Promise<v
   await snapshot.ref.update({ isPublished }, { lastUpdateTime: snapshot.updateTime });
 }
 
-/**
- * Sets `isPublished` from `publishedAt` and `expiresAt`. A failure is thrown only after the other
- * items are done, so that one bad document delays no other.
- */
-export async function handleSyncPublication(firestore: Firestore, now: number): Promise<void> {
-  const errors: Error[] = [];
-  for (const firstPageQuery of createCandidateQueries(firestore, new Date(now))) {
-    for await (const page of readPages(firstPageQuery, CONTENT_PAGE_SIZE, (query) => query.get())) {
-      await Promise.all(
-        page.map((snapshot) =>
-          syncItem(snapshot, now).catch((cause: unknown) => {
-            errors.push(new Error(`publication failed for contentId=${snapshot.id}`, { cause }));
-          }),
-        ),
-      );
+/** Sets `isPublished` from `publishedAt` and `expiresAt`. */
+export function handleSyncPublication(firestore: Firestore, now: number): Promise<void> {
+  return runJob('publication', async (runTask) => {
+    for (const firstPageQuery of createCandidateQueries(firestore, new Date(now))) {
+      for await (const page of readPages(firstPageQuery, CONTENT_PAGE_SIZE)) {
+        await Promise.all(
+          page.map((item) => runTask(`contentId=${item.id}`, () => syncItem(item, now))),
+        );
+      }
     }
-  }
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `publication ended with errorCount=${errors.length}`);
-  }
+  });
 }

@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
-
 import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { importSummarySchema } from '../../../src/domain/transfer/schemas';
 import { readLiveChild } from '../children/childStore';
+import { deriveId } from '../shared/digest';
+import { requireProfile } from '../shared/documents';
 import { Refusal } from '../shared/refusal';
 
 /** `logImports/{id}`, which only the server reads and writes. */
@@ -17,8 +17,7 @@ export const importRecordSchema = importSummarySchema.extend({
 
 /** The same for every member and every export that holds the event. */
 export function getImportedEntryRef(firestore: Firestore, childId: string, sourceKey: string) {
-  const hash = createHash('sha256').update(`${childId}/${sourceKey}`).digest('hex');
-  return firestore.doc(`logEntries/import-${hash.slice(0, 32)}`);
+  return firestore.doc(`logEntries/import-${deriveId(childId, sourceKey)}`);
 }
 
 /** An entry that a member has deleted counts as imported. One that an undo removed does not. */
@@ -32,8 +31,9 @@ export async function requireChildMember(
   childId: string,
   uid: string,
 ): Promise<void> {
+  requireProfile(await transaction.get(firestore.doc(`users/${uid}`)));
   const child = await readLiveChild(firestore, transaction, childId);
   if (child?.userId !== uid && !child?.caregiverIds.includes(uid)) {
-    throw new Refusal('childNotFound', `uid=${uid} is no member of childId=${childId}`);
+    throw new Refusal('childNotFound', `uid=${uid} is not a member of childId=${childId}`);
   }
 }

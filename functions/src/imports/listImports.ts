@@ -5,12 +5,11 @@ import {
   importSummarySchema,
   type ListImportsRequest,
 } from '../../../src/domain/transfer/schemas';
-import { parseDocument } from '../shared/documents';
 
 /** Three years of monthly exports. */
 const LISTED_IMPORT_COUNT = 36;
 
-/** The caller's latest imports for a child, newest first. */
+/** The caller's latest imports for a child, newest first, without any malformed record. */
 export async function handleListImports(
   firestore: Firestore,
   uid: string,
@@ -24,5 +23,8 @@ export async function handleListImports(
     .limit(LISTED_IMPORT_COUNT)
     .select('createdAt', 'entryCount', 'firstEntryAt', 'lastEntryAt')
     .get();
-  return { imports: docs.map((snapshot) => parseDocument(importSummarySchema, snapshot)) };
+  const imports = docs.flatMap(
+    (snapshot) => importSummarySchema.safeParse({ ...snapshot.data(), id: snapshot.id }).data ?? [],
+  );
+  return { imports };
 }

@@ -32,7 +32,7 @@ async function readVersions(
       .where('supersedesEntryId', '<=', sortedIds.at(-1))
       .limit(IMPORT_BATCH_SIZE),
     IMPORT_BATCH_SIZE,
-    (query) => transaction.get(query),
+    transaction,
   );
   for await (const page of pages) {
     versions.push(

@@ -13,7 +13,7 @@ export const MAX_ATTEMPT_COUNT = 5;
 export const ATTEMPT_WINDOW_MS = 15 * MINUTE_MS;
 
 /** `legacyAttempts/{ID digest}`, for known and unknown IDs alike. */
-const attemptLogSchema = z.object({
+export const attemptLogSchema = z.object({
   attempts: z.array(z.object({ id: z.string(), startedAt: z.int() })),
 });
 

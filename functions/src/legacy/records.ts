@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
-
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { LEGACY_SOURCES, type LegacySource } from '../../../src/domain/legacy/schemas';
+import { getDigest } from '../shared/digest';
 
 /** `legacyMembers/{source}_{ID digest}`, which only the server reads. */
 export const legacyRecordSchema = z.object({
@@ -23,7 +22,7 @@ export type ImportedLegacyMember = Omit<LegacyRecord, 'id' | 'uid' | 'isCredited
 
 /** The same for any case and width of `memberId`. As a digest, it cannot form a path. */
 export function hashMemberId(memberId: string): string {
-  return createHash('sha256').update(memberId.normalize('NFKC').toLowerCase()).digest('hex');
+  return getDigest(memberId.normalize('NFKC').toLowerCase());
 }
 
 export function getLegacyRecordPath(source: LegacySource, memberId: string): string {

@@ -3,7 +3,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { type Firestore, Timestamp } from 'firebase-admin/firestore';
 
 import { profileSchema } from '../../../src/domain/accounts/schemas';
-import { parseOptionalDocument, readPages } from '../shared/documents';
+import { parseOptionalDocument, readDocuments } from '../shared/documents';
+import { runJob } from '../shared/job';
 import { createPresence, PRESENCE_LIFETIME_MS } from './presence';
 import { readActiveChild, readPresence, replacePresence } from './presenceStore';
 
@@ -43,7 +44,7 @@ export function removePresence(firestore: Firestore, uid: string): Promise<void>
 
 /**
  * Reconciles every presence whose `reviewAt` has passed, one at a time because they share the
- * bands' documents. A failure is thrown only after the others are done.
+ * bands' documents.
  */
 export async function handleReviewPresence(firestore: Firestore, now: number): Promise<void> {
   const firstPageQuery = firestore
@@ -51,16 +52,9 @@ export async function handleReviewPresence(firestore: Firestore, now: number): P
     .where('reviewAt', '<=', Timestamp.fromMillis(now))
     .orderBy('reviewAt')
     .limit(REVIEW_PAGE_SIZE);
-  const errors: Error[] = [];
-
-  for await (const page of readPages(firstPageQuery, REVIEW_PAGE_SIZE, (query) => query.get())) {
-    for (const { id: uid } of page) {
-      await handleReconcilePresence(firestore, now, uid).catch((cause: unknown) => {
-        errors.push(new Error(`presence review failed for uid=${uid}`, { cause }));
-      });
+  await runJob('presence review', async (runTask) => {
+    for await (const { id: uid } of readDocuments(firstPageQuery, REVIEW_PAGE_SIZE)) {
+      await runTask(`uid=${uid}`, () => handleReconcilePresence(firestore, now, uid));
     }
-  }
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `presence review ended with errorCount=${errors.length}`);
-  }
+  });
 }

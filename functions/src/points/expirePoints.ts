@@ -5,6 +5,7 @@ import { createExpiryEntry } from '../../../src/domain/points/ledger';
 import { pointLotSchema } from '../../../src/domain/points/schemas';
 import { getJapanDate } from '../../../src/domain/time/calendar';
 import { parseDocument, parseOptionalDocument, readPages } from '../shared/documents';
+import { runJob } from '../shared/job';
 import { LOT_PAGE_SIZE, readOldestOpenLots, writeLedgerEntries } from './ledgerStore';
 
 const lotOwnerSchema = pointLotSchema.pick({ userId: true });
@@ -20,10 +21,7 @@ function expireMemberPoints(firestore: Firestore, now: number, uid: string): Pro
   });
 }
 
-/**
- * Expires every lot that has ended, in one transaction per member. A failure is thrown only after
- * the other members are done, so that the scheduler retries and one bad document blocks nobody.
- */
+/** Expires every lot that has ended, in one transaction per member. */
 export async function handleExpirePoints(firestore: Firestore, now: number): Promise<void> {
   const firstPageQuery = firestore
     .collection('pointLots')
@@ -31,19 +29,14 @@ export async function handleExpirePoints(firestore: Firestore, now: number): Pro
     .where('expiresOn', '<', getJapanDate(now))
     .orderBy('expiresOn')
     .limit(LOT_PAGE_SIZE);
-  const errors: Error[] = [];
-
-  for await (const page of readPages(firstPageQuery, LOT_PAGE_SIZE, (query) => query.get())) {
-    const uids = new Set(page.map((snapshot) => parseDocument(lotOwnerSchema, snapshot).userId));
-    await Promise.all(
-      [...uids].map((uid) =>
-        expireMemberPoints(firestore, now, uid).catch((cause: unknown) => {
-          errors.push(new Error(`expiry failed for uid=${uid}`, { cause }));
-        }),
-      ),
-    );
-  }
-  if (errors.length > 0) {
-    throw new AggregateError(errors, `expiry ended with errorCount=${errors.length}`);
-  }
+  await runJob('expiry', async (runTask) => {
+    for await (const page of readPages(firstPageQuery, LOT_PAGE_SIZE)) {
+      const uids = new Set(page.map((snapshot) => parseDocument(lotOwnerSchema, snapshot).userId));
+      await Promise.all(
+        [...uids].map((uid) =>
+          runTask(`uid=${uid}`, () => expireMemberPoints(firestore, now, uid)),
+        ),
+      );
+    }
+  });
 }

@@ -28,9 +28,7 @@ export async function readOldestOpenLots(
     .orderBy('expiresOn')
     .limit(LOT_PAGE_SIZE);
   const lots: PointLot[] = [];
-  for await (const page of readPages(firstPageQuery, LOT_PAGE_SIZE, (query) =>
-    transaction.get(query),
-  )) {
+  for await (const page of readPages(firstPageQuery, LOT_PAGE_SIZE, transaction)) {
     lots.push(...page.map((snapshot) => parseDocument(pointLotSchema, snapshot)));
     const spendableLots = getSpendableLots(lots, japanToday);
     if (spendableLots.length > 0 && sumRemainingPoints(spendableLots) >= requiredPoints) break;

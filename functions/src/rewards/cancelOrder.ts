@@ -46,7 +46,8 @@ async function cancelOrder(
     throw new Refusal('orderNotCancellable', `orderId=${order.id} has state=${order.state}`);
   }
 
-  const prizeSnapshot = await transaction.get(firestore.doc(`prizes/${order.prizeId}`));
+  // Read outside the transaction: the increment needs no read lock, which would block orders.
+  const prizeSnapshot = await firestore.doc(`prizes/${order.prizeId}`).get();
   const pointBalance = profile && (await refundOrder(firestore, transaction, now, order, profile));
   transaction.update(firestore.doc(`orders/${order.id}`), {
     state: 'cancelled',

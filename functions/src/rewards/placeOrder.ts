@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
@@ -14,14 +13,10 @@ import {
 } from '../../../src/domain/rewards/schemas';
 import { getJapanDate } from '../../../src/domain/time/calendar';
 import { readOldestOpenLots, writeLedgerEntries } from '../points/ledgerStore';
+import { deriveId } from '../shared/digest';
 import { parseOptionalDocument, requireProfile } from '../shared/documents';
 import { Refusal } from '../shared/refusal';
 import { runTransaction } from '../shared/transaction';
-
-/** Deterministic, so that a retry finds the order of its first attempt. */
-function getOrderId(uid: string, requestId: string): string {
-  return createHash('sha256').update(`${uid}/${requestId}`).digest('hex').slice(0, 32);
-}
 
 function assertSameRequest(order: Order, request: PlaceOrderRequest): void {
   const { prizeId, shipName, postalCode, address, phone } = order;
@@ -61,15 +56,15 @@ export function handlePlaceOrder(
   request: PlaceOrderRequest,
 ): Promise<{ orderId: string; pointBalance: number }> {
   const japanToday = getJapanDate(now);
-  const orderId = getOrderId(uid, request.requestId);
+  // Deterministic, so that a retry finds the order of its first attempt.
+  const orderId = deriveId(uid, request.requestId);
   const orderRef = firestore.doc(`orders/${orderId}`);
   const prizeRef = firestore.doc(`prizes/${request.prizeId}`);
 
   return runTransaction(firestore, async (transaction) => {
-    const [profileSnapshot, orderSnapshot, prizeSnapshot] = await transaction.getAll(
+    const [profileSnapshot, orderSnapshot] = await transaction.getAll(
       firestore.doc(`users/${uid}`),
       orderRef,
-      prizeRef,
     );
     const profile = requireProfile(profileSnapshot);
     const existingOrder = parseOptionalDocument(orderSchema, orderSnapshot);
@@ -77,10 +72,12 @@ export function handlePlaceOrder(
       assertSameRequest(existingOrder, request);
       return { orderId, pointBalance: profile.pointBalance };
     }
-    const prize = parseOptionalDocument(prizeSchema, prizeSnapshot);
+    const { expectedCost } = request;
+    const lots = await readOldestOpenLots(firestore, transaction, uid, japanToday, expectedCost);
+    // Read last, because every order of this prize waits for its lock.
+    const prize = parseOptionalDocument(prizeSchema, await transaction.get(prizeRef));
     assertOrderable(prize, request, japanToday);
 
-    const lots = await readOldestOpenLots(firestore, transaction, uid, japanToday, prize.cost);
     const expiryEntry = createExpiryEntry(lots, japanToday);
     const spendEntry = createSpendEntry(lots, prize.cost, japanToday);
     const prizeTitles = { prizeTitle: prize.title, prizeTitleJa: prize.titleJa };

@@ -3,6 +3,7 @@ import type {
   DocumentSnapshot,
   Query,
   QuerySnapshot,
+  Transaction,
   WriteBatch,
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
@@ -36,14 +37,23 @@ export function requireProfile(snapshot: DocumentSnapshot | undefined): Profile 
 export async function* readPages(
   firstPageQuery: Query,
   pageSize: number,
-  readPage: (query: Query) => Promise<QuerySnapshot>,
+  transaction?: Transaction,
 ) {
   let pageQuery: Query | null = firstPageQuery;
   while (pageQuery) {
-    const { docs }: QuerySnapshot = await readPage(pageQuery);
-    yield docs;
+    const { docs }: QuerySnapshot = await (transaction?.get(pageQuery) ?? pageQuery.get());
+    if (docs.length > 0) yield docs;
     pageQuery = docs.length === pageSize ? firstPageQuery.startAfter(docs.at(-1)) : null;
   }
+}
+
+/** Like `readPages`, one document at a time. */
+export async function* readDocuments(
+  firstPageQuery: Query,
+  pageSize: number,
+  transaction?: Transaction,
+) {
+  for await (const page of readPages(firstPageQuery, pageSize, transaction)) yield* page;
 }
 
 export const WRITE_PAGE_SIZE = 400;
@@ -53,7 +63,7 @@ export async function writeInPages(
   firstPageQuery: Query,
   addWrite: (batch: WriteBatch, documentRef: DocumentReference) => void,
 ): Promise<void> {
-  const pages = readPages(firstPageQuery.select(), WRITE_PAGE_SIZE, (query) => query.get());
+  const pages = readPages(firstPageQuery.select(), WRITE_PAGE_SIZE);
   for await (const page of pages) {
     const batch = firstPageQuery.firestore.batch();
     for (const { ref } of page) addWrite(batch, ref);

@@ -35,7 +35,10 @@ const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
 
 /** An expected rejection. The app shows the text of `reason`; `message` is for developers. */
 export class Refusal extends HttpsError {
-  constructor(reason: RefusalReason, message: string) {
+  constructor(
+    readonly reason: RefusalReason,
+    message: string,
+  ) {
     super(ERROR_CODES[reason], message, { reason });
   }
 }

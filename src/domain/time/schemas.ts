@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 function isTimestamp(value: unknown): value is { toMillis(): number } {
-  return typeof value === 'object' && value !== null && 'toMillis' in value;
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    'toMillis' in value &&
+    typeof value.toMillis === 'function'
+  );
 }
 
 /** Epoch milliseconds. Also accepts a Firestore Timestamp of the client or the admin SDK. */

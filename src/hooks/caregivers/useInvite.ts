@@ -50,11 +50,9 @@ export function useInvite(child: Child) {
   const onCaregiversChanged = useEffectEvent(() => {
     if (joinedId) {
       showSuccess(t('caregivers.invite.joined', { nickname: getNickname(child, joinedId) }));
-      void setInvite(null);
-    } else if (invite) {
-      // A former caregiver can use the code too.
-      void setInvite({ ...invite, caregiverIds: child.caregiverIds });
     }
+    // The server cancels the invite when a caregiver leaves or is removed.
+    void setInvite(null);
   });
   useEffect(() => {
     if (joinedId || hasLostCaregiver) onCaregiversChanged();
@@ -78,7 +76,7 @@ export function useInvite(child: Child) {
   );
 
   return {
-    openInvite: isExpired || joinedId ? null : invite,
+    openInvite: isExpired || joinedId || hasLostCaregiver ? null : invite,
     isLoading,
     isExpired,
     creation,
