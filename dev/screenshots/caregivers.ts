@@ -82,6 +82,7 @@ function createRevokedScene(
   let family: Awaited<ReturnType<typeof createFamily>>;
   return {
     name,
+    hasFailedRequest: beforeRevocation !== undefined,
     async launch() {
       family = await createFamily();
       return { login: family.caregiver };

@@ -48,7 +48,7 @@ function startSleep(context: SceneContext) {
 }
 
 async function queueEntryOffline(context: SceneContext) {
-  await context.page.getByText(CHILD_NAME, { exact: true }).waitFor();
+  await context.page.getByText(CHILD_NAME, { exact: true }).first().waitFor();
   await goOffline(context);
   await startSleep(context);
 }
@@ -65,6 +65,7 @@ function createDroppedScene(): Scene {
   let uid: string;
   return {
     name: 'sync-dropped',
+    hasFailedRequest: true,
     async launch() {
       const login = await createParent();
       uid = login.uid;
@@ -153,10 +154,10 @@ export const scenes: Scene[] = [
     name: 'sync-slow',
     launch: async () => ({ login: await createParent() }),
     async prepare(context) {
-      await context.page.getByText(CHILD_NAME, { exact: true }).waitFor();
+      await context.page.getByText(CHILD_NAME, { exact: true }).first().waitFor();
       await blockBackend(context.page, 'stalled');
       await startSleep(context);
-      await context.page.getByLabel(context.t('sync.labels.pending')).waitFor();
+      await context.page.getByLabel(context.t('sync.labels.pending')).first().waitFor();
     },
   },
   {

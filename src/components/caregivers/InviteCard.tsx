@@ -58,7 +58,13 @@ export function InviteCard({ invite, childName, creation, cancellation }: Invite
           <QrCode payload={link} size={QR_CODE_SIZE} />
         </Column>
         <Column alignItems="center" gap="0.5">
-          <Text variant="heading" fontSize={22} letterSpacing={1} textAlign="center">
+          <Text
+            variant="heading"
+            fontSize={22}
+            letterSpacing={1}
+            maxFontSizeMultiplier={1.1}
+            textAlign="center"
+          >
             {code}
           </Text>
           <Text variant="detail" color="muted" textAlign="center">

@@ -59,7 +59,7 @@ export function JoinCodeForm({ text, onChangeText }: JoinCodeFormProps) {
   return (
     <FormBody>
       <AuthIntro
-        pose={code ? 'cheering' : 'default'}
+        pose={acceptance.failureText ? 'puzzled' : 'cheering'}
         portraitSize={104}
         title={t('caregivers.join.heading')}
         message={t('caregivers.join.message')}

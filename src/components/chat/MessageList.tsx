@@ -1,7 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, type ScrollViewProps } from 'react-native';
+import {
+  ActivityIndicator,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollViewProps,
+} from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +19,8 @@ import { useIsOnline } from '@/hooks/common/useNetwork';
 
 import { MessageRow } from './MessageRow';
 
+/** The distance from the end, in points, within which the list counts as scrolled to the end. */
+const END_TOLERANCE = 48;
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
 /** Moves the messages with the keyboard, as `Screen` moves the composer. */
@@ -50,6 +57,7 @@ interface MessageListProps {
 
 export function MessageList({ uid, rows, feed, onOpenOptions }: MessageListProps) {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const isAtEndRef = useRef(true);
   const newestMessage = rows.at(-1)?.message;
   const ownNewestId = newestMessage?.userId === uid ? newestMessage.id : null;
 
@@ -57,6 +65,17 @@ export function MessageList({ uid, rows, feed, onOpenOptions }: MessageListProps
   useEffect(() => {
     if (ownNewestId) listRef.current?.scrollToEnd();
   }, [ownNewestId]);
+
+  function trackScrollPosition({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    isAtEndRef.current = distanceToEnd < END_TOLERANCE;
+  }
+
+  /** A banner, a notice or a growing composer shrinks the list, which would hide the newest message. */
+  function restoreEndPosition(): void {
+    if (isAtEndRef.current) listRef.current?.scrollToEnd({ animated: false });
+  }
 
   return (
     <FlashList
@@ -71,6 +90,8 @@ export function MessageList({ uid, rows, feed, onOpenOptions }: MessageListProps
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
+      onScroll={trackScrollPosition}
+      onLayout={restoreEndPosition}
       onStartReached={feed.loadEarlier}
       ListHeaderComponent={<EarlierMessages feed={feed} />}
     />

@@ -58,7 +58,7 @@ function ChildTitle({ child }: { child: Child }) {
   return (
     <>
       <Row gap="1">
-        <Text variant="title" numberOfLines={1} flexShrink={1}>
+        <Text variant="title" maxFontSizeMultiplier={1.1} numberOfLines={1} flexShrink={1}>
           {getChildName(child)}
         </Text>
         <Icon name="chevron-down" color="muted" />

@@ -54,7 +54,9 @@ export function MapEntryCard() {
     >
       <MapPicture />
       <Column flex={1} gap="1">
-        <Text variant="subtitle">{t('map.title')}</Text>
+        <Text variant="subtitle" maxFontSizeMultiplier={1.1}>
+          {t('map.title')}
+        </Text>
         <Text variant="detail" color="muted">
           {t('map.entryMessage')}
         </Text>
