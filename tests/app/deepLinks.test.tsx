@@ -13,7 +13,7 @@ const MEMBER_PATHS = [
   '/children/caregivers?childId=c1',
   '/children/join?code=7K3M9XQ2BD4F',
   '/children/new',
-  '/entry/formula',
+  '/entry/milk',
   '/exchange/p1',
   '/export',
   '/import',
