@@ -18,6 +18,7 @@ import { addCleanupTask, runScript } from './processes';
 // their calls share a few slots: with 200 open transactions the Firestore emulator stops responding.
 
 const PROJECT_ID = `demo-load-${randomUUID().slice(0, 8)}`;
+const PROGRESS_INTERVAL_MS = 15_000;
 const FIRESTORE_ADDRESS = `127.0.0.1:${TEST_PORTS.firestore}`;
 
 const countSchema = z.coerce.number().int().min(1).max(1000);
@@ -64,6 +65,10 @@ runScript(async () => {
   await Promise.all(members.map(({ device }) => signUp(device)));
 
   const startedAt = performance.now();
+  setInterval(() => {
+    const lastName = traffic.attempts.at(-1)?.name;
+    console.error(`attemptCount=${traffic.attempts.length} lastCallable=${lastName}`);
+  }, PROGRESS_INTERVAL_MS);
   const reports = await Promise.all(
     members.map(({ device, plan }) => runMember(device, plan)),
   ).finally(() => printAttempts(traffic.attempts));

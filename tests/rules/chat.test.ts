@@ -235,8 +235,9 @@ describe('the rate limit', () => {
   });
 
   it('denies a reset that names an earlier message', async () => {
-    await writeAsServer(`${MESSAGES_PATH}/earlier`, createMessageFields());
-    const fields = createRateLimitFields('earlier', { sentAt: new Date(0) });
+    const messageId = randomUUID();
+    await writeAsServer(`${MESSAGES_PATH}/${messageId}`, createMessageFields());
+    const fields = createRateLimitFields(messageId, { sentAt: new Date(0) });
 
     await expectDenied(getRateLimitReference(authorUid).set(fields));
   });

@@ -2,7 +2,7 @@ import { deleteField, type DocumentData } from 'firebase/firestore';
 
 import { NICKNAME_MAX_LENGTH, PREFECTURE_CODES } from '@/domain/accounts/schemas';
 
-import { connectRules, expectDenied } from '../support/rulesProject';
+import { connectRules, expectAllowed, expectDenied } from '../support/rulesProject';
 
 const NOTIFICATIONS = { campaigns: false, chat: true, reminders: true };
 
@@ -31,6 +31,12 @@ it.each([
   await getProfileReference(ownerUid).update(changes);
 
   expect((await getProfileReference(ownerUid).get()).data()).toMatchObject(changes);
+});
+
+it('checks only the changed fields', async () => {
+  ownerUid = await createMember({ nickname: '' });
+
+  await expectAllowed(getProfileReference(ownerUid).update({ mapVisible: true }));
 });
 
 it.each(['otherMember', null])('denies an update by uid=%s', (uid) =>

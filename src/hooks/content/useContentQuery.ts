@@ -3,12 +3,19 @@ import { useEffect } from 'react';
 import { useLanguage } from '@/context/LanguageProvider';
 import { isExpired } from '@/domain/content/publication';
 import { type Content, type ContentKind, contentSchema } from '@/domain/content/schemas';
-import { MINUTE_MS } from '@/domain/time/durations';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { usePagedQuery } from '@/hooks/common/useCachedQuery';
 import { useNow } from '@/hooks/common/useClock';
 import { useIsOnline } from '@/hooks/common/useNetwork';
 import { fetchContentPage, MIN_MATCH_COUNT } from '@/services/content';
 import { DEVICE_OWNER } from '@/services/storage';
+
+/** Only these kinds are time-sensitive. Refreshing a list costs a page of reads (docs/cost.md). */
+const TIME_SENSITIVE_KINDS: ContentKind[] = ['news', 'campaign'];
+
+function getStaleTime(kinds: readonly ContentKind[]): number {
+  return kinds.some((kind) => TIME_SENSITIVE_KINDS.includes(kind)) ? MINUTE_MS : 12 * HOUR_MS;
+}
 
 /**
  * Published items of `kinds` in the app's language. `query.data` holds every loaded item, and
@@ -28,6 +35,7 @@ export function useContentQuery(
     itemSchema: contentSchema,
     fetchPage: (firestore, cursor) =>
       fetchContentPage(firestore, { kinds, locale, isMatch }, cursor),
+    staleTime: getStaleTime(kinds),
   });
   const matches = query.data?.filter(isMatch);
 

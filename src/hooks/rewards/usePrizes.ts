@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { isPrizeActive } from '@/domain/rewards/prizes';
 import { prizeSchema } from '@/domain/rewards/schemas';
+import { MINUTE_MS } from '@/domain/time/durations';
 import { useCachedQuery } from '@/hooks/common/useCachedQuery';
 import { useJapanToday } from '@/hooks/common/useClock';
 import { fetchPrizes } from '@/services/rewards';
@@ -13,13 +14,14 @@ export const PRIZES_KEY = 'prizes';
 const prizesSchema = z.array(prizeSchema);
 
 /** The prizes on offer today, cheapest first. `prizes` is undefined until they have loaded. */
-export function usePrizes() {
+export function usePrizes({ staleTime = MINUTE_MS } = {}) {
   const japanToday = useJapanToday();
   const query = useCachedQuery({
     ownerId: DEVICE_OWNER,
     key: [PRIZES_KEY],
     schema: prizesSchema,
     fetchData: (firestore) => fetchPrizes(firestore, japanToday),
+    staleTime,
   });
   const prizes = useMemo(
     () =>
