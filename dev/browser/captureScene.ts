@@ -49,12 +49,12 @@ export async function captureScene(
   variants: Variant[],
 ): Promise<SceneResult> {
   const launch = typeof scene.launch === 'function' ? await scene.launch() : scene.launch;
-  const scaleScript = device.fontScale && `inPage.scaleText(${device.fontScale})`;
+  const textScript = `inPage.emulateNativeText(${device.fontScale ?? 1})`;
   const { page, consoleErrors, close } = await openApp(browser, appUrl, {
     ...device,
     reducedMotion: 'reduce',
     ...launch,
-    initScript: [inPageBundle?.text, scaleScript, launch?.initScript].join(';\n'),
+    initScript: [inPageBundle?.text, textScript, launch?.initScript].join(';\n'),
   });
   const { t } = createI18n(device.language ?? 'en');
   const findings: string[] = [];

@@ -24,6 +24,7 @@ function findChromium(): string {
 export function launchBrowser(): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
+    env: { ...process.env, FONTCONFIG_FILE: path.join(__dirname, 'fonts.conf') },
     args: [
       '--disable-gpu',
       '--disable-quic',

@@ -89,6 +89,14 @@ export async function openApp(
   return { page, consoleErrors, close };
 }
 
+/** Opens `path` without a reload, so that the app keeps its state. */
+export function navigateInApp(page: Page, path: string): Promise<void> {
+  return page.evaluate((url) => {
+    history.pushState({}, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+}
+
 /**
  * Makes new requests to the emulators fail (`refused`) or never complete (`stalled`), while the
  * page still loads and the device still reports a network.

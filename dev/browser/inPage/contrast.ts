@@ -36,7 +36,11 @@ function getContrast(first: Color, second: Color): number {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-/** The ancestors of `element` and their absolute children that lie under its center, bottom first. */
+function isAbsolute(element: Element): boolean {
+  return getComputedStyle(element).position === 'absolute';
+}
+
+/** The ancestors of `element` and the earlier siblings that lie under its center, bottom first. */
 function listLayers(element: Element): Element[] {
   const { x, y, width, height } = element.getBoundingClientRect();
   const [centerX, centerY] = [x + width / 2, y + height / 2];
@@ -50,7 +54,9 @@ function listLayers(element: Element): Element[] {
       const siblings = [...(ancestor.parentElement?.children ?? [])];
       const underlays = siblings
         .slice(0, siblings.indexOf(ancestor))
-        .filter((sibling) => getComputedStyle(sibling).position === 'absolute')
+        .filter(
+          (sibling) => isAbsolute(sibling) || (isAbsolute(ancestor) && sibling.matches('svg')),
+        )
         .flatMap((sibling) => [sibling, ...sibling.querySelectorAll('*')]);
       return [...underlays.filter(isUnderCenter), ancestor];
     });
