@@ -5,7 +5,8 @@ import { ChangeHistoryCard } from '@/components/diapers/ChangeHistoryCard';
 import { PackList } from '@/components/diapers/PackList';
 import { RecommendationCard } from '@/components/diapers/RecommendationCard';
 import { StockCard } from '@/components/diapers/StockCard';
-import { Screen, ScrollBody, StackHeader } from '@/components/ui';
+import { ChildStackHeader } from '@/components/log/ChildStackHeader';
+import { Screen, ScrollBody } from '@/components/ui';
 import { useUid } from '@/hooks/auth/useSession';
 
 export default function DiapersScreen() {
@@ -13,7 +14,7 @@ export default function DiapersScreen() {
   // Packs and their count are private, so a caregiver sees their own.
   const uid = useUid();
   return (
-    <Screen header={<StackHeader title={t('diapers.title')} />}>
+    <Screen header={<ChildStackHeader title={t('diapers.title')} />}>
       <BornChildGate feature="diapers">
         {(child) =>
           uid && (

@@ -3,24 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { BornChildGate } from '@/components/children/BornChildGate';
 import { HEALTH_TYPES, HealthHistory, type HealthType } from '@/components/health/HealthHistory';
-import { Button, Column, Screen, SegmentedControl, StackHeader } from '@/components/ui';
+import { ChildStackHeader } from '@/components/log/ChildStackHeader';
+import { Button, Column, Screen, SegmentedControl } from '@/components/ui';
 import { useChildren } from '@/hooks/children/useChildren';
-import { useChildText } from '@/hooks/children/useChildText';
 import { openNewEntryEditor } from '@/hooks/log/useQuickLog';
 
 export default function HealthScreen() {
   const { t } = useTranslation();
-  const { children, activeChild } = useChildren();
-  const { getChildName } = useChildText();
+  const { activeChild } = useChildren();
   const [type, setType] = useState<HealthType>('temperature');
-  const title =
-    activeChild && children.length > 1
-      ? t('health.titleWithName', { name: getChildName(activeChild) })
-      : t('health.title');
 
   return (
     <Screen
-      header={<StackHeader title={title} />}
+      header={<ChildStackHeader title={t('health.title')} />}
       footer={
         activeChild?.birthDate ? (
           <Button
@@ -31,7 +26,7 @@ export default function HealthScreen() {
         ) : null
       }
     >
-      <BornChildGate feature="log">
+      <BornChildGate feature="health">
         {(child) => (
           <>
             <Column paddingHorizontal="4" paddingBottom="2">

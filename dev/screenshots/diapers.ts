@@ -4,6 +4,7 @@ import { entryFieldsSchema } from '@/domain/log/schemas';
 import { addCalendarDays, getLocalDate } from '@/domain/time/calendar';
 import { DAY_MS } from '@/domain/time/durations';
 
+import { navigateInApp } from '../browser/openApp';
 import { createSceneMember } from '../browser/sceneData';
 import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
 import { writeStockAnchor } from '../seed/diapers';
@@ -99,10 +100,7 @@ export const scenes: Scene[] = [
       await page.getByRole('tab', { name: t('common.tabs.log') }).click();
       await page.getByText(t('log.totals.diapers')).first().waitFor();
       await page.context().setOffline(true);
-      await page.evaluate(() => {
-        history.pushState({}, '', '/diapers');
-        dispatchEvent(new PopStateEvent('popstate'));
-      });
+      await navigateInApp(page, '/diapers');
       await page.getByText(t('common.offlineMessage')).first().waitFor();
     },
   },

@@ -1,4 +1,19 @@
-import { getTestLogin, type Scene } from '../browser/scenes';
+import { addCalendarDays, getJapanDate } from '@/domain/time/calendar';
+import { HOUR_MS } from '@/domain/time/durations';
+
+import { createSceneMember } from '../browser/sceneData';
+import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
+import { goOffline } from './support/actions';
+
+async function createParent(name: string, ageDays: number) {
+  const birthDate = addCalendarDays(getJapanDate(Date.now()), -ageDays);
+  return createSceneMember({ child: { name, sex: 'f', birthDate } });
+}
+
+/** The progress bar appears last: it needs both the balance and the prizes. */
+function waitForNextPrize({ page }: SceneContext) {
+  return page.getByRole('button').getByRole('progressbar').waitFor({ state: 'attached' });
+}
 
 export const scenes: Scene[] = [
   {
@@ -6,9 +21,40 @@ export const scenes: Scene[] = [
     prepare: ({ page, t }) => page.getByText(t('auth.bannerTitle')).waitFor(),
   },
   {
-    name: 'member',
+    name: 'guest-steps',
+    prepare: ({ page, t }) =>
+      page.getByText(t('home.steps.exchange.detail')).scrollIntoViewIfNeeded(),
+  },
+  { name: 'member', launch: { login: getTestLogin('hana') }, prepare: waitForNextPrize },
+  { name: 'partner', launch: { login: getTestLogin('papa') }, prepare: waitForNextPrize },
+  { name: 'pregnant', launch: { login: getTestLogin('zero') }, prepare: waitForNextPrize },
+  { name: 'twins', launch: { login: getTestLogin('twins') }, prepare: waitForNextPrize },
+  {
+    name: 'no-child',
+    launch: async () => ({
+      login: await createSceneMember({ nickname: 'とても長いニックネーム' }),
+    }),
+    prepare: waitForNextPrize,
+  },
+  {
+    name: 'newborn-night',
+    launch: async () => ({
+      login: await createParent('Mei', 6),
+      standIns: { clockOffsetMs: -11 * HOUR_MS },
+    }),
+    prepare: waitForNextPrize,
+  },
+  {
+    name: 'long-name',
+    launch: async () => ({ login: await createParent('Alexandria-Josephine', 700) }),
+    prepare: waitForNextPrize,
+  },
+  {
+    name: 'offline',
     launch: { login: getTestLogin('hana') },
-    // The progress bar appears last: it needs both the balance and the prizes.
-    prepare: ({ page }) => page.getByRole('button').getByRole('progressbar').waitFor(),
+    async prepare(context) {
+      await waitForNextPrize(context);
+      await goOffline(context);
+    },
   },
 ];

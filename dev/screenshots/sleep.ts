@@ -39,6 +39,11 @@ export const scenes: Scene[] = [
     launch: { path: '/sleep', login: getTestLogin('hana') },
     prepare: waitForChart,
   },
+  {
+    name: 'twins',
+    launch: { path: '/sleep', login: getTestLogin('twins') },
+    prepare: waitForChart,
+  },
   { name: 'learning', launch: () => launchWithNights([21]), prepare: waitForChart },
   {
     name: 'advice',

@@ -155,6 +155,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'import-interrupted',
+    hasFailedRequest: true,
     launch: launchEmpty('/import'),
     async prepare(context) {
       const importButton = await openPreview(context);

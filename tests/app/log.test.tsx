@@ -219,6 +219,16 @@ describe('the editor', () => {
     await findRow('Milk', '160 ml');
   });
 
+  it('sets a recent entry to 15 minutes ago with one tap', async () => {
+    const { child } = await openApp({ entries: [milk], time: '00:40' });
+    pressElement(await findRow('Milk'));
+
+    await press('15m ago');
+    await press('Save');
+
+    await waitForServerEntries(child, [{ startAt: parseTime('00:25') }]);
+  });
+
   it('takes 23:50 set at 00:20 as yesterday', async () => {
     const { child } = await openApp({ entries: [milk], time: '00:20' });
     pressElement(await findRow('Milk'));

@@ -19,7 +19,7 @@ import { createMember, readDocument, readProfile } from '../support/backend';
 import { callFunction } from '../support/backendCallables';
 import { createChild, createEntries } from '../support/backendLog';
 
-const MAP_SWITCH = 'Show my heart on the map';
+const MAP_SWITCH = /^Show my heart on the map/;
 
 async function confirmDeletion(): Promise<void> {
   await press('Delete my account');
@@ -53,8 +53,7 @@ describe('settings', () => {
     await createChild(member.uid);
     await renderApp({ member, path: '/settings' });
 
-    // Testing Library's role queries do not know Android's native switch.
-    fireEvent(await screen.findByLabelText(MAP_SWITCH), 'valueChange', true);
+    await press(MAP_SWITCH, 'switch');
     await press('Share my area');
 
     await waitFor(async () => expect((await readProfile(member.uid)).mapVisible).toBe(true));

@@ -2,6 +2,7 @@ import { addCalendarDays, getLocalDate } from '@/domain/time/calendar';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 
 import { createDevice, findControl, renderApp, screen, waitForText } from '../support/app';
+import { createMemberWithTwins } from '../support/app/children';
 import { createMember } from '../support/backend';
 import { createChild, createEntries } from '../support/backendLog';
 
@@ -65,6 +66,14 @@ it('shows progress toward 3 logged days', async () => {
   await openApp({ entries: [createSleep(parseTime('13:00', 1), HOUR_MS)] });
 
   await waitForText('1 of 3 days logged');
+});
+
+it('names the twin that it shows, with the age in days in the first month', async () => {
+  const { member } = await createMemberWithTwins();
+
+  await renderApp({ member, path: '/sleep' });
+
+  expect(await findControl('Haru, 10 days old. Switch child')).toBeVisible();
 });
 
 it('is locked before birth', async () => {

@@ -18,7 +18,7 @@ import { useToday } from '@/hooks/common/useClock';
 
 import { ChildrenFallback } from './ChildrenFallback';
 
-type Feature = 'log' | 'sleep' | 'diapers' | 'growth' | 'report' | 'records';
+type Feature = 'log' | 'sleep' | 'diapers' | 'growth' | 'health' | 'report' | 'records';
 
 /** What the feature gives, and the step that unlocks it for a guest or a member without a child. */
 function FeatureIntro({ feature }: { feature: Feature }) {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Skeleton, SkeletonBlock } from '@/components/ui';
 import { useIsOnline } from '@/hooks/common/useNetwork';
+import { useRetry } from '@/hooks/common/useRetry';
 
 interface CardFallbackProps {
   title: string;
@@ -14,6 +15,7 @@ interface CardFallbackProps {
 export function CardFallback({ title, height, query }: CardFallbackProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const retry = useRetry(query);
 
   if (!isOnline) {
     return (
@@ -33,7 +35,7 @@ export function CardFallback({ title, height, query }: CardFallbackProps) {
         title={title}
         message={t('common.loadErrorMessage')}
       >
-        <Button variant="secondary" label={t('common.retry')} onPress={() => query.refetch()} />
+        <Button variant="secondary" label={t('common.retry')} onPress={retry} />
       </Notice>
     );
   }

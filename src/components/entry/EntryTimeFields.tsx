@@ -14,12 +14,17 @@ import {
 } from '@/domain/log/entryTimes';
 import type { EntryType } from '@/domain/log/schemas';
 import { getLocalDate } from '@/domain/time/calendar';
+import { HOUR_MS } from '@/domain/time/durations';
 import { useToday } from '@/hooks/common/useClock';
 import { useDurationText } from '@/hooks/common/useDurationText';
 import { useFormat } from '@/hooks/common/useFormat';
 import { useValidationText } from '@/hooks/common/useValidationText';
 
 import { AgeDateField } from './AgeDateField';
+import { RecentTimeChips } from './RecentTimeChips';
+
+/** For an older entry, a time shortly before now is not a likely correction. */
+const MAX_RECENT_AGE_MS = 2 * HOUR_MS;
 
 interface TimeFieldProps extends FieldProps {
   value: number | null;
@@ -68,6 +73,7 @@ export function EntryTimeFields({ type }: { type: EntryType }) {
   const startAt = start.field.value;
   const endAt = end.field.value;
   const hasEndField = type === 'sleep' || type === 'bath' || type === 'pumping';
+  const isRecent = clock.getNow() - startAt < MAX_RECENT_AGE_MS;
 
   function setStart(nextStartAt: number): void {
     start.field.onChange(nextStartAt);
@@ -103,6 +109,7 @@ export function EntryTimeFields({ type }: { type: EntryType }) {
           />
         )}
       </Row>
+      {isRecent && endAt === null && !isBackfillType(type) && <RecentTimeChips onPick={setStart} />}
       {hasEndField && endAt !== null && (
         <Button
           variant="plain"

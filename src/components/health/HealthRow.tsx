@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AuthorLabel } from '@/components/log/AuthorLabel';
 import { ENTRY_BADGES } from '@/components/log/entryAppearance';
@@ -27,7 +26,6 @@ export const HealthRow = memo(function HealthRow({
   authorName,
   ...position
 }: HealthRowProps) {
-  const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { getAgeText } = useChildText();
   const { title, detail, value } = useEntryText().describeEntry(entry, entry.startAt);
@@ -48,7 +46,7 @@ export const HealthRow = memo(function HealthRow({
         <Column flex={1} gap="0.5">
           <Text variant="strong">{value || detail || title}</Text>
           <Text variant="detail" color="muted">
-            {joinDetails([dateText, t('health.age', { age })])}
+            {joinDetails([dateText, age])}
           </Text>
           {entry.note ? (
             <Text variant="detail" numberOfLines={3}>

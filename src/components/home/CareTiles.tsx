@@ -23,15 +23,15 @@ function Tile({ name, tone, title, statusText, onPress }: TileProps) {
       flex={1}
       minHeight={88}
       padding="3"
-      paddingRight="1.5"
+      paddingRight="1"
       borderRadius="card"
       backgroundColor={`${tone}-tint`}
     >
       <Icon name={name} color={tone} size={24} />
-      <Text variant="strong" marginTop="0.5">
+      <Text variant="strong" marginTop="0.5" maxFontSizeMultiplier={1.2}>
         {title}
       </Text>
-      <Text variant="label" color={tone}>
+      <Text variant="label" color={tone} maxFontSizeMultiplier={1.1}>
         {statusText}
       </Text>
     </Tappable>

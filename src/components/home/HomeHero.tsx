@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GuestBanner } from '@/components/auth/GuestBanner';
 import { Starfish } from '@/components/illustrations/Starfish';
+import { AccountFallback } from '@/components/sync/AccountFallback';
 import {
   Column,
   CountUpText,
@@ -34,25 +35,22 @@ function BalanceSummary({ pointBalance }: { pointBalance: number }) {
       minHeight={44}
     >
       <Starfish size={30} />
-      <Column flex={1} gap="1">
-        <Row gap="1" alignItems="baseline" flexWrap="wrap">
-          <CountUpText variant="figure" value={pointBalance} />
-          <Text variant="detail" color="muted">
-            {t('points.unit', { count: pointBalance })}
-          </Text>
+      <Column flex={1} gap="1.5">
+        <Row flexWrap="wrap" justifyContent="space-between" columnGap="2">
+          <Row gap="1" alignItems="baseline">
+            <CountUpText variant="figure" value={pointBalance} />
+            <Text variant="detail" color="muted">
+              {t('points.unit', { count: pointBalance })}
+            </Text>
+          </Row>
+          {nextPrize && (
+            <Text variant="label" color="muted" numberOfLines={2} flexShrink={1}>
+              {nextPrize.progressText}
+            </Text>
+          )}
         </Row>
         {nextPrize && <ProgressBar fraction={nextPrize.fraction} label={nextPrize.progressText} />}
       </Column>
-      {nextPrize && (
-        <Column maxWidth="42%">
-          <Text variant="detail" color="muted" textAlign="right">
-            {t('points.moreFor', { count: nextPrize.missingPoints })}
-          </Text>
-          <Text variant="detailStrong" textAlign="right" numberOfLines={2}>
-            {nextPrize.title}
-          </Text>
-        </Column>
-      )}
     </Tappable>
   );
 }
@@ -61,10 +59,14 @@ function MemberPanel() {
   const pointBalance = usePointBalance();
   if (pointBalance !== null) return <BalanceSummary pointBalance={pointBalance} />;
   return (
-    <Skeleton>
-      <SkeletonBlock width="40%" height={24} />
-      <SkeletonBlock height={8} />
-    </Skeleton>
+    <AccountFallback
+      skeleton={
+        <Skeleton>
+          <SkeletonBlock width="40%" height={24} />
+          <SkeletonBlock height={8} />
+        </Skeleton>
+      }
+    />
   );
 }
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -21,7 +22,12 @@ const POSES: Record<TimeOfDay, MascotPose> = {
   night: 'sleeping',
 };
 
+const MAX_MASCOT_SIZE = 112;
+/** Rakko shrinks on a narrow phone, which leaves the width to the message. */
+const MASCOT_WIDTH_RATIO = 0.27;
+
 export function MascotGreeting() {
+  const mascotSize = Math.min(MAX_MASCOT_SIZE, useWindowDimensions().width * MASCOT_WIDTH_RATIO);
   const { messages, timeOfDay } = useMascotMessages();
   const today = useToday();
   const [tapCount, setTapCount] = useState(0);
@@ -51,7 +57,7 @@ export function MascotGreeting() {
     >
       <Column marginBottom={-10}>
         <Animated.View style={hopStyle}>
-          <Mascot pose={POSES[timeOfDay]} size={112} />
+          <Mascot pose={POSES[timeOfDay]} size={mascotSize} />
         </Animated.View>
       </Column>
       <Column

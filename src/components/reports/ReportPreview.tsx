@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { DayStrip, HourAxis, StripBar, StripDot } from '@/components/log/DayStrip';
 import { ENTRY_BADGES } from '@/components/log/entryAppearance';
 import {
   Card,
   Column,
+  FigureText,
   Icon,
   IconBadge,
   ListCard,
@@ -13,13 +13,11 @@ import {
   SectionHeading,
   Text,
 } from '@/components/ui';
-import { isFeed } from '@/domain/log/day';
-import type { Figure, ReportDay } from '@/domain/reports/days';
+import type { Figure } from '@/domain/reports/days';
 import type { DocumentText } from '@/domain/reports/documentText';
 import type { Report } from '@/domain/reports/report';
 
-/** With more days, the strips are too thin for the feeds' dots. */
-const MAX_DETAILED_DAY_COUNT = 7;
+import { RhythmChart } from './RhythmChart';
 
 function FigureTile({ figure: { type, label, value, details } }: { figure: Figure }) {
   const { t } = useTranslation();
@@ -42,9 +40,7 @@ function FigureTile({ figure: { type, label, value, details } }: { figure: Figur
           {label}
         </Text>
       </Row>
-      <Text variant="figure" fontSize={17} maxFontSizeMultiplier={1.15}>
-        {value ?? '–'}
-      </Text>
+      <FigureText maxFontSizeMultiplier={1}>{value ?? '–'}</FigureText>
       {details.map((detail) => (
         <Text key={detail} variant="label">
           {detail}
@@ -54,30 +50,10 @@ function FigureTile({ figure: { type, label, value, details } }: { figure: Figur
   );
 }
 
-function RhythmStrips({ days }: { days: ReportDay[] }) {
-  const isDetailed = days.length <= MAX_DETAILED_DAY_COUNT;
-  return (
-    <Column aria-hidden gap={isDetailed ? 4 : 2}>
-      {days.map(({ date, range, entries, sleepRanges }) => (
-        <DayStrip key={date} height={isDetailed ? 15 : 4}>
-          {sleepRanges.map((sleep) => (
-            <StripBar key={sleep.startAt} day={range} range={sleep} color="nap" />
-          ))}
-          {isDetailed &&
-            entries
-              .filter(isFeed)
-              .map(({ id, type, startAt }) => (
-                <StripDot key={id} day={range} instant={startAt} color={ENTRY_BADGES[type].tone} />
-              ))}
-        </DayStrip>
-      ))}
-      <HourAxis />
-    </Column>
-  );
-}
-
 export function ReportPreview({ report, text }: { report: Report; text: DocumentText }) {
   const { t } = useTranslation();
+  // The note explains either the averages or the dash of a missing figure.
+  const isNoteNeeded = report.days.length > 1 || text.figures.some(({ value }) => value === null);
   return (
     <>
       <Card testID="report-preview" gap="3">
@@ -89,13 +65,15 @@ export function ReportPreview({ report, text }: { report: Report; text: Document
             <FigureTile key={figure.type} figure={figure} />
           ))}
         </Row>
-        <Text variant="label" color="muted">
-          {text.figuresNote}
-        </Text>
+        {isNoteNeeded && (
+          <Text variant="label" color="muted">
+            {text.figuresNote}
+          </Text>
+        )}
         <Text variant="heading" role="heading">
           {text.labels.rhythm}
         </Text>
-        <RhythmStrips days={report.days} />
+        <RhythmChart days={report.days} />
       </Card>
       {report.sections.length > 0 && (
         <>

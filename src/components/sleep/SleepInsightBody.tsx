@@ -4,6 +4,7 @@ import {
   Badge,
   Card,
   Column,
+  FigureText,
   Notice,
   Overline,
   QueryFallback,
@@ -38,7 +39,7 @@ function AverageSleep({ averageMs, normMs }: { averageMs: number; normMs: number
     <Row justifyContent="space-between" flexWrap="wrap" gap="2">
       <Column>
         <Overline>{t('sleep.average')}</Overline>
-        <Text variant="figure">{formatDuration(averageMs)}</Text>
+        <FigureText fontSize={28}>{formatDuration(averageMs)}</FigureText>
       </Column>
       {averageMs >= normMs ? (
         <Badge tone="primary" icon="check" label={t('sleep.typical')} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DayStrip, HourAxis, StripBar } from '@/components/log/DayStrip';
-import { Column, Row, Text } from '@/components/ui';
+import { Column, Legend, Row, Text } from '@/components/ui';
 import { getDayRange } from '@/domain/log/day';
 import { sumRangesMs } from '@/domain/log/sleep';
 import type { SleepDay } from '@/domain/sleep/types';
@@ -55,16 +55,12 @@ export function WeekChart({ days }: { days: SleepDay[] }) {
       ))}
       <Column aria-hidden gap="2" paddingLeft={LABEL_WIDTH}>
         <HourAxis />
-        <Row gap="4" justifyContent="center">
-          {(['sleep', 'nap'] as const).map((color) => (
-            <Row key={color} gap="1.5">
-              <Column width={10} height={10} borderRadius="pill" backgroundColor={color} />
-              <Text variant="label" color="muted">
-                {t(`sleep.legend.${color}`)}
-              </Text>
-            </Row>
-          ))}
-        </Row>
+        <Legend
+          items={(['sleep', 'nap'] as const).map((color) => ({
+            color,
+            label: t(`sleep.legend.${color}`),
+          }))}
+        />
       </Column>
     </Column>
   );

@@ -4,7 +4,9 @@ import { useColors } from '@/context/ThemeProvider';
 import type { Tone } from '@/theme/colors';
 
 import { IconBadge, type IconName } from './Icon';
+import { Column } from './layout';
 import { ListRow } from './ListRow';
+import { Tappable } from './Tappable';
 
 interface SwitchRowProps {
   title: string;
@@ -16,6 +18,7 @@ interface SwitchRowProps {
   onChange(isOn: boolean): void;
 }
 
+/** The whole row is the control, because the system's switch is smaller than a touch target. */
 export function SwitchRow({
   title,
   detail,
@@ -27,21 +30,27 @@ export function SwitchRow({
 }: SwitchRowProps) {
   const colors = useColors();
   return (
-    <ListRow
-      leading={<IconBadge name={icon} tone={tone} />}
-      title={title}
-      detail={detail}
-      trailing={
-        <Switch
-          aria-label={title}
-          value={isOn}
-          disabled={isDisabled}
-          onValueChange={onChange}
-          hitSlop={8}
-          thumbColor={colors['on-deep']}
-          trackColor={{ false: colors.muted, true: colors['deep-green-end'] }}
-        />
-      }
-    />
+    <Tappable
+      role="switch"
+      isChecked={isOn}
+      isDisabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+    >
+      <ListRow
+        leading={<IconBadge name={icon} tone={tone} />}
+        title={title}
+        detail={detail}
+        trailing={
+          <Column aria-hidden pointerEvents="none">
+            <Switch
+              value={isOn}
+              disabled={isDisabled}
+              thumbColor={colors['on-deep']}
+              trackColor={{ false: colors.muted, true: colors['deep-green-end'] }}
+            />
+          </Column>
+        }
+      />
+    </Tappable>
   );
 }

@@ -29,7 +29,13 @@ export function StackHeader({ title, exit = 'back', center, trailing }: StackHea
       />
       <Column flex={1}>
         {title ? (
-          <Text variant="subtitle" role="heading" textAlign="center" numberOfLines={2}>
+          <Text
+            variant="subtitle"
+            role="heading"
+            textAlign="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.1}
+          >
             {title}
           </Text>
         ) : (
@@ -44,16 +50,14 @@ export function StackHeader({ title, exit = 'back', center, trailing }: StackHea
 /** The header of a tab: a large title or custom content, with actions on the right. */
 export function TabHeader({ title, children }: { title: ReactNode; children?: ReactNode }) {
   return (
-    <Row {...HEADER_STYLE} minHeight={60}>
-      <Column flex={1}>
-        {typeof title === 'string' ? (
-          <Text variant="title" role="heading">
-            {title}
-          </Text>
-        ) : (
-          title
-        )}
-      </Column>
+    <Row {...HEADER_STYLE} minHeight={60} flexWrap="wrap">
+      {typeof title === 'string' ? (
+        <Text variant="title" role="heading" flexGrow={1} maxFontSizeMultiplier={1.1}>
+          {title}
+        </Text>
+      ) : (
+        <Column flex={1}>{title}</Column>
+      )}
       {children}
     </Row>
   );

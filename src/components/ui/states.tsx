@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Mascot, type MascotPose } from '@/components/illustrations/Mascot';
 import { useIsOnline } from '@/hooks/common/useNetwork';
+import { useRetry } from '@/hooks/common/useRetry';
 
 import { Button } from './Button';
 import { Column } from './layout';
@@ -64,6 +65,7 @@ interface QueryFallbackProps {
 export function QueryFallback({ query, skeleton }: QueryFallbackProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const retry = useRetry(query);
 
   if (!isOnline) {
     return (
@@ -80,7 +82,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps) {
       pose="puzzled"
       title={t('common.loadErrorTitle')}
       message={t('common.loadErrorMessage')}
-      action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+      action={{ label: t('common.retry'), onPress: retry }}
     />
   );
 }

@@ -27,15 +27,18 @@ export function useChildText() {
     return t(birthDate ? 'children.bornOn' : 'children.dueOn', { date });
   }
 
+  /** "4 months 12 days", or "20 days old" in the first month. */
+  function formatAge({ months, days }: ReturnType<typeof getAge>): string {
+    if (months === 0) return t('children.ageInDays', { count: days });
+    return t('children.age', {
+      months: t('children.months', { count: months }),
+      days: t('children.days', { count: days }),
+    });
+  }
+
   /** "4 months 12 days", or "26 weeks 0 days" before birth. */
   function getAgeText({ birthDate, dueDate }: Child, date = today): string {
-    if (birthDate) {
-      const { months, days } = getAge(birthDate, date);
-      return t('children.age', {
-        months: t('children.months', { count: months }),
-        days: t('children.days', { count: days }),
-      });
-    }
+    if (birthDate) return formatAge(getAge(birthDate, date));
     const { weeks, days } = getPregnancyAge(dueDate ?? date, date);
     return t('children.pregnancyAge', {
       weeks: t('children.weeks', { count: weeks }),
@@ -43,5 +46,5 @@ export function useChildText() {
     });
   }
 
-  return { getChildName, getDateText, getAgeText };
+  return { getChildName, getDateText, formatAge, getAgeText };
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getAge } from '@/domain/children/age';
 import type { MeasureType } from '@/domain/growth/measurements';
+import { useChildText } from '@/hooks/children/useChildText';
 import { useFormat } from '@/hooks/common/useFormat';
 
 const GRAMS_PER_KG = 1000;
@@ -14,6 +15,7 @@ function getSign(amount: number): string {
 export function useGrowthText() {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const { formatAge } = useChildText();
 
   function formatValue(type: MeasureType, value: number): string {
     return t(`growth.values.${type}`, { value });
@@ -36,10 +38,7 @@ export function useGrowthText() {
         months: t('children.months', { count: months % 12 }),
       });
     }
-    return t('children.age', {
-      months: t('children.months', { count: months }),
-      days: t('children.days', { count: days }),
-    });
+    return formatAge({ months, days });
   }
 
   return { formatValue, formatChange, formatAgeOn };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { findNextPrize, getMissingPoints } from '@/domain/rewards/prizes';
+import { HOUR_MS } from '@/domain/time/durations';
 import { useFormat } from '@/hooks/common/useFormat';
 
 import { usePrizes } from './usePrizes';
@@ -9,14 +10,14 @@ import { usePrizes } from './usePrizes';
 export function useNextPrize(pointBalance: number) {
   const { t } = useTranslation();
   const { selectText } = useFormat();
-  const prize = findNextPrize(usePrizes().prizes ?? [], pointBalance);
+  // Progress needs no current stock, and each refresh reads the whole catalog.
+  const { prizes } = usePrizes({ staleTime: 12 * HOUR_MS });
+  const prize = findNextPrize(prizes ?? [], pointBalance);
   if (!prize) return null;
 
   const title = selectText(prize.title, prize.titleJa);
   const missingPoints = getMissingPoints(prize, pointBalance);
   return {
-    title,
-    missingPoints,
     fraction: pointBalance / prize.cost,
     progressText: t('points.moreForPrize', { count: missingPoints, title }),
   };
