@@ -3,6 +3,7 @@ import { RevokedShareNotices } from '@/components/caregivers/RevokedShareNotices
 import { ContentHighlights } from '@/components/content/ContentHighlights';
 import { DiaperStockNote } from '@/components/diapers/DiaperStockNote';
 import { CareTiles } from '@/components/home/CareTiles';
+import { Deferred } from '@/components/home/Deferred';
 import { EarningSteps } from '@/components/home/EarningSteps';
 import { ForecastCard } from '@/components/home/ForecastCard';
 import { HomeHeader } from '@/components/home/HomeHeader';
@@ -25,11 +26,13 @@ export default function HomeScreen() {
         {uid && isLoaded && !activeChild && <JoinPrompt />}
         {bornChildId && <CareTiles childId={bornChildId} />}
         <Shortcuts />
-        {bornChildId && <ForecastCard childId={bornChildId} />}
-        <DiaperStockNote />
-        <GuestFeedsOffer />
-        <ContentHighlights />
-        <EarningSteps />
+        <Deferred>
+          {bornChildId && <ForecastCard childId={bornChildId} />}
+          <DiaperStockNote />
+          <GuestFeedsOffer />
+          <ContentHighlights />
+          <EarningSteps />
+        </Deferred>
       </ScrollBody>
     </Screen>
   );

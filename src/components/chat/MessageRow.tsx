@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -63,6 +64,11 @@ interface MessageRowProps {
   onOpenOptions(message: ChatMessage): void;
 }
 
+/** Each snapshot parses its whole page again, so an unchanged message has a new identity. */
+function arePropsEqual(previous: MessageRowProps, next: MessageRowProps): boolean {
+  return replaceEqualDeep(previous, next) === previous;
+}
+
 export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   const { message, isOwn, isFirstOfDay, onOpenOptions } = props;
   const { t } = useTranslation();
@@ -111,4 +117,4 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
       )}
     </Column>
   );
-});
+}, arePropsEqual);

@@ -73,7 +73,7 @@ export const HourAxis = memo(function HourAxis() {
   return (
     <Row justifyContent="space-between">
       {AXIS_HOURS.map((hour) => (
-        <Text key={hour} variant="label" color="muted">
+        <Text key={hour} variant="label" color="muted" maxFontSizeMultiplier={1.2}>
           {hour}
         </Text>
       ))}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Column, Row, Text } from '@/components/ui';
+import { Column, FigureText, Row, Text } from '@/components/ui';
 import { isFeed } from '@/domain/log/day';
 import type { LogEntry, TimeRange } from '@/domain/log/schemas';
 import { clipRanges, getSleepRanges, sumRangesMs } from '@/domain/log/sleep';
@@ -13,10 +13,10 @@ import { ENTRY_BADGES } from './entryAppearance';
 function Total({ value, label, tone }: { value: string | number; label: string; tone: Tone }) {
   return (
     <Column accessible aria-label={`${label}: ${value}`} flexGrow={1} alignItems="center">
-      <Text variant="figure" fontSize={21} color={tone} maxFontSizeMultiplier={1.15}>
-        {value}
-      </Text>
-      <Text variant="detail" color="muted">
+      <FigureText color={tone} maxFontSizeMultiplier={1.1}>
+        {String(value)}
+      </FigureText>
+      <Text variant="detail" color="muted" maxFontSizeMultiplier={1.15}>
         {label}
       </Text>
     </Column>

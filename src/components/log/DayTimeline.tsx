@@ -1,27 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { View } from 'react-native';
 
-import { GuestFeedsOffer } from '@/components/timer/GuestFeedsOffer';
-import {
-  Card,
-  Column,
-  EmptyState,
-  ListSkeleton,
-  QueryFallback,
-  usePagePadding,
-} from '@/components/ui';
-import { getDayEntries, getDayRange } from '@/domain/log/day';
+import { EmptyState, ListSkeleton, QueryFallback, usePagePadding } from '@/components/ui';
 import { addCalendarDays } from '@/domain/time/calendar';
-import { MINUTE_MS } from '@/domain/time/durations';
-import { useNow } from '@/hooks/common/useClock';
+import { useDayEntries } from '@/hooks/log/useDayEntries';
 import { useEntryAuthor } from '@/hooks/log/useEntryAuthor';
-import { useLogEntries } from '@/hooks/log/useLogEntries';
 
-import { DayNavigator } from './DayNavigator';
-import { DayShareRow } from './DayShareRow';
-import { DaySummary } from './DaySummary';
+import { DayHeader } from './DayHeader';
 import { EntryRow } from './EntryRow';
 
 const SWIPE_DISTANCE = 60;
@@ -35,35 +23,36 @@ interface DayTimelineProps {
 
 export function DayTimeline({ childId, date, today, onDateChange }: DayTimelineProps) {
   const { t } = useTranslation();
-  const now = useNow(MINUTE_MS);
   const padding = usePagePadding();
-  const { entries, status, retry } = useLogEntries(childId, addCalendarDays(date, -1), date);
+  const timeline = useDayEntries(childId, date);
+  const { day, dayEntries, isKnown, status, retry } = timeline;
+  // A saved row is painted first, and the totals follow. Another day replaces both at once.
+  const deferredTimeline = useDeferredValue(timeline);
+  const isSameDay = deferredTimeline.day.startAt === day.startAt;
   const { getAuthorName } = useEntryAuthor(childId);
-  const day = getDayRange(date);
-  const dayEntries = getDayEntries(entries, day, now);
-  const isKnown = status === 'ready' || dayEntries.length > 0;
 
-  const swipeGesture = Gesture.Pan()
-    .runOnJS(true)
-    .withTestId('day-swipe')
-    .activeOffsetX([-20, 20])
-    .failOffsetY([-16, 16])
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) < SWIPE_DISTANCE) return;
-      onDateChange(addCalendarDays(date, translationX > 0 ? -1 : 1));
-    });
+  const swipeGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .withTestId('day-swipe')
+        .activeOffsetX([-20, 20])
+        .failOffsetY([-16, 16])
+        .onEnd(({ translationX }) => {
+          if (Math.abs(translationX) < SWIPE_DISTANCE) return;
+          onDateChange(addCalendarDays(date, translationX > 0 ? -1 : 1));
+        }),
+    [date, onDateChange],
+  );
 
   const header = (
-    <Column gap="3" paddingBottom="3">
-      <GuestFeedsOffer />
-      <Card paddingTop="1" paddingBottom="3">
-        <DayNavigator date={date} today={today} onChange={onDateChange} />
-        {isKnown && <DaySummary day={day} dayEntries={dayEntries} now={now} />}
-      </Card>
-      {dayEntries.length > 0 && (
-        <DayShareRow childId={childId} date={date} entryCount={dayEntries.length} />
-      )}
-    </Column>
+    <DayHeader
+      childId={childId}
+      date={date}
+      today={today}
+      timeline={isSameDay ? deferredTimeline : timeline}
+      onDateChange={onDateChange}
+    />
   );
 
   const placeholder = isKnown ? (

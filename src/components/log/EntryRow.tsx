@@ -39,7 +39,7 @@ export const EntryRow = memo(function EntryRow({
   const { title, detail, value } = describeEntry(entry, now);
   const detailText = joinDetails([isFromDayBefore && t('log.fromDayBefore'), detail, entry.note]);
   const valueText = value ? (
-    <Text variant="detailMedium" color="muted">
+    <Text variant="detailMedium" color="muted" maxFontSizeMultiplier={1.1}>
       {value}
     </Text>
   ) : null;
@@ -51,18 +51,18 @@ export const EntryRow = memo(function EntryRow({
         onPress={() => openEntryEditor(entry)}
         flexDirection="row"
         alignItems="center"
-        gap="3"
+        gap="2.5"
         minHeight={58}
         paddingVertical="2"
       >
-        <Text variant="detail" color="muted" minWidth={36}>
+        <Text variant="detail" color="muted" minWidth={36} maxFontSizeMultiplier={1.1}>
           {formatDate(entry.startAt, 'time')}
         </Text>
         <IconBadge {...ENTRY_BADGES[entry.type]} size={38} />
         <Column flex={1}>
           <Text variant="strong">{title}</Text>
           {detailText ? (
-            <Text variant="detail" color="muted" numberOfLines={2}>
+            <Text variant="detail" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.15}>
               {detailText}
             </Text>
           ) : null}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { IconBadge, type IconName, Row, Text } from '@/components/ui';
 import type { Tone } from '@/theme/colors';
@@ -20,7 +20,7 @@ export function QuickButtonBar({ children }: { children: ReactNode }) {
 
 export const QUICK_BUTTON_STYLE = { flex: 1, alignItems: 'center', gap: '1' } as const;
 
-export function QuickButtonFace({
+export const QuickButtonFace = memo(function QuickButtonFace({
   label,
   ...badge
 }: {
@@ -36,4 +36,4 @@ export function QuickButtonFace({
       </Text>
     </>
   );
-}
+});

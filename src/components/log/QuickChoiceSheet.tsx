@@ -35,7 +35,7 @@ function MilkChoices({ childId, quickLog }: ChoiceProps) {
             borderRadius="control"
             backgroundColor="milk-tint"
           >
-            <Text variant="strong" color="milk" textAlign="center">
+            <Text variant="strong" color="milk" textAlign="center" maxFontSizeMultiplier={1.15}>
               {t('log.milliliters', { amountMl })}
             </Text>
           </Tappable>

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RunningBars } from '@/components/timer/RunningBars';
@@ -33,17 +33,28 @@ function TabLabel({ label, isSelected }: { label: string; isSelected?: boolean }
   );
 }
 
+type TabName = 'index' | 'log' | 'rewards' | 'parents';
+
 interface TabItemProps {
-  label: string;
+  routeName: TabName;
   icon: IconName;
   selectedIcon: IconName;
   isSelected: boolean;
-  onPress(): void;
+  navigate(routeName: TabName): void;
 }
 
-function TabItem({ label, icon, selectedIcon, isSelected, onPress }: TabItemProps) {
+// Memoized, because the navigator renders the bar several times for each navigation.
+const TabItem = memo(function TabItem(props: TabItemProps) {
+  const { routeName, icon, selectedIcon, isSelected, navigate } = props;
+  const label = useTranslation().t(`common.tabs.${routeName}`);
   return (
-    <Tappable role="tab" label={label} isSelected={isSelected} onPress={onPress} {...ITEM_STYLE}>
+    <Tappable
+      role="tab"
+      label={label}
+      isSelected={isSelected}
+      onPress={() => navigate(routeName)}
+      {...ITEM_STYLE}
+    >
       <Column
         width={52}
         height={30}
@@ -57,9 +68,9 @@ function TabItem({ label, icon, selectedIcon, isSelected, onPress }: TabItemProp
       <TabLabel label={label} isSelected={isSelected} />
     </Tappable>
   );
-}
+});
 
-function ScanItem() {
+const ScanItem = memo(function ScanItem() {
   const { t } = useTranslation();
   const openMemberRoute = useOpenMemberRoute();
   return (
@@ -83,11 +94,10 @@ function ScanItem() {
       <TabLabel label={t('common.tabs.scan')} />
     </Tappable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { clock } = useServices();
-  const { t } = useTranslation();
 
   // The Log is opened most often, so it renders in the background once Home is shown.
   useEffect(
@@ -95,11 +105,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     [clock, navigation],
   );
 
-  function getItemProps(routeName: 'index' | 'log' | 'rewards' | 'parents') {
+  function getItemProps(routeName: TabName) {
     return {
-      label: t(`common.tabs.${routeName}`),
+      routeName,
       isSelected: state.routes[state.index]?.name === routeName,
-      onPress: () => navigation.navigate(routeName),
+      navigate: navigation.navigate,
     };
   }
 

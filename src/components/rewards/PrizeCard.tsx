@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CARD_STYLE, Column, Row, Tappable, Text } from '@/components/ui';
@@ -9,7 +10,13 @@ import { useFormat } from '@/hooks/common/useFormat';
 import { PointAmount } from './PointAmount';
 import { PrizeImage } from './PrizeImage';
 
-export function PrizeCard({ prize, pointBalance }: { prize: Prize; pointBalance: number | null }) {
+export const PrizeCard = memo(function PrizeCard({
+  prize,
+  pointBalance,
+}: {
+  prize: Prize;
+  pointBalance: number | null;
+}) {
   const { t } = useTranslation();
   const title = useFormat().selectText(prize.title, prize.titleJa);
   const stockStatus = getStockStatus(prize);
@@ -46,4 +53,4 @@ export function PrizeCard({ prize, pointBalance }: { prize: Prize; pointBalance:
       </Column>
     </Tappable>
   );
-}
+});

@@ -7,6 +7,7 @@ import { isDiaperChange } from '@/domain/diapers/history';
 import { getDayRange } from '@/domain/log/day';
 import { listDays } from '@/domain/sync/days';
 import { useChildren } from '@/hooks/children/useChildren';
+import { useScreenEntries } from '@/hooks/log/useScreenEntries';
 import type { CareState } from '@/services/care';
 import { listEntries, memoizeEntries } from '@/services/care/entryQueries';
 
@@ -26,7 +27,7 @@ export function useHouseholdChanges(startDate: string, endDate: string) {
     };
   }, [startDate, endDate]);
 
-  const changes = useStore(store, selectChanges);
+  const changes = useScreenEntries(selectChanges);
   const isReady = useStore(
     store,
     ({ replica, children, isLoaded }) =>

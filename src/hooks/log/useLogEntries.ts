@@ -15,6 +15,8 @@ import {
   memoizeEntries,
 } from '@/services/care/entryQueries';
 
+import { useScreenEntries } from './useScreenEntries';
+
 export type LogStatus = 'loading' | 'ready' | 'error';
 
 interface LogRequest {
@@ -78,7 +80,7 @@ export function useLogEntries(childId: string, startDate: string, endDate: strin
     };
   }, [childId, startDate, endDate]);
 
-  const entries = useStore(useRuntime().care.store, selectEntries);
+  const entries = useScreenEntries(selectEntries);
   return { entries, ...useLogLoader(request) };
 }
 
@@ -98,7 +100,7 @@ export function useEntriesOfType(childId: string, type: SparseType) {
     [childId, type],
   );
 
-  const entries = useStore(useRuntime().care.store, selectEntries);
+  const entries = useScreenEntries(selectEntries);
   return { entries, ...useLogLoader(request) };
 }
 
@@ -110,7 +112,7 @@ function useLatestPinnedEntry(childId: string, isMatch: (entry: LogEntry) => boo
       ),
     [childId, isMatch],
   );
-  return useStore(useRuntime().care.store, selectEntries).at(0) ?? null;
+  return useScreenEntries(selectEntries).at(0) ?? null;
 }
 
 /** The latest sleep without an end, however old within the stored months. */
