@@ -5,7 +5,7 @@ import type { Content } from '@/domain/content/schemas';
 
 import { ContentCaption } from './ContentCaption';
 import { ContentImage } from './ContentImage';
-import { VideoPoster } from './VideoPoster';
+import { VIDEO_ASPECT_RATIO, VideoPoster } from './VideoPoster';
 
 const ROW_STYLE = { flexDirection: 'row', alignItems: 'center', gap: '3', padding: '2.5' } as const;
 const THUMBNAIL_STYLE = { width: 92, height: 76, borderRadius: 'control' } as const;
@@ -46,6 +46,22 @@ export function ContentCard({ content }: { content: Content }) {
         <CardText content={content} />
       </Column>
     </Tappable>
+  );
+}
+
+export function VideoCardSkeleton() {
+  return (
+    <Skeleton>
+      {[0, 1].map((index) => (
+        <Card key={index} padding={0} overflow="hidden">
+          <SkeletonBlock aspectRatio={VIDEO_ASPECT_RATIO} borderRadius={0} />
+          <Column gap="2" padding="3.5">
+            <SkeletonBlock width="20%" height={11} />
+            <SkeletonBlock width="70%" height={14} />
+          </Column>
+        </Card>
+      ))}
+    </Skeleton>
   );
 }
 

@@ -43,7 +43,7 @@ export function ContentDetail({ content }: { content: Content }) {
       )}
       <Column gap="1.5" marginTop="2">
         <ContentCaption content={content} />
-        <Text variant="title" role="heading">
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.1}>
           {content.title}
         </Text>
         {content.summary ? <Text color="muted">{content.summary}</Text> : null}

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Column, EmptyState, PagedList } from '@/components/ui';
 import { type ContentSection, useContentList } from '@/hooks/content/useContentSection';
 
-import { ContentCard, ContentCardSkeleton } from './ContentCard';
+import { ContentCard, ContentCardSkeleton, VideoCardSkeleton } from './ContentCard';
 
 export function ContentList({ section }: { section: ContentSection }) {
   const { t } = useTranslation();
   return (
     <PagedList
       query={useContentList(section)}
-      skeleton={<ContentCardSkeleton cardCount={5} />}
+      skeleton={
+        section === 'videos' ? <VideoCardSkeleton /> : <ContentCardSkeleton cardCount={5} />
+      }
       empty={
         <EmptyState
           title={t(`content.empty.${section}.title`)}

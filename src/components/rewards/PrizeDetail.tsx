@@ -71,7 +71,7 @@ export function PrizeDetail({ prize }: { prize: Prize }) {
           aspectRatio={1.3}
           borderRadius="sheet"
         />
-        <Text variant="title" role="heading" marginTop="1">
+        <Text variant="title" role="heading" marginTop="1" maxFontSizeMultiplier={1.1}>
           {selectText(prize.title, prize.titleJa)}
         </Text>
         <Row justifyContent="space-between" gap="2">
