@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 
 import { Icon } from './Icon';
 import { Card, Column, Divider, Row } from './layout';
@@ -44,7 +44,7 @@ export function ListCard({ children }: { children: ReactNode }) {
   return (
     <Card paddingVertical="1">
       {Children.toArray(children).map((row, index) => (
-        <Fragment key={index}>
+        <Fragment key={isValidElement(row) ? row.key : index}>
           {index > 0 && <Divider />}
           {row}
         </Fragment>
