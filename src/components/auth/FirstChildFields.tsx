@@ -20,9 +20,6 @@ export function FirstChildFields() {
         </Text>
       </Column>
       <ChildDateFields stages={STAGES} />
-      <Text variant="detail" color="muted">
-        {t('auth.firstChildSharedHint')}
-      </Text>
       {stage !== 'later' && (
         <FormTextField<ProfileFormValues>
           name="child.name"
@@ -30,6 +27,9 @@ export function FirstChildFields() {
           autoComplete="off"
         />
       )}
+      <Text variant="detail" color="muted">
+        {t('auth.firstChildSharedHint')}
+      </Text>
     </Card>
   );
 }
