@@ -59,7 +59,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
                 backgroundColor="surface"
               >
                 <Row gap="2" paddingLeft="4" paddingRight="2" paddingTop="3" paddingBottom="1">
-                  <Text variant="subtitle" role="heading" flex={1}>
+                  <Text variant="subtitle" role="heading" flex={1} maxFontSizeMultiplier={1.1}>
                     {title}
                   </Text>
                   <IconButton
