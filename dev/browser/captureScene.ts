@@ -61,6 +61,7 @@ export async function captureScene(
   try {
     try {
       await scene.prepare({ page, t });
+      await page.evaluate(() => inPage.waitForIdle());
       const skeleton = page.getByRole('progressbar', { name: t('common.loading') });
       if (!scene.isLoadingState) await skeleton.first().waitFor({ state: 'hidden' });
     } catch (error) {

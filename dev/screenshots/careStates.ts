@@ -1,26 +1,35 @@
 import { addCalendarDays, getJapanDate } from '@/domain/time/calendar';
 
-import { blockBackend, navigateInApp } from '../browser/openApp';
+import { blockBackend, moveToBackground } from '../browser/openApp';
 import { createSceneMember } from '../browser/sceneData';
 import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
+import { waitForText } from './support/actions';
 
 const ROUTES = ['log', 'sleep', 'diapers', 'growth', 'health', 'report', 'export'];
 
-/** The list of children loads none of the log, so each route has nothing stored. */
 async function launchChildList() {
   const birthDate = addCalendarDays(getJapanDate(Date.now()), -100);
   const login = await createSceneMember({ child: { name: 'Mei', sex: 'f', birthDate } });
   return { path: '/children', login };
 }
 
+/** Restarts the app on `route` with the child stored, but none of its log. */
 async function openWithoutBackend(
-  { page }: SceneContext,
+  context: SceneContext,
   route: string,
   mode: 'refused' | 'stalled',
 ) {
-  await page.getByText('Mei').first().waitFor();
+  const { page, t } = context;
+  await waitForText(context, t('children.add'));
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('Mei'));
+  await moveToBackground(page);
   await blockBackend(page, mode);
-  await navigateInApp(page, `/${route}`);
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) {
+      if (/\/(log\/|query)/.test(key)) localStorage.removeItem(key);
+    }
+  });
+  await page.goto(`/${route}`);
 }
 
 function createLoadingScene(route: string): Scene {

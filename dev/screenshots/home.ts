@@ -3,7 +3,7 @@ import { HOUR_MS } from '@/domain/time/durations';
 
 import { createSceneMember } from '../browser/sceneData';
 import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
-import { goOffline } from './support/actions';
+import { goOffline, waitForText } from './support/actions';
 
 async function createParent(name: string, ageDays: number) {
   const birthDate = addCalendarDays(getJapanDate(Date.now()), -ageDays);
@@ -13,6 +13,12 @@ async function createParent(name: string, ageDays: number) {
 /** The progress bar appears last: it needs both the balance and the prizes. */
 function waitForNextPrize({ page }: SceneContext) {
   return page.getByRole('button').getByRole('progressbar').waitFor({ state: 'attached' });
+}
+
+/** The forecast needs the log of several days. */
+async function waitForForecast(context: SceneContext) {
+  await waitForNextPrize(context);
+  await waitForText(context, context.t('sleep.forecast.bedtime', { time: '' }).trim());
 }
 
 export const scenes: Scene[] = [
@@ -25,10 +31,10 @@ export const scenes: Scene[] = [
     prepare: ({ page, t }) =>
       page.getByText(t('home.steps.exchange.detail')).scrollIntoViewIfNeeded(),
   },
-  { name: 'member', launch: { login: getTestLogin('hana') }, prepare: waitForNextPrize },
-  { name: 'partner', launch: { login: getTestLogin('papa') }, prepare: waitForNextPrize },
+  { name: 'member', launch: { login: getTestLogin('hana') }, prepare: waitForForecast },
+  { name: 'partner', launch: { login: getTestLogin('papa') }, prepare: waitForForecast },
   { name: 'pregnant', launch: { login: getTestLogin('zero') }, prepare: waitForNextPrize },
-  { name: 'twins', launch: { login: getTestLogin('twins') }, prepare: waitForNextPrize },
+  { name: 'twins', launch: { login: getTestLogin('twins') }, prepare: waitForForecast },
   {
     name: 'no-child',
     launch: async () => ({
@@ -53,7 +59,7 @@ export const scenes: Scene[] = [
     name: 'offline',
     launch: { login: getTestLogin('hana') },
     async prepare(context) {
-      await waitForNextPrize(context);
+      await waitForForecast(context);
       await goOffline(context);
     },
   },

@@ -18,10 +18,12 @@ function waitForLastMutation(): Promise<void> {
   });
 }
 
-/** Resolves once the DOM has stopped changing and its finite CSS animations have ended. */
+/** Resolves once the DOM has stopped changing, its images have loaded and its finite CSS animations have ended. */
 export async function waitForIdle(): Promise<void> {
   await document.fonts.ready;
   await waitForLastMutation();
+  const imageLoads = Promise.allSettled([...document.images].map((image) => image.decode()));
+  await Promise.race([imageLoads, new Promise((resolve) => setTimeout(resolve, TIMEOUT_MS))]);
   for (const animation of document.getAnimations()) {
     if (animation.effect?.getComputedTiming().endTime !== Infinity) animation.finish();
   }

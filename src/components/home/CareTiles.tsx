@@ -22,8 +22,9 @@ function Tile({ name, tone, title, statusText, onPress }: TileProps) {
       onPress={onPress}
       flex={1}
       minHeight={88}
-      padding="3"
-      paddingRight="1"
+      paddingVertical="3"
+      paddingLeft="2.5"
+      paddingRight="0.5"
       borderRadius="card"
       backgroundColor={`${tone}-tint`}
     >
@@ -31,7 +32,7 @@ function Tile({ name, tone, title, statusText, onPress }: TileProps) {
       <Text variant="strong" marginTop="0.5" maxFontSizeMultiplier={1.2}>
         {title}
       </Text>
-      <Text variant="label" color={tone} maxFontSizeMultiplier={1.1}>
+      <Text variant="label" color={tone} maxFontSizeMultiplier={1.05}>
         {statusText}
       </Text>
     </Tappable>

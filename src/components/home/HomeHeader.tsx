@@ -16,7 +16,7 @@ function HomeTitle() {
   if (activeChild) return <ChildSwitcher variant="title" />;
 
   const heading = (
-    <Text variant="title" role="heading" numberOfLines={1}>
+    <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
       {profile?.nickname ?? t('common.appName')}
     </Text>
   );

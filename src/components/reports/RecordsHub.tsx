@@ -33,7 +33,7 @@ function Tile({ name, icon, tone }: { name: 'health' | 'report'; icon: IconName;
       <Text variant="strong" marginTop="2">
         {t(`records.${name}`)}
       </Text>
-      <Text variant="detail" color="muted">
+      <Text variant="label" color="muted" maxFontSizeMultiplier={1.1}>
         {t(`records.${name}Detail`)}
       </Text>
     </Tappable>

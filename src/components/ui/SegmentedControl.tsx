@@ -41,6 +41,7 @@ export function SegmentedControl<Value extends string | number>({
               variant={isSelected ? 'detailStrong' : 'detailMedium'}
               color={isSelected ? 'on-primary' : 'muted'}
               textAlign="center"
+              maxFontSizeMultiplier={1.1}
             >
               {option.label}
             </Text>

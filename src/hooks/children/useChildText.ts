@@ -27,9 +27,15 @@ export function useChildText() {
     return t(birthDate ? 'children.bornOn' : 'children.dueOn', { date });
   }
 
-  /** "4 months 12 days", or "20 days old" in the first month. */
+  /** "20 days old", "4 months 12 days" or "1 year 2 months". */
   function formatAge({ months, days }: ReturnType<typeof getAge>): string {
     if (months === 0) return t('children.ageInDays', { count: days });
+    if (months >= 12) {
+      return t('children.ageInYears', {
+        years: t('children.years', { count: Math.floor(months / 12) }),
+        months: t('children.months', { count: months % 12 }),
+      });
+    }
     return t('children.age', {
       months: t('children.months', { count: months }),
       days: t('children.days', { count: days }),

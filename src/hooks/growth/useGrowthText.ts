@@ -31,14 +31,7 @@ export function useGrowthText() {
   function formatAgeOn(birthDate: string, date: string): string {
     if (date < birthDate) return t('growth.beforeBirth');
     if (date === birthDate) return t('growth.atBirth');
-    const { months, days } = getAge(birthDate, date);
-    if (months >= 12) {
-      return t('growth.ageInYears', {
-        years: t('growth.years', { count: Math.floor(months / 12) }),
-        months: t('children.months', { count: months % 12 }),
-      });
-    }
-    return formatAge({ months, days });
+    return formatAge(getAge(birthDate, date));
   }
 
   return { formatValue, formatChange, formatAgeOn };
