@@ -6,7 +6,7 @@ import { formatSerial } from '../../src/domain/points/serial';
 
 const COLUMN_COUNT = 3;
 const ROW_COUNT = 8;
-export const STICKERS_PER_PAGE = COLUMN_COUNT * ROW_COUNT;
+const STICKERS_PER_PAGE = COLUMN_COUNT * ROW_COUNT;
 
 /** The cells match A4 label paper with 24 labels of 66 by 33.9 mm. */
 const STYLES = `

@@ -7,7 +7,7 @@ import { OperatorError } from '../context';
 const BYTE_ORDER_MARK = '\uFEFF';
 
 /** Never replaces a file, because an export such as a batch of serials cannot be made again. */
-export async function writeNewFile(filePath: string, contents: string): Promise<void> {
+async function writeNewFile(filePath: string, contents: string): Promise<void> {
   await writeFile(filePath, contents, { flag: 'wx', mode: 0o600 }).catch((error: Error) => {
     throw new OperatorError(`${filePath}: cannot be created (${error.message})`);
   });

@@ -58,7 +58,8 @@ describe('handleReportCreated', () => {
     );
   }
 
-  it.each([
+  // These tests mostly wait for locks, each on documents of its own.
+  it.concurrent.each([
     [2, false],
     [3, true],
     [6, true],
@@ -70,7 +71,7 @@ describe('handleReportCreated', () => {
     expect(await readFields(message)).toMatchObject({ hidden, text: 'Hello' });
   });
 
-  it('does not count a retry as a report', async () => {
+  it.concurrent('does not count a retry as a report', async () => {
     const message = await createMessage();
     await reportMessage(message.id, 2);
 
@@ -79,7 +80,7 @@ describe('handleReportCreated', () => {
     expect(await readFields(message)).toMatchObject({ hidden: false });
   });
 
-  it('opens a review that holds no uid', async () => {
+  it.concurrent('opens a review that holds no uid', async () => {
     const message = await createMessage();
 
     await reportMessage(message.id, 3);
@@ -93,7 +94,7 @@ describe('handleReportCreated', () => {
     });
   });
 
-  it('leaves the review unchanged on a retry', async () => {
+  it.concurrent('leaves the review unchanged on a retry', async () => {
     const message = await createMessage();
     await reportMessage(message.id, 3);
     const review = await readReview(message.id);
@@ -103,7 +104,7 @@ describe('handleReportCreated', () => {
     expect(await readReview(message.id)).toEqual(review);
   });
 
-  it('leaves a restored message visible after 3 more reports', async () => {
+  it.concurrent('leaves a restored message visible after 3 more reports', async () => {
     const message = await createMessage();
     await reportMessage(message.id, 3);
     await message.update({ hidden: false });
@@ -113,7 +114,7 @@ describe('handleReportCreated', () => {
     expect(await readFields(message)).toMatchObject({ hidden: false });
   });
 
-  it('ignores a report of the same messageId in another room', async () => {
+  it.concurrent('ignores a report of the same messageId in another room', async () => {
     const message = await createMessage();
     await createReport(message.id, { roomId: '0-2' });
 
@@ -122,7 +123,7 @@ describe('handleReportCreated', () => {
     expect(await readFields(message)).toMatchObject({ hidden: false });
   });
 
-  it('opens no review of a soft-deleted message', async () => {
+  it.concurrent('opens no review of a soft-deleted message', async () => {
     const message = await createMessage({ deleted: true, text: '' });
 
     await reportMessage(message.id, 3);
@@ -130,7 +131,7 @@ describe('handleReportCreated', () => {
     expect(await readReview(message.id)).toBeUndefined();
   });
 
-  it('opens no review of a missing message', async () => {
+  it.concurrent('opens no review of a missing message', async () => {
     const messageId = randomUUID();
 
     await reportMessage(messageId, 3);

@@ -15,6 +15,7 @@ export interface FirestoreQuery {
 }
 
 const DOCUMENT_ID_FIELD = '__name__';
+const EQUALITY_OPERATORS = ['==', 'in', 'array-contains', 'array-contains-any'];
 const FIELD_CONSTRAINTS = ['where', 'orderBy'];
 
 function getCallName({ expression }: ts.CallExpression): string {
@@ -61,7 +62,7 @@ function describeQuery(
   const selectCalls = (name: string) => calls.filter((call) => getCallName(call) === name);
   const filters = selectCalls('where').map((call) => ({
     fieldPath: getLiteralArgument(call, 0),
-    isEquality: ['==', 'in', 'array-contains'].includes(getLiteralArgument(call, 1)),
+    isEquality: EQUALITY_OPERATORS.includes(getLiteralArgument(call, 1)),
   }));
   const orderedFields = selectCalls('orderBy').map((call) => ({
     fieldPath: getLiteralArgument(call, 0),
@@ -82,9 +83,13 @@ function describeQuery(
   }
   return {
     location: getLocation(collectionCall),
-    collectionName: getLiteralArgument(collectionCall, -1),
+    // A query without a field needs no index, so it can name its collection with a variable.
+    collectionName:
+      filters.length + orderedFields.length > 0 ? getLiteralArgument(collectionCall, -1) : '',
     hasLimit: selectCalls('limit').length > 0,
-    equalityFields: filters.filter((filter) => filter.isEquality).map((filter) => filter.fieldPath),
+    equalityFields: filters
+      .filter(({ isEquality, fieldPath }) => isEquality && fieldPath !== DOCUMENT_ID_FIELD)
+      .map(({ fieldPath }) => fieldPath),
     orderedFields,
   };
 }

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
-import { indexes } from '../../firestore.indexes.json';
+import { fieldOverrides, indexes } from '../../firestore.indexes.json';
 import { findQueries, type FirestoreQuery } from '../support/backendQueries';
 
 // The emulator serves a query without its index, so only this test shows that one is missing.
@@ -34,7 +34,16 @@ function isServedBy(query: FirestoreQuery, index: (typeof indexes)[number]): boo
   );
 }
 
-const queries = ['src/services', 'functions/src'].flatMap(findQueriesInDirectory);
+/** A field's own override outranks its collection's wildcard. Without either, it is indexed. */
+function hasSingleFieldIndex(collectionName: string, fieldPath: string, order: string): boolean {
+  const overrides = fieldOverrides.filter((item) => item.collectionGroup === collectionName);
+  const override =
+    overrides.find((item) => item.fieldPath === fieldPath) ??
+    overrides.find((item) => item.fieldPath === '*');
+  return override?.indexes.some((index) => index.order === order) ?? true;
+}
+
+const queries = ['src/services', 'functions/src', 'operator'].flatMap(findQueriesInDirectory);
 
 it.each(queries)('the query at $location has a limit', (query) => {
   expect(query.hasLimit).toBe(true);
@@ -43,6 +52,18 @@ it.each(queries)('the query at $location has a limit', (query) => {
 it.each(queries.filter(needsCompositeIndex))('the query at $location has its index', (query) => {
   expect(indexes.filter((index) => isServedBy(query, index))).toHaveLength(1);
 });
+
+it.each(queries.filter((query) => !indexes.some((index) => isServedBy(query, index))))(
+  'the query at $location uses no exempt field',
+  ({ collectionName, equalityFields, orderedFields }) => {
+    const exemptFields = [
+      ...equalityFields.map((fieldPath) => ({ fieldPath, order: 'ASCENDING' })),
+      ...orderedFields,
+    ].filter(({ fieldPath, order }) => !hasSingleFieldIndex(collectionName, fieldPath, order));
+
+    expect(exemptFields).toEqual([]);
+  },
+);
 
 it('declares no index that no query uses', () => {
   expect(indexes.filter((index) => !queries.some((query) => isServedBy(query, index)))).toEqual([]);

@@ -9,7 +9,7 @@ export const MAX_CAREGIVER_COUNT = 4;
 export const INVITE_LIFETIME_MS = 24 * HOUR_MS;
 
 /** The canonical form, as `parseInviteCode` returns it. */
-export const inviteCodeSchema = z.string().refine(isInviteCode, 'code is not an invite code');
+const inviteCodeSchema = z.string().refine(isInviteCode, 'code is not an invite code');
 
 export const createCaregiverInviteRequestSchema = z.object({ childId: idSchema });
 export type CreateCaregiverInviteRequest = z.infer<typeof createCaregiverInviteRequestSchema>;

@@ -24,7 +24,7 @@ export function splitNames(title: string | null): string[] {
     .filter(Boolean);
 }
 
-export function isSameName(first: string, second: string): boolean {
+function isSameName(first: string, second: string): boolean {
   return getNameKey(first) === getNameKey(second);
 }
 

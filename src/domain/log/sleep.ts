@@ -2,7 +2,7 @@ import { HOUR_MS } from '../time/durations';
 import type { LogEntry, TimeRange } from './schemas';
 
 /** A sleep that has been open this long was probably never ended. */
-export const OVERDUE_SLEEP_MS = 16 * HOUR_MS;
+const OVERDUE_SLEEP_MS = 16 * HOUR_MS;
 
 export function isOpenSleep(entry: LogEntry): boolean {
   return entry.type === 'sleep' && typeof entry.endAt !== 'number';

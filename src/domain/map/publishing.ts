@@ -4,7 +4,7 @@ import type { AgeBand } from '../children/age';
 import { ageBandSchema } from '../children/ageBands';
 import { getSquareCode } from './mesh';
 
-export const MIN_PUBLISHED_COUNT = 3;
+const MIN_PUBLISHED_COUNT = 3;
 
 /** Numbers of families by mesh code. */
 export type MeshCounts = Record<string, number>;

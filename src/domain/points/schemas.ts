@@ -40,7 +40,6 @@ export const serialSchema = z.object({
   /** Of the call that used the serial, so that its retry can be recognized. */
   requestId: z.string().nullable().default(null),
 });
-export type Serial = z.infer<typeof serialSchema>;
 
 /** `pointTxns/{id}`. An earning has `product`; a spending or refund has the prize's title. */
 export const pointTxnSchema = z.object({

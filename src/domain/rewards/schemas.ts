@@ -32,7 +32,7 @@ export const shippingAddressSchema = z.object({
 export type ShippingAddress = z.infer<typeof shippingAddressSchema>;
 
 /** The part of an order's cost that was taken from one lot. */
-export const lotSpendSchema = z.object({
+const lotSpendSchema = z.object({
   lotId: z.string(),
   points: z.int().positive(),
   expiresOn: calendarDateSchema,

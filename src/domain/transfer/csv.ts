@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 export type Cell = string | number | null;
 
-export const CSV_LINE_END = '\r\n';
+const CSV_LINE_END = '\r\n';
 
 /** Text that a spreadsheet would run as a formula, or turn into a number that loses digits. */
 const UNSAFE_TEXT_PATTERN = /^([=+\-@\t\r＝＋－＠]|0\d+$|\d{12,}$)/;
