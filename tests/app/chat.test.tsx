@@ -153,6 +153,23 @@ describe('rooms', () => {
     for (const { text } of drafts.slice(0, 6)) expect(screen.getAllByText(text)).toHaveLength(1);
   });
 
+  it('removes a hidden message that has left the newest page', async () => {
+    const drafts = Array.from({ length: 49 }, (_, index) => ({ text: `Number ${index}` }));
+    const [oldestMessage] = await createMessages('6-8', drafts);
+    await openApp({ path: '/chat/6-8' });
+    await findMessageRow('Number 48');
+    await createMessages('6-8', [{ text: 'Number 49' }, { text: 'Number 50' }]);
+    await findMessageRow('Number 50');
+    await waitFor(() => {
+      scrollToRow(screen.getAllByTestId('chat-message')[0], 0);
+      screen.getByText('Number 0');
+    });
+
+    await updateDocument(`chatRooms/6-8/messages/${oldestMessage.id}`, { hidden: true });
+
+    await waitForTextRemoval('Number 0');
+  });
+
   it('removes a message that the server hides', async () => {
     const [{ id, text }] = await createMessages(ROOM_ID, [{}]);
     await openApp();
