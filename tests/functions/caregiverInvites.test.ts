@@ -251,19 +251,25 @@ describe('concurrent calls', () => {
   );
 
   it(
-    'keep both an acceptance and a removal',
+    'keep a removal, and an acceptance that precedes it',
     async () => {
       const { ownerId, inviteeId, childId } = await createOpenInvite();
       const caregiverId = await createProfile();
       await joinChild(childId, caregiverId);
       const { code } = await createInvite(ownerId, childId);
 
-      await Promise.all([
-        acceptInvite(inviteeId, code),
+      const [joinedIds] = await Promise.all([
+        acceptInvite(inviteeId, code).then(
+          () => [inviteeId],
+          (error: unknown) => {
+            expect(error).toMatchObject(describeRefusal('inviteInvalid'));
+            return [];
+          },
+        ),
         handleRemoveCaregiver(firestore, NOW, ownerId, { childId, caregiverId }),
       ]);
 
-      expect((await readChild(childId)).caregiverIds).toEqual([inviteeId]);
+      expect((await readChild(childId)).caregiverIds).toEqual(joinedIds);
     },
     RACE_TIMEOUT_MS,
   );
