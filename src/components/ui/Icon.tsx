@@ -1,12 +1,12 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo } from 'react';
 
 import { useColors } from '@/context/ThemeProvider';
 import type { ColorName, Tone } from '@/theme/colors';
+import { type IconName, IconSet } from '@/theme/icons';
 
 import { Column } from './layout';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type { IconName };
 
 /** Decorative: the control or text beside it carries the meaning. */
 export const Icon = memo(function Icon({
@@ -18,7 +18,7 @@ export const Icon = memo(function Icon({
   size?: number;
   color?: ColorName;
 }) {
-  return <MaterialCommunityIcons name={name} size={size} color={useColors()[color]} aria-hidden />;
+  return <IconSet name={name} size={size} color={useColors()[color]} aria-hidden />;
 });
 
 export const IconBadge = memo(function IconBadge({
