@@ -30,12 +30,18 @@ export function CardFallback({ title, height, query }: CardFallbackProps) {
   if (query.isError) {
     return (
       <Notice
-        tone="danger"
+        tone="points"
         icon="alert-circle-outline"
         title={title}
         message={t('common.loadErrorMessage')}
       >
-        <Button variant="secondary" label={t('common.retry')} onPress={retry} />
+        <Button
+          variant="plain"
+          alignSelf="flex-end"
+          marginVertical={-10}
+          label={t('common.retry')}
+          onPress={retry}
+        />
       </Notice>
     );
   }

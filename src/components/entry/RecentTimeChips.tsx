@@ -1,3 +1,5 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
+
 import { Chip } from '@/components/ui';
 import { useServices } from '@/context/RuntimeProvider';
 import { MINUTE_MS } from '@/domain/time/durations';
@@ -17,7 +19,7 @@ export function RecentTimeChips({ onPick }: { onPick(instant: number): void }) {
         <Chip
           key={offsetMs}
           label={formatAgo(offsetMs)}
-          onPress={() => onPick(clock.getNow() - offsetMs)}
+          onPress={() => onPick(startOfMinute(clock.getNow() - offsetMs).getTime())}
         />
       ))}
     </ChipScroller>
