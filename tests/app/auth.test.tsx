@@ -107,7 +107,7 @@ describe('Join', () => {
     await press('Create account');
 
     await waitForText('Sora');
-    expect(screen.getByText(/\b12 days$/)).toBeVisible();
+    expect(screen.getByText('12 days old')).toBeVisible();
     expect(screen).toHavePathname('/');
   });
 

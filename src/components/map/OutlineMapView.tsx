@@ -9,6 +9,8 @@ import type { MapViewProps } from '@/services/types';
 import { CapitalLabels } from './CapitalLabels';
 import { JapanOutline } from './JapanOutline';
 
+/** The edge of the map would clip the count of a marker closer than this, in points. */
+const MIN_EDGE_DISTANCE = 12;
 const MARKER_STYLE = {
   position: 'absolute',
   width: TOUCH_TARGET,
@@ -59,8 +61,8 @@ export function OutlineMapView({
         <CapitalLabels camera={shownCamera} size={size} markers={markers} />
         {markers.map((marker) => {
           const { x, y } = getViewPoint(marker, shownCamera, size);
-          const isVisible = x > -20 && y > -20 && x < size.width + 20 && y < size.height + 20;
-          if (!isVisible) return null;
+          const edgeDistance = Math.min(x, y, size.width - x, size.height - y);
+          if (edgeDistance < MIN_EDGE_DISTANCE) return null;
           return (
             <Pressable
               key={marker.id}
