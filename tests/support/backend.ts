@@ -237,10 +237,8 @@ export const {
   createPrize,
   readProfile,
   readPointBalance,
-  readPrize,
   readChildren,
   readOrders,
-  readPointLots,
   readPointTxns,
 } = connectBackend(PROJECT_ID);
 

@@ -3,8 +3,6 @@ import {
   collection,
   doc,
   type DocumentData,
-  documentId,
-  getDocsFromServer,
   limit,
   onSnapshot,
   or,
@@ -14,7 +12,6 @@ import {
   type QuerySnapshot,
   runTransaction,
   serverTimestamp,
-  startAfter,
   Timestamp,
   where,
 } from 'firebase/firestore';
@@ -27,13 +24,14 @@ import {
   logEntrySchema,
   type TimeRange,
 } from '@/domain/log/schemas';
-import { getEntryId } from '@/domain/sync/versions';
 import { instantSchema } from '@/domain/time/schemas';
 
 import { callFunction } from '../callables';
 import { parseDocument, parseDocuments } from '../documents';
 import { applyNetworkTimeout } from '../timeout';
 import type { Services } from '../types';
+import { createPageReader, ENTRY_PAGE_SIZE, getNextPageQuery } from './firestorePages';
+import { createVersionLookup } from './firestoreVersions';
 import {
   type CareRemote,
   type ChildList,
@@ -44,9 +42,6 @@ import {
 } from './remote';
 
 const CHILD_LIMIT = 100;
-const ENTRY_PAGE_SIZE = 250;
-/** Firestore's limit for an `in` filter. */
-const MAX_FILTER_VALUE_COUNT = 30;
 
 const syncedAtSchema = z.object({ syncedAt: instantSchema });
 const startAtSchema = z.object({ startAt: instantSchema });
@@ -76,21 +71,6 @@ function parseChildList(snapshot: QuerySnapshot): ChildList {
   };
 }
 
-function splitFilterValues(values: string[]): string[][] {
-  const uniqueValues = [...new Set(values)];
-  return Array.from(
-    { length: Math.ceil(uniqueValues.length / MAX_FILTER_VALUE_COUNT) },
-    (_, index) =>
-      uniqueValues.slice(index * MAX_FILTER_VALUE_COUNT, (index + 1) * MAX_FILTER_VALUE_COUNT),
-  );
-}
-
-/** Null when `snapshot` is the last page of `firstPageQuery`. */
-function getNextPageQuery(firstPageQuery: Query, snapshot: QuerySnapshot): Query | null {
-  if (snapshot.size < ENTRY_PAGE_SIZE) return null;
-  return query(firstPageQuery, startAfter(snapshot.docs.at(-1)));
-}
-
 /** Skips snapshots from the SDK's cache, which can lack documents. */
 function watchServer(watchedQuery: Query, { onValue, onError }: Observer<QuerySnapshot>) {
   return onSnapshot(
@@ -108,6 +88,8 @@ export function createFirestoreRemote(
   uid: string,
 ): CareRemote {
   const { firestore } = services.firebase;
+  const pageReader = createPageReader(services.clock);
+  const { fetchSnapshot, fetchAllPages } = pageReader;
 
   function getChildrenQuery(maxCount: number): Query {
     return query(
@@ -115,10 +97,6 @@ export function createFirestoreRemote(
       or(where('userId', '==', uid), where('caregiverIds', 'array-contains', uid)),
       limit(maxCount),
     );
-  }
-
-  function fetchSnapshot(fetchedQuery: Query): Promise<QuerySnapshot> {
-    return applyNetworkTimeout(services.clock, getDocsFromServer(fetchedQuery));
   }
 
   async function pushDocument<Document>(
@@ -147,17 +125,6 @@ export function createFirestoreRemote(
     }
   }
 
-  async function fetchAllPages(firstPageQuery: Query): Promise<LogEntry[]> {
-    const entries: LogEntry[] = [];
-    let pageQuery: Query | null = firstPageQuery;
-    while (pageQuery) {
-      const snapshot = await fetchSnapshot(pageQuery);
-      entries.push(...parseDocuments(snapshot, logEntrySchema));
-      pageQuery = getNextPageQuery(firstPageQuery, snapshot);
-    }
-    return entries;
-  }
-
   function fetchEntries(childId: string, { startAt, endAt }: TimeRange) {
     return fetchAllPages(
       query(
@@ -183,50 +150,6 @@ export function createFirestoreRemote(
         limit(ENTRY_PAGE_SIZE),
       ),
     );
-  }
-
-  async function hasCorrections(childId: string): Promise<boolean> {
-    const correctionQuery = query(
-      collection(firestore, 'logEntries'),
-      where('childId', '==', childId),
-      where('supersedesEntryId', '>', ''),
-      limit(1),
-    );
-    return !(await fetchSnapshot(correctionQuery)).empty;
-  }
-
-  function fetchCorrections(childId: string, entryIds: string[]) {
-    return fetchAllPages(
-      query(
-        collection(firestore, 'logEntries'),
-        where('childId', '==', childId),
-        where('supersedesEntryId', 'in', entryIds),
-        limit(ENTRY_PAGE_SIZE),
-      ),
-    );
-  }
-
-  function fetchFirstVersions(childId: string, entryIds: string[]) {
-    return fetchAllPages(
-      query(
-        collection(firestore, 'logEntries'),
-        where('childId', '==', childId),
-        where(documentId(), 'in', entryIds),
-        limit(ENTRY_PAGE_SIZE),
-      ),
-    );
-  }
-
-  async function fetchOtherVersions(childId: string, versions: LogEntry[]) {
-    const entryIdGroups = splitFilterValues(versions.map(getEntryId));
-    // One query replaces many for a log that has no corrections.
-    if (entryIdGroups.length > 1 && !(await hasCorrections(childId))) return [];
-    const supersededIds = versions.flatMap(({ supersedesEntryId }) => supersedesEntryId ?? []);
-    const results = await Promise.all([
-      ...entryIdGroups.map((entryIds) => fetchCorrections(childId, entryIds)),
-      ...splitFilterValues(supersededIds).map((entryIds) => fetchFirstVersions(childId, entryIds)),
-    ]);
-    return results.flat();
   }
 
   async function fetchFirstStartAt(childId: string, minStartAt: number) {
@@ -289,7 +212,7 @@ export function createFirestoreRemote(
       parseChildList(await fetchSnapshot(getChildrenQuery(CHILD_LIMIT + 1))),
     fetchEntries,
     fetchEntriesOfType,
-    fetchOtherVersions,
+    fetchOtherVersions: createVersionLookup(firestore, pageReader),
     fetchFirstStartAt,
     fetchCursor,
     watchChildren: ({ onValue, onError }) =>

@@ -184,5 +184,3 @@ export function createCare(
     dismissDroppedNotice: () => engine?.replica.dismissDroppedNotice(),
   };
 }
-
-export type Care = ReturnType<typeof createCare>;
