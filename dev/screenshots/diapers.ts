@@ -101,7 +101,7 @@ export const scenes: Scene[] = [
       await page.getByText(t('log.totals.diapers')).first().waitFor();
       await page.context().setOffline(true);
       await navigateInApp(page, '/diapers');
-      await page.getByText(t('common.offlineMessage')).first().waitFor();
+      await page.getByText(t('common.offlineMessage')).filter({ visible: true }).first().waitFor();
     },
   },
   {
