@@ -177,7 +177,7 @@ describe('pumping', () => {
 
     await waitForText('90 ml');
 
-    expect(screen.getByLabelText('Feeds · 140 ml: 1')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Feeds · 140 ml: 1')).toBeOnTheScreen();
   });
 
   it('is not offered as the last milk amount', async () => {

@@ -1,5 +1,5 @@
-import { useNavigation } from 'expo-router';
-import { useCallback, useSyncExternalStore } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useCallback, useSyncExternalStore } from 'react';
 
 import { useRuntime } from '@/context/RuntimeProvider';
 import type { LogEntry } from '@/domain/log/schemas';
@@ -11,16 +11,17 @@ import type { CareState } from '@/services/care';
  */
 export function useScreenEntries(selectEntries: (state: CareState) => LogEntry[]): LogEntry[] {
   const { store } = useRuntime().care;
-  const navigation = useNavigation();
+  // Undefined outside a navigator, where nothing is hidden.
+  const navigation = use(NavigationContext);
 
   const subscribe = useCallback(
     (notify: () => void) => {
-      const unsubscribeFocus = navigation.addListener('focus', notify);
+      const unsubscribeFocus = navigation?.addListener('focus', notify);
       const unsubscribeStore = store.subscribe(() => {
-        if (navigation.isFocused()) notify();
+        if (navigation?.isFocused() ?? true) notify();
       });
       return () => {
-        unsubscribeFocus();
+        unsubscribeFocus?.();
         unsubscribeStore();
       };
     },
