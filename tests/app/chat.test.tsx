@@ -90,7 +90,7 @@ async function openOptions(text) {
 }
 
 function waitForTextRemoval(text) {
-  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }
 
 describe('rooms', () => {

@@ -306,7 +306,7 @@ describe('a revoked caregiver', () => {
 
     await press('Dismiss');
 
-    await waitFor(() => expect(screen.queryByText(REVOKED_TITLE)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(REVOKED_TITLE)).not.toBeOnTheScreen());
   });
 
   it('is told on the Log that access has ended', async () => {

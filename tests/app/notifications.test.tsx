@@ -220,7 +220,7 @@ describe('inbox', () => {
 
     await updateDocument(`users/${member.uid}`, { 'notifications.campaigns': false });
 
-    await waitFor(() => expect(screen.queryByText(title)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(title)).not.toBeOnTheScreen());
   });
 });
 

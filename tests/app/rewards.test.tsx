@@ -63,7 +63,7 @@ describe('Prizes', () => {
 
     await press('Affordable', 'radio');
 
-    await waitFor(() => expect(screen.queryByText(expensivePrize.title)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(expensivePrize.title)).not.toBeOnTheScreen());
     expect(screen.getByText(affordablePrize.title)).toBeVisible();
   });
 

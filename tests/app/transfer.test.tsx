@@ -146,7 +146,7 @@ describe('import', () => {
     await press(/^Undo the import of/);
     await press('Remove the entries');
 
-    await waitFor(() => expect(screen.queryByText('Your recent imports')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Your recent imports')).not.toBeOnTheScreen());
     expect(await countLiveEntries(child.id)).toBe(0);
   });
 
