@@ -2,6 +2,7 @@ import type { Browser } from 'playwright-core';
 
 import { launchBrowser } from '../../dev/browser/launchBrowser';
 import { type AppPage, openApp, type LaunchOptions } from '../../dev/browser/openApp';
+import { enableListenerRetry } from '../support/listenerRetry';
 
 export const FLOW_TIMEOUT_MS = 180_000;
 
@@ -10,8 +11,7 @@ export function setUpBrowser() {
   const appUrl = process.env.APP_URL;
   if (!appUrl) throw new Error('APP_URL is not set: run the browser tests with `npm test`');
 
-  // As for the app tests: the Firestore emulator occasionally never tells a listener of a change.
-  jest.retryTimes(1, { logErrorsBeforeRetry: true });
+  enableListenerRetry();
 
   let browser: Browser;
   const openedApps: AppPage[] = [];

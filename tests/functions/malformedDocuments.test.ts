@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { deleteApp, initializeApp } from 'firebase/app';
 import { getAuth } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFirestoreEmulator, type Firestore, getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 import { ALL_TIME } from '@/domain/sync/days';
@@ -20,21 +20,28 @@ import { connectBackend, EMULATOR_HOST } from '../support/backend';
 import { loadRules } from '../support/backendRules';
 import { createCareDevice } from '../support/careDevice';
 import { FIXTURE_UID as uid, findFixtureDocument } from '../support/fixtures';
+import { enableListenerRetry } from '../support/listenerRetry';
 import { waitUntil } from '../support/waitUntil';
 
 const projectId = `demo-malformed-${randomUUID().slice(0, 8)}`;
-const app = initializeApp({ projectId, apiKey: 'demo-key' }, projectId);
-const firestore = getFirestore(app);
-connectFirestoreEmulator(firestore, EMULATOR_HOST, TEST_PORTS.firestore, {
-  mockUserToken: { user_id: uid },
-});
 const { writeDocument, writeDocuments, updateDocument } = connectBackend(projectId);
+
+enableListenerRetry();
 
 beforeAll(async () => {
   await loadRules(projectId);
   await writeDocuments([findFixtureDocument('users')]);
 });
-afterAll(() => deleteApp(app));
+
+// Each test has its own connection, so that a broken stream cannot fail a later test.
+let firestore: Firestore;
+beforeEach(() => {
+  firestore = getFirestore(initializeApp({ projectId, apiKey: 'demo-key' }, randomUUID()));
+  connectFirestoreEmulator(firestore, EMULATOR_HOST, TEST_PORTS.firestore, {
+    mockUserToken: { user_id: uid },
+  });
+});
+afterEach(() => deleteApp(firestore.app));
 
 /** Writes the collection's fixture document, and a copy in which `field` has the wrong type. */
 async function writeWithMalformedCopy(collectionName: string, field: string): Promise<string> {
@@ -104,6 +111,7 @@ describe('the log', () => {
     const childId = randomUUID();
     const child = findFixtureDocument('children').fields;
     await writeDocument(`children/${childId}`, { ...child, userId: 'owner', caregiverIds: [uid] });
+    const { app } = firestore;
     const firebase = { firestore, auth: getAuth(app), functions: getFunctions(app) };
     const device = createCareDevice({
       uid,
@@ -129,12 +137,15 @@ describe('the log', () => {
 
   it('receives the entry that follows a malformed one', async () => {
     const { childId, device } = await connectCaregiver();
+    await writeEntry(childId, Date.now());
     device.setOnline(true);
+    // The commits below must not race with the start of the listener.
+    await waitUntil(() => expect(device.listEntries(childId)).toHaveLength(1));
 
     await writeEntry(childId, Date.now(), { type: 'malformed' });
     await writeEntry(childId, Date.now());
 
-    await waitUntil(() => expect(device.listEntries(childId)).toHaveLength(1));
+    await waitUntil(() => expect(device.listEntries(childId)).toHaveLength(2));
     device.getEngine().close();
   });
 

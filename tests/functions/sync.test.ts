@@ -17,10 +17,12 @@ import { callFunction } from '../support/backendCallables';
 import { addCaregiver } from '../support/backendCaregivers';
 import { createChild, createEntries, readEntries } from '../support/backendLog';
 import { type CareDevice, createCareDevice } from '../support/careDevice';
+import { enableListenerRetry } from '../support/listenerRetry';
 import { waitUntil } from '../support/waitUntil';
 
 // The SDK logs a warning for each denied write.
 setLogLevel('error');
+enableListenerRetry();
 
 const cleanupTasks: (() => Promise<void>)[] = [];
 afterEach(() => Promise.all(cleanupTasks.splice(0).map((cleanUp) => cleanUp())));

@@ -14,6 +14,7 @@ import {
 import { TEST_PORTS } from '../../dev/emulatorConfig';
 import { EMULATOR_HOST } from './backend';
 import { loadRules } from './backendRules';
+import { enableListenerRetry } from './listenerRetry';
 
 export function expectAllowed(request: Promise<unknown>) {
   return expect(request).resolves.not.toBeInstanceOf(Error);
@@ -33,6 +34,8 @@ export function connectRules() {
   const server = getFirestore(initializeApp({ projectId }, projectId));
   connectFirestoreEmulator(server, EMULATOR_HOST, TEST_PORTS.firestore, { mockUserToken: 'owner' });
 
+  // The SDK reads through a listen stream.
+  enableListenerRetry();
   beforeAll(async () => {
     // The SDK logs a warning for each denied write.
     setLogLevel('error');

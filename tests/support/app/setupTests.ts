@@ -1,15 +1,15 @@
 import { configure } from '@testing-library/react-native';
 import 'expo-router/testing-library';
 
+import { enableListenerRetry } from '../listenerRetry';
+
 // Expo Router installs Reanimated's mock, which lacks this hook.
 Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => true });
 
 // A function's first call starts a process in the emulator, which takes seconds.
 configure({ asyncUtilTimeout: 20_000 });
 
-// Under concurrent commits, the Firestore emulator occasionally never tells a listener of a change.
-// The first attempt's error is still printed.
-jest.retryTimes(1, { logErrorsBeforeRetry: true });
+enableListenerRetry();
 
 // Firestore leaves a 45-second timeout after it terminates, and the query cache leaves 5-minute
 // ones. Either would keep Jest from exiting.
