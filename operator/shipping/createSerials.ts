@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { type Firestore, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 
+import { hasGrpcStatus } from '../../functions/src/shared/grpc';
 import { getCheckDigit, SERIAL_LENGTH } from '../../src/domain/points/serial';
 
 const MAX_ATTEMPT_COUNT = 3;
@@ -14,10 +15,6 @@ export interface SerialValue {
 function generateRandomCode(): string {
   const digits = Array.from({ length: SERIAL_LENGTH - 1 }, () => randomInt(10)).join('');
   return `${digits}${getCheckDigit(digits)}`;
-}
-
-function isCollisionError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS;
 }
 
 /**
@@ -49,7 +46,8 @@ export async function createSerials(
       await batch.commit();
       return [...codes];
     } catch (error) {
-      if (!isCollisionError(error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      const isCollision = hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS);
+      if (!isCollision || attemptCount === MAX_ATTEMPT_COUNT) throw error;
     }
   }
 }

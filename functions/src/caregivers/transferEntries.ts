@@ -2,6 +2,7 @@ import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import { readLiveChild } from '../children/childStore';
 import { WRITE_PAGE_SIZE } from '../shared/documents';
+import { runTransaction } from '../shared/transaction';
 
 const IMPORT_PAGE_SIZE = 50;
 
@@ -10,7 +11,7 @@ const IMPORT_PAGE_SIZE = 50;
  * a transfer takes nothing from a caregiver who has joined again.
  */
 function transferPage(firestore: Firestore, childId: string, authorId: string): Promise<boolean> {
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const child = await readLiveChild(firestore, transaction, childId);
     if (!child || child.userId === authorId || child.caregiverIds.includes(authorId)) return false;
     const importRecords = await transaction.get(

@@ -11,7 +11,8 @@ import { getNextStamp } from '../../../src/domain/sync/conflicts';
 import { parseDocument, parseOptionalDocument } from '../shared/documents';
 import { Refusal } from '../shared/refusal';
 
-const MAX_CHILD_COUNT = 100;
+/** Above the app's limit of children, which devices that were offline can exceed together. */
+const CHILD_QUERY_LIMIT = 100;
 
 /** Empty for a missing document. */
 export function getCaregiverIds(snapshot: DocumentSnapshot | undefined): string[] {
@@ -46,13 +47,13 @@ export async function readMemberChildren(
       .collection('children')
       .where('userId', '==', uid)
       .where('deleted', '==', false)
-      .limit(MAX_CHILD_COUNT),
+      .limit(CHILD_QUERY_LIMIT),
   );
   const shared = await transaction.get(
     firestore
       .collection('children')
       .where('caregiverIds', 'array-contains', uid)
-      .limit(MAX_CHILD_COUNT),
+      .limit(CHILD_QUERY_LIMIT),
   );
   return [...owned.docs, ...shared.docs]
     .map((snapshot) => parseDocument(childSchema, snapshot))

@@ -2,6 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { getInviteRef } from '../caregivers/invites';
 import { deleteDocuments, WRITE_PAGE_SIZE } from '../shared/documents';
+import { runTransaction } from '../shared/transaction';
 
 /**
  * Removes a deleted child's invite and every member's entries and import records, and blanks the
@@ -16,7 +17,7 @@ export async function handlePurgeChild(firestore: Firestore, childId: string): P
     firestore.collection('logImports').where('childId', '==', childId).limit(WRITE_PAGE_SIZE),
   );
   const childRef = firestore.doc(`children/${childId}`);
-  await firestore.runTransaction(async (transaction) => {
+  await runTransaction(firestore, async (transaction) => {
     // An account deletion can have removed the tombstone in the meantime.
     if (!(await transaction.get(childRef)).exists) return;
     transaction.update(childRef, {

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { handleRemoveCaregiver } from '../caregivers/removeCaregiver';
 import { handleTransferEntries } from '../caregivers/transferEntries';
 import { deleteDocuments, readDocuments, WRITE_PAGE_SIZE } from '../shared/documents';
+import { runTransaction } from '../shared/transaction';
 import { readLiveChild, updateChild } from './childStore';
 import { handlePurgeChild } from './purgeChild';
 
@@ -15,7 +16,7 @@ export async function deleteOwnedChildren(firestore: Firestore, uid: string): Pr
   );
   for await (const { id: childId, ref } of children) {
     // The tombstone comes first, so that no caregiver adds an entry behind the purge.
-    await firestore.runTransaction(async (transaction) => {
+    await runTransaction(firestore, async (transaction) => {
       const child = await readLiveChild(firestore, transaction, childId);
       if (child) updateChild(firestore, transaction, Date.now(), child, { deleted: true });
     });

@@ -5,6 +5,7 @@ import { type Firestore, Timestamp } from 'firebase-admin/firestore';
 import { profileSchema } from '../../../src/domain/accounts/schemas';
 import { parseOptionalDocument, readDocuments } from '../shared/documents';
 import { runJob } from '../shared/job';
+import { runTransaction } from '../shared/transaction';
 import { createPresence, PRESENCE_LIFETIME_MS } from './presence';
 import { readActiveChild, readPresence, replacePresence } from './presenceStore';
 
@@ -20,7 +21,7 @@ export function handleReconcilePresence(
   now: number,
   uid: string,
 ): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const presence = await readPresence(firestore, transaction, uid);
     if (!presence) return;
     const profileSnapshot = await transaction.get(firestore.doc(`users/${uid}`));
@@ -36,7 +37,7 @@ export function handleReconcilePresence(
 }
 
 export function removePresence(firestore: Firestore, uid: string): Promise<void> {
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const presence = await readPresence(firestore, transaction, uid);
     await replacePresence(firestore, transaction, presence, null);
   });

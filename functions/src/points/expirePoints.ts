@@ -6,13 +6,14 @@ import { pointLotSchema } from '../../../src/domain/points/schemas';
 import { getJapanDate } from '../../../src/domain/time/calendar';
 import { parseDocument, parseOptionalDocument, readPages } from '../shared/documents';
 import { runJob } from '../shared/job';
+import { runTransaction } from '../shared/transaction';
 import { LOT_PAGE_SIZE, readOldestOpenLots, writeLedgerEntries } from './ledgerStore';
 
 const lotOwnerSchema = pointLotSchema.pick({ userId: true });
 
 function expireMemberPoints(firestore: Firestore, now: number, uid: string): Promise<void> {
   const japanToday = getJapanDate(now);
-  return firestore.runTransaction(async (transaction) => {
+  return runTransaction(firestore, async (transaction) => {
     const profileSnapshot = await transaction.get(firestore.doc(`users/${uid}`));
     const profile = parseOptionalDocument(profileSchema, profileSnapshot);
     if (!profile) return;
