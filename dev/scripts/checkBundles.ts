@@ -1,32 +1,20 @@
-import { readFile, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import path from 'node:path';
-import { z } from 'zod';
 
 import { FIREBASE_OPTIONS } from '../emulatorConfig';
 import { TEST_PASSWORD } from '../seed/samples';
-import { ROOT_DIRECTORY, runScript } from './processes';
+import {
+  EXPORT_DIRECTORY,
+  listBundleSources,
+  readExportedFile,
+  readFilesByPlatform,
+} from './nativeExport';
+import { runScript } from './processes';
 
-const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
-/** Source maps give paths from the repository's root. Metro prefixes virtual modules with NUL. */
-const PRODUCTION_SOURCE_PATTERN = /^(\/(index\.ts$|app[/?]|src\/|assets\/|node_modules\/)|\0)/;
+/** Source maps give paths from the repository's root. The rest are Metro's virtual modules. */
+const PRODUCTION_SOURCE_PATTERN =
+  /^(\/(index\.ts$|app[/?]|src\/|assets\/|node_modules\/)|\0|__prelude__$)/;
 const DEV_STRINGS = [TEST_PASSWORD, ...Object.values(FIREBASE_OPTIONS)];
-
-const platformFilesSchema = z.object({
-  bundle: z.string(),
-  assets: z.array(z.object({ path: z.string() })),
-});
-const metadataSchema = z.object({
-  fileMetadata: z.object({ ios: platformFilesSchema, android: platformFilesSchema }),
-});
-const sourceMapSchema = z.object({ sources: z.array(z.string()).nonempty() });
-
-function readExportedFile(file: string): Promise<Buffer> {
-  return readFile(path.join(EXPORT_DIRECTORY, file));
-}
-
-async function readExportedJson(file: string): Promise<unknown> {
-  return JSON.parse((await readExportedFile(file)).toString());
-}
 
 async function formatTotalSize(files: string[]): Promise<string> {
   const stats = await Promise.all(files.map((file) => stat(path.join(EXPORT_DIRECTORY, file))));
@@ -34,7 +22,7 @@ async function formatTotalSize(files: string[]): Promise<string> {
 }
 
 async function listViolations(bundleFile: string): Promise<string[]> {
-  const { sources } = sourceMapSchema.parse(await readExportedJson(`${bundleFile}.map`));
+  const sources = await listBundleSources(bundleFile);
   const bundle = await readExportedFile(bundleFile);
   return [
     ...sources.filter((source) => !PRODUCTION_SOURCE_PATTERN.test(source)),
@@ -44,9 +32,8 @@ async function listViolations(bundleFile: string): Promise<string[]> {
 
 // Fails if a bundle of `npm run export:native` holds a module or a login that is not for production.
 runScript(async () => {
-  const { fileMetadata } = metadataSchema.parse(await readExportedJson('metadata.json'));
   let violationCount = 0;
-  for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
+  for (const [platform, { bundle, assets }] of Object.entries(await readFilesByPlatform())) {
     const assetFiles = [...new Set(assets.map((asset) => asset.path))];
     console.log(
       `${platform}: ${await formatTotalSize([bundle])} of code, ${await formatTotalSize(assetFiles)} of assets`,

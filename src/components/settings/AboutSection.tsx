@@ -17,6 +17,7 @@ export function AboutSection() {
           title={t('legal.privacy.title')}
           onPress={() => router.navigate('/legal/privacy')}
         />
+        <ListRow title={t('settings.licenses')} onPress={() => router.navigate('/licenses')} />
         {SUPPORT_URL && <ContactRow url={SUPPORT_URL} />}
         <ListRow
           title={t('settings.version')}
