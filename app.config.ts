@@ -140,6 +140,9 @@ const config: ExpoConfig = {
     FIREBASE_APP_ID: process.env.FIREBASE_APP_ID,
     GOOGLE_MAPS_ANDROID_KEY: process.env.GOOGLE_MAPS_ANDROID_KEY,
     SUPPORT_URL: process.env.SUPPORT_URL,
+    OPERATOR_NAME: process.env.OPERATOR_NAME,
+    OPERATOR_ADDRESS: process.env.OPERATOR_ADDRESS,
+    OPERATOR_REPRESENTATIVE: process.env.OPERATOR_REPRESENTATIVE,
   },
 };
 

@@ -13,8 +13,11 @@ import { Root } from '@/Root';
 import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/types';
 
-// Settings links to it, so a build without it fails at launch instead.
+// Settings and the legal texts show these, so a build without one fails at launch instead.
 readRequiredSetting('SUPPORT_URL');
+readRequiredSetting('OPERATOR_NAME');
+readRequiredSetting('OPERATOR_ADDRESS');
+readRequiredSetting('OPERATOR_REPRESENTATIVE');
 
 const services: Services = {
   firebase: createFirebaseHandles(readFirebaseOptions()),

@@ -19,6 +19,20 @@ import { createMember, readDocument, readProfile } from '../support/backend';
 import { callFunction } from '../support/backendCallables';
 import { createChild, createEntries } from '../support/backendLog';
 
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    expoConfig: {
+      extra: {
+        OPERATOR_NAME: 'Test operator',
+        OPERATOR_ADDRESS: 'Test address',
+        OPERATOR_REPRESENTATIVE: 'Test representative',
+      },
+    },
+  },
+}));
+
 const MAP_SWITCH = /^Show my heart on the map/;
 
 async function confirmDeletion(): Promise<void> {
@@ -66,6 +80,24 @@ describe('settings', () => {
 
     await waitForText('Connect to delete your account');
     expect(screen.queryByRole('button', { name: /^Delete account/ })).toBeNull();
+  });
+});
+
+describe('about', () => {
+  it.each(['terms', 'privacy'])('names the operator in /legal/%s', async (document) => {
+    await renderApp({ path: `/legal/${document}` });
+
+    expect(screen.getByText(/Test operator \(“we”\)/)).toBeOnTheScreen();
+    expect(screen.getByText(/Test operator.*Test address.*Test representative/s)).toBeOnTheScreen();
+  });
+
+  it("opens a package's license", async () => {
+    await renderApp({ path: '/settings' });
+
+    await press('Open-source licenses');
+    await press(/^@expo-google-fonts\/dm-sans/);
+
+    expect(await screen.findByText(/Copyright 2014 The DM Sans Project Authors/)).toBeOnTheScreen();
   });
 });
 
