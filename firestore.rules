@@ -28,6 +28,11 @@ service cloud.firestore {
       return value == null || (value is string && value.size() <= maxLength);
     }
 
+    // The pattern is that of src/domain/ids.ts.
+    function isId(value) {
+      return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+    }
+
     function isChildMember(child) {
       return request.auth != null
         && (child.userId == request.auth.uid || request.auth.uid in child.caregiverIds);
@@ -117,9 +122,16 @@ service cloud.firestore {
     }
 
     match /children/{childId} {
+      // The server cannot parse a child with a day that its month lacks, such as February 30.
+      function isExistingDate(date) {
+        let day = int(date[8:10]);
+        return timestamp.date(int(date[0:4]), int(date[5:7]), day).day() == day;
+      }
+
       function isNullOrDate(value) {
         return value == null
-          || (value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'));
+          || (value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-[0-3][0-9]')
+            && isExistingDate(value));
       }
 
       // The limits are those of src/domain/children/schemas.ts.
@@ -186,10 +198,10 @@ service cloud.firestore {
       }
 
       // Every version names the first one, so versions form no chain, no cycle and no link between
-      // children. The ID's pattern is that of src/domain/ids.ts.
+      // children.
       function isFirstVersionOfChild(firstVersionId, childId) {
         let firstVersion = get(/databases/$(database)/documents/logEntries/$(firstVersionId)).data;
-        return firstVersionId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}')
+        return isId(firstVersionId)
           && firstVersion.childId == childId
           && firstVersion.get('supersedesEntryId', null) == null;
       }
@@ -287,7 +299,8 @@ service cloud.firestore {
         && (resource == null || resource.data.hidden == false);
       allow list: if isAgeBand(roomId) && isMember()
         && resource.data.hidden == false && request.query.limit <= 50;
-      allow create: if isAgeBand(roomId)
+      // A report's ID contains the message's, so a message with a long ID could not be reported.
+      allow create: if isAgeBand(roomId) && isId(messageId)
         && isUnbannedUser(request.resource.data.userId)
         && isValidMessage(request.resource.data)
         && isNamedByRateLimit();

@@ -71,6 +71,14 @@ describe('handleReportCreated', () => {
     expect(await readFields(message)).toMatchObject({ hidden, text: 'Hello' });
   });
 
+  it.concurrent('hides a message with a blocked word at its first report', async () => {
+    const message = await createMessage({ text: 'クタバレ' });
+
+    await reportMessage(message.id, 1);
+
+    expect(await readFields(message)).toMatchObject({ hidden: true });
+  });
+
   it.concurrent('does not count a retry as a report', async () => {
     const message = await createMessage();
     await reportMessage(message.id, 2);

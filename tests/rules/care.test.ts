@@ -8,6 +8,7 @@ import {
   entryTypeSchema,
   HEIGHT_CM_RANGE,
   MAX_ENTRY_DURATION_MS,
+  MAX_SIDE_SEC,
   MILK_ML_RANGE,
   NOTE_MAX_LENGTH,
   reactionSchema,
@@ -15,15 +16,13 @@ import {
   TITLE_MAX_LENGTH,
   WEIGHT_KG_RANGE,
 } from '@/domain/log/schemas';
-import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
+import { MINUTE_MS } from '@/domain/time/durations';
 
 import { createChild, createEntry, START_AT } from '../support/rulesDocuments';
 import { connectRules, expectAllowed, expectDenied } from '../support/rulesProject';
 
 /** A role's name is its uid. */
 type Role = 'owner' | 'otherMember' | 'userWithoutProfile' | 'guest';
-
-const MAX_SIDE_SEC = MAX_ENTRY_DURATION_MS / SECOND_MS;
 
 const getFutureDate = (minuteCount: number) => new Date(Date.now() + minuteCount * MINUTE_MS);
 
@@ -112,6 +111,8 @@ describe('a child', () => {
     { name: '' },
     { name: 'あ'.repeat(CHILD_NAME_MAX_LENGTH) },
     { birthDate: null, dueDate: '2027-04-20' },
+    { birthDate: '2024-02-29' },
+    { birthDate: '2026-08-09' },
   ])('accepts %j', (fields) => expectAllowed(createDocument('children', createChild(fields))));
 
   it.each([
@@ -119,6 +120,9 @@ describe('a child', () => {
     { name: [] },
     { birthDate: null },
     { birthDate: '2026-13-01' },
+    { birthDate: '2026-02-29' },
+    { birthDate: '2026-04-31' },
+    { dueDate: '2027-04-00' },
     { dueDate: 20270420 },
     { sex: 'x' },
     { isActive: 1 },

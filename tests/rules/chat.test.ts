@@ -212,6 +212,11 @@ describe('the rate limit', () => {
     return expectDenied(sendMessage({ extraPaths }));
   });
 
+  it.each([
+    ['is too long for the ID of a report', 'a'.repeat(1490)],
+    ['the operator cannot type', 'a\u0007b'],
+  ])('denies a messageId that %s', (_, messageId) => expectDenied(sendMessage({ messageId })));
+
   it('denies one messageId in two rooms', () => {
     const messageId = randomUUID();
 

@@ -1,7 +1,8 @@
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { type DocumentReference, FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { chatMessageSchema, reportReasonSchema } from '../../../src/domain/chat/schemas';
+import { containsBlockedWord } from '../../../src/domain/chat/wordFilter';
 import { ageBandSchema } from '../../../src/domain/children/ageBands';
 import { parseDocument, parseOptionalDocument } from '../shared/documents';
 import { runTransaction } from '../shared/transaction';
@@ -17,9 +18,15 @@ export const reportSchema = z.object({
 });
 export type Report = z.infer<typeof reportSchema>;
 
+/** The app refuses to send such a message, so it comes from a modified or outdated client. */
+async function hasBlockedWord(messageRef: DocumentReference): Promise<boolean> {
+  const message = parseOptionalDocument(chatMessageSchema, await messageRef.get());
+  return message !== null && containsBlockedWord(message.text);
+}
+
 /**
- * Hides a message with enough reports and opens its review. The review is never deleted, so neither
- * a retry nor a later report hides a message that an operator restored.
+ * Hides a message that has enough reports or a blocked word, and opens its review. The review is
+ * never deleted, so neither a retry nor a later report hides a message that an operator restored.
  */
 export async function handleReportCreated(
   firestore: Firestore,
@@ -32,9 +39,9 @@ export async function handleReportCreated(
     .where('messageId', '==', messageId)
     .limit(HIDING_REPORT_COUNT)
     .get();
-  if (reports.size < HIDING_REPORT_COUNT) return;
-
   const messageRef = firestore.doc(`chatRooms/${roomId}/messages/${messageId}`);
+  if (reports.size < HIDING_REPORT_COUNT && !(await hasBlockedWord(messageRef))) return;
+
   // The author chooses `messageId`, so it is unique only within a room.
   const reviewRef = firestore.doc(`chatReviews/${roomId}_${messageId}`);
   await runTransaction(firestore, async (transaction) => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { HOUR_MS } from '../time/durations';
+import { HOUR_MS, SECOND_MS } from '../time/durations';
 import { instantSchema } from '../time/schemas';
 
 export const NOTE_MAX_LENGTH = 1000;
@@ -10,8 +10,10 @@ export const TEMPERATURE_C_RANGE = { min: 34, max: 43 };
 export const HEIGHT_CM_RANGE = { min: 20, max: 150 };
 export const MILK_ML_RANGE = { min: 1, max: 1000 };
 export const WEIGHT_KG_RANGE = { min: 0.3, max: 40 };
-/** The longest time from an entry's start to its end, and the longest time on one breast. */
+/** The longest time from an entry's start to its end. */
 export const MAX_ENTRY_DURATION_MS = 24 * HOUR_MS;
+/** The longest time on one breast. */
+export const MAX_SIDE_SEC = MAX_ENTRY_DURATION_MS / SECOND_MS;
 
 export const entryTypeSchema = z.enum([
   'sleep',
