@@ -199,6 +199,15 @@ describe('after an interruption', () => {
     expect(await auth.getUser(uid)).toMatchObject({ disabled: true });
   });
 
+  it('has finished the steps that did not fail', async () => {
+    const uid = await createActiveMember();
+    const steps = [() => Promise.reject(new Error('interrupted')), ...DELETION_STEPS];
+
+    await expect(deleteAccount(uid, { steps })).rejects.toThrow('interrupted');
+
+    expect(await findCollectionsMentioning(uid)).toEqual(['accountDeletions', 'orders']);
+  });
+
   it('resumes on the next call, without a recent sign-in', async () => {
     const uid = await createActiveMember();
     await interruptDeletion(uid);

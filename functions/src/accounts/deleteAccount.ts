@@ -2,6 +2,7 @@ import { type Auth, FirebaseAuthError } from 'firebase-admin/auth';
 import { type Firestore, Timestamp } from 'firebase-admin/firestore';
 
 import { isSignInRecent } from '../../../src/domain/accounts/recentSignIn';
+import { waitForAll } from '../shared/concurrency';
 import { readDocuments } from '../shared/documents';
 import { runJob } from '../shared/job';
 import { Refusal } from '../shared/refusal';
@@ -16,7 +17,7 @@ function ignoreMissingUser(error: unknown): void {
 
 /**
  * Writes the marker and removes the profile atomically. From then on the rules and the callables
- * refuse the member's ID tokens, so nothing is added behind the steps.
+ * refuse the member's ID tokens, so the member adds no data while the steps run.
  */
 function beginDeletion(firestore: Firestore, now: number, uid: string, signedInAt: number) {
   const markerRef = firestore.doc(`accountDeletions/${uid}`);
@@ -38,7 +39,7 @@ async function finishDeletion(
 ) {
   // Stops sign-ins and token refreshes for as long as the steps take.
   await auth.updateUser(uid, { disabled: true }).catch(ignoreMissingUser);
-  for (const runStep of steps) await runStep(firestore, uid);
+  await waitForAll(steps.map((runStep) => runStep(firestore, uid)));
   await auth.deleteUser(uid).catch(ignoreMissingUser);
   await firestore.doc(`accountDeletions/${uid}`).update({ isComplete: true });
 }

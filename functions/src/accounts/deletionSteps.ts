@@ -10,7 +10,10 @@ import { unlinkLegacyRecord } from '../legacy/links';
 import { removePresence } from '../map/reconcilePresence';
 import { deleteDocuments, WRITE_PAGE_SIZE, writeInPages } from '../shared/documents';
 
-/** Removes one kind of a member's data. It must be idempotent, since a resumed deletion repeats it. */
+/**
+ * Removes one kind of a member's data. It must be idempotent, since a resumed deletion repeats it,
+ * and independent of the other steps, which run concurrently.
+ */
 export type DeletionStep = (firestore: Firestore, uid: string) => Promise<unknown>;
 
 function anonymizeSerials(firstPageQuery: Query): Promise<void> {
@@ -20,18 +23,22 @@ function anonymizeSerials(firstPageQuery: Query): Promise<void> {
   );
 }
 
+/** In sequence, because the entries' transfer and the map's triggers depend on the children. */
+async function removeCareData(firestore: Firestore, uid: string): Promise<void> {
+  await removePresence(firestore, uid);
+  await deleteOwnedChildren(firestore, uid);
+  await leaveSharedChildren(firestore, uid);
+  await releaseAuthoredEntries(firestore, uid);
+  await deleteDocuments(
+    firestore.collection('logImports').where('userId', '==', uid).limit(WRITE_PAGE_SIZE),
+  );
+}
+
 /** A feature that stores a uid adds its step here. Orders have none: shipping law requires them. */
 export const DELETION_STEPS: DeletionStep[] = [
-  removePresence,
   anonymizeChatData,
   unlinkLegacyRecord,
-  deleteOwnedChildren,
-  leaveSharedChildren,
-  releaseAuthoredEntries,
-  (firestore, uid) =>
-    deleteDocuments(
-      firestore.collection('logImports').where('userId', '==', uid).limit(WRITE_PAGE_SIZE),
-    ),
+  removeCareData,
   (firestore, uid) => firestore.doc(`inviteAttempts/${uid}`).delete(),
   (firestore, uid) => firestore.doc(`diaperStocks/${uid}`).delete(),
   (firestore, uid) =>

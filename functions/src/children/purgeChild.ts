@@ -1,6 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { getInviteRef } from '../caregivers/invites';
+import { waitForAll } from '../shared/concurrency';
 import { deleteDocuments, WRITE_PAGE_SIZE } from '../shared/documents';
 import { runTransaction } from '../shared/transaction';
 
@@ -9,13 +10,15 @@ import { runTransaction } from '../shared/transaction';
  * tombstone that tells other devices of the deletion. A repeated call continues an interrupted one.
  */
 export async function handlePurgeChild(firestore: Firestore, childId: string): Promise<void> {
-  await getInviteRef(firestore, childId).delete();
-  await deleteDocuments(
-    firestore.collection('logEntries').where('childId', '==', childId).limit(WRITE_PAGE_SIZE),
-  );
-  await deleteDocuments(
-    firestore.collection('logImports').where('childId', '==', childId).limit(WRITE_PAGE_SIZE),
-  );
+  await waitForAll([
+    getInviteRef(firestore, childId).delete(),
+    deleteDocuments(
+      firestore.collection('logEntries').where('childId', '==', childId).limit(WRITE_PAGE_SIZE),
+    ),
+    deleteDocuments(
+      firestore.collection('logImports').where('childId', '==', childId).limit(WRITE_PAGE_SIZE),
+    ),
+  ]);
   const childRef = firestore.doc(`children/${childId}`);
   await runTransaction(firestore, async (transaction) => {
     // An account deletion can have removed the tombstone in the meantime.

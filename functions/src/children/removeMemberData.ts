@@ -15,7 +15,7 @@ export async function deleteOwnedChildren(firestore: Firestore, uid: string): Pr
     WRITE_PAGE_SIZE,
   );
   for await (const { id: childId, ref } of children) {
-    // The tombstone comes first, so that no caregiver adds an entry behind the purge.
+    // The tombstone comes first, so that no caregiver adds an entry during the purge.
     await runTransaction(firestore, async (transaction) => {
       const child = await readLiveChild(firestore, transaction, childId);
       if (child) updateChild(firestore, transaction, Date.now(), child, { deleted: true });

@@ -9,6 +9,7 @@ import type {
 import type { z } from 'zod';
 
 import { profileSchema, type Profile } from '../../../src/domain/accounts/schemas';
+import { waitForAll } from './concurrency';
 import { Refusal } from './refusal';
 
 /** Parses the fields together with the document's `id`. Throws if the document is missing. */
@@ -64,10 +65,14 @@ export async function writeInPages(
   addWrite: (batch: WriteBatch, documentRef: DocumentReference) => void,
 ): Promise<void> {
   const pages = readPages(firstPageQuery.select(), WRITE_PAGE_SIZE);
-  for await (const page of pages) {
+  let page = await pages.next();
+  while (!page.done) {
     const batch = firstPageQuery.firestore.batch();
-    for (const { ref } of page) addWrite(batch, ref);
-    await batch.commit();
+    for (const { ref } of page.value) addWrite(batch, ref);
+    // The next page starts after this one's last document, so it need not wait for the commit.
+    const nextPage = pages.next();
+    await waitForAll([batch.commit(), nextPage]);
+    page = await nextPage;
   }
 }
 
