@@ -134,6 +134,9 @@ describe('containsBlockedWord', () => {
     'ママズシネマに行きました',
     'ころころ寝返りします',
     'ききちがいでした',
+    '夫と行きちがいになった',
+    '毎日必死ね',
+    '優しい彼氏ね',
     '鼻くそが取れない',
   ])('passes %s', (text) => {
     expect(containsBlockedWord(text)).toBe(false);

@@ -264,6 +264,12 @@ describe('adjustmentFormSchema', () => {
     expect(adjustmentFormSchema.parse({ remainingCount: ' ４２' })).toEqual({ remainingCount: 42 });
   });
 
+  it('accepts a thousands separator and a unit', () => {
+    expect(adjustmentFormSchema.parse({ remainingCount: '1,200枚' })).toEqual({
+      remainingCount: 1200,
+    });
+  });
+
   it.each(['', '-3', '4.5', '10000', 'many'])('rejects "%s"', (remainingCount) => {
     expect(adjustmentFormSchema.safeParse({ remainingCount }).success).toBe(false);
   });

@@ -50,6 +50,10 @@ describe('measureFeed', () => {
     expect(measureFeed(leftTimer, START_AT + 30 * HOUR_MS).endAt).toBe(START_AT + 24 * HOUR_MS);
   });
 
+  it('limits a side to 24 hours', () => {
+    expect(measureFeed(leftTimer, START_AT + 30 * HOUR_MS).leftSec).toBe(24 * 60 * 60);
+  });
+
   it('keeps endAt at startAt after the clock is set back', () => {
     expect(measureFeed(leftTimer, START_AT - HOUR_MS).endAt).toBe(START_AT);
   });
@@ -94,8 +98,16 @@ describe('feedCorrectionSchema', () => {
     });
   });
 
+  it('accepts a unit', () => {
+    const correction = feedCorrectionSchema.parse({ leftMinutes: '15分', rightMinutes: '5 min' });
+
+    expect(correction).toEqual({ leftMinutes: 15, rightMinutes: 5 });
+  });
+
   it.each([
     ['1.5', '0', 'feedMinutesInvalid'],
+    ['10-15', '0', 'feedMinutesInvalid'],
+    ['1800', '0', 'feedMinutesRange'],
     ['0', '0', 'feedMinutesRange'],
     ['1000', '441', 'feedMinutesRange'],
   ])('rejects %s and %s minutes with %s', (leftMinutes, rightMinutes, expected) => {

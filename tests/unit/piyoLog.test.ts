@@ -319,6 +319,7 @@ describe('parsePastedText', () => {
 it.each([
   ['めいちゃん', 'めい', false],
   ['ＭＥＩ', 'Mei', false],
+  ['メイ', 'めい', false],
   ['めい', '', false],
   ['りく', 'めい', true],
 ])('compares the names %s and %s', (exportName, childName, expected) => {

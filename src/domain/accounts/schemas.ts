@@ -1,25 +1,28 @@
 import { z } from 'zod';
 
+import { containsBlockedWord } from '../chat/wordFilter';
 import { firstChildSchema } from '../children/schemas';
 import { instantSchema } from '../time/schemas';
 
 // An error message of an input schema is a key under `validation` in the locale files.
 
 export const NICKNAME_MAX_LENGTH = 20;
-export const PASSWORD_MIN_LENGTH = 8;
+const PASSWORD_MIN_LENGTH = 8;
 
 /** Two-digit JIS X 0401 codes, from '01' (Hokkaido) to '47' (Okinawa). */
 export const PREFECTURE_CODES = Array.from({ length: 47 }, (_, index) =>
   String(index + 1).padStart(2, '0'),
 );
 
-export const nicknameSchema = z
+const nicknameSchema = z
   .string()
   .trim()
   .min(1, 'nicknameRequired')
-  .max(NICKNAME_MAX_LENGTH, 'nicknameTooLong');
+  .max(NICKNAME_MAX_LENGTH, 'nicknameTooLong')
+  // The chat shows it with every message.
+  .refine((nickname) => !containsBlockedWord(nickname), 'nicknameBlocked');
 
-export const prefectureSchema = z
+const prefectureSchema = z
   .string()
   .refine((code) => PREFECTURE_CODES.includes(code), 'prefectureRequired');
 
@@ -48,7 +51,7 @@ export const completeSignUpRequestSchema = profileDetailsSchema.extend({
 });
 export type CompleteSignUpRequest = z.infer<typeof completeSignUpRequestSchema>;
 
-export const notificationSettingsSchema = z.object({
+const notificationSettingsSchema = z.object({
   campaigns: z.boolean().default(true),
   chat: z.boolean().default(true),
   /** The bedtime and diaper reminders. */

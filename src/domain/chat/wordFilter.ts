@@ -1,15 +1,6 @@
-const KATAKANA_PATTERN = /[\u30a1-\u30f6]/g;
-const KATAKANA_OFFSET = 0x60;
-const INVISIBLE_PATTERN = /[\u00ad\u200b-\u200d\u2060\ufeff]/g;
+import { foldText } from '../input/foldText';
 
-/** Folds width, case and katakana. */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(INVISIBLE_PATTERN, '')
-    .replace(KATAKANA_PATTERN, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
-}
+const INVISIBLE_PATTERN = /[\u00ad\u200b-\u200d\u2060\ufeff]/g;
 
 const ENGLISH_TERMS = [
   '(mother)?fuck\\w*',
@@ -28,16 +19,16 @@ const ENGLISH_TERMS = [
 
 /**
  * Japanese has no word boundaries, so a term that is also part of ordinary words carries its
- * context: しね ends 寝ないしね, and ぶす is in いぶす. Terms are in hiragana, as `normalizeText` returns.
+ * context: しね ends 寝ないしね, and ぶす is in いぶす. Terms are in hiragana, as `foldText` returns.
  */
 const JAPANESE_TERMS = [
-  '[死氏]ね(?![なるずたまばそ])',
+  '(?<![必彼])[死氏]ね(?![なるずたまばそ])',
   '(^|[\\s、。!?]|お前|おまえ|てめえ)(しね|ぶす)(よ|ば)?($|[\\s、。!?w])',
   'ぶっ(殺|ころ)',
   '(殺|ころ)(すぞ|してやる)',
   'くたばれ',
   '消え(ろ|失せろ)',
-  '(^|[^ぁ-ん]|[はがのも])(きちがい|基地外)',
+  '(^|[^ぁ-ん]|[はがのも])(?<![聞行書履])(きちがい|基地外)',
   '気違い',
   '(くそ|糞)(ばばあ|じじい|野郎|女)',
   '(ばか|馬鹿)(女|野郎)',
@@ -52,5 +43,5 @@ const BLOCKED_PATTERN = new RegExp(
 
 /** Matches insults, threats and solicitation. Words for the body and its functions pass. */
 export function containsBlockedWord(text: string): boolean {
-  return BLOCKED_PATTERN.test(normalizeText(text));
+  return BLOCKED_PATTERN.test(foldText(text).replace(INVISIBLE_PATTERN, ''));
 }

@@ -1,5 +1,5 @@
 import type { DiaperKind, LogEntry } from '../log/schemas';
-import { addCalendarDays, getLocalDate } from '../time/calendar';
+import { getLocalDate, listDates } from '../time/calendar';
 
 export type DailyChangeCount = Record<DiaperKind, number> & { date: string; total: number };
 
@@ -13,10 +13,13 @@ export function countDailyChanges(
   today: string,
   dayCount: number,
 ): DailyChangeCount[] {
-  const days = Array.from({ length: dayCount }, (_, index) => {
-    const date = addCalendarDays(today, index + 1 - dayCount);
-    return { date, wet: 0, dirty: 0, both: 0, total: 0 };
-  });
+  const days = listDates(today, dayCount).map((date) => ({
+    date,
+    wet: 0,
+    dirty: 0,
+    both: 0,
+    total: 0,
+  }));
   const daysByDate = new Map(days.map((day) => [day.date, day]));
   for (const { startAt, diaperKind } of entries.filter(isDiaperChange)) {
     const day = daysByDate.get(getLocalDate(startAt));

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { parsePieceCount } from '../log/amounts';
 import { packSchema } from '../points/schemas';
 import { instantSchema } from '../time/schemas';
 
@@ -30,7 +31,6 @@ export type StockBasis = z.infer<typeof stockBasisSchema>;
 export const adjustmentFormSchema = z.object({
   remainingCount: z
     .string()
-    .transform((text) => text.normalize('NFKC').trim())
-    .refine((text) => /^\d+$/.test(text) && Number(text) <= MAX_DIAPER_COUNT, 'diaperCountInvalid')
-    .transform(Number),
+    .transform((text) => parsePieceCount(text, MAX_DIAPER_COUNT))
+    .pipe(z.number('diaperCountInvalid')),
 });

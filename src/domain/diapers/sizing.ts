@@ -43,9 +43,13 @@ export function isWeightOld({ measuredAt }: Weight, now: number): boolean {
   return now - measuredAt > WEIGHT_MAX_AGE_MS;
 }
 
+export function isOfferedDiaper({ category, isWithdrawn }: Product): boolean {
+  return category === 'diaper' && !isWithdrawn;
+}
+
 function sortDiapersByAge(products: Product[]): Product[] {
   return products
-    .filter(({ category, isWithdrawn }) => category === 'diaper' && !isWithdrawn)
+    .filter(isOfferedDiaper)
     .sort((first, second) => first.minAgeMonths - second.minAgeMonths);
 }
 

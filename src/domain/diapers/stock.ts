@@ -1,4 +1,5 @@
 import type { LogEntry, TimeRange } from '../log/schemas';
+import { startsInRange } from '../sync/days';
 import { addCalendarDays, getLocalDate } from '../time/calendar';
 import { DAY_MS } from '../time/durations';
 import { countDailyChanges, getDailyAverage, isDiaperChange } from './history';
@@ -85,10 +86,9 @@ export function getStockStartDate(anchor: StockAnchor, today: string): string | 
 export function getDiaperStock(basis: StockBasis, entries: LogEntry[], today: string): DiaperStock {
   const changes = entries.filter(isDiaperChange);
   const remainingCount = countRemaining(
-    listStockIntervals(basis, Infinity).map(({ addedCount, startAt, endAt }) => ({
-      addedCount,
-      changeCount: changes.filter((entry) => entry.startAt >= startAt && entry.startAt < endAt)
-        .length,
+    listStockIntervals(basis, Infinity).map((interval) => ({
+      addedCount: interval.addedCount,
+      changeCount: changes.filter((entry) => startsInRange(entry, interval)).length,
     })),
   );
   const dailyRate = getDailyAverage(countDailyChanges(changes, today, RATE_DAY_COUNT + 1), today);

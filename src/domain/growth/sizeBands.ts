@@ -1,4 +1,4 @@
-import { listSizes } from '../diapers/sizing';
+import { isOfferedDiaper, listSizes } from '../diapers/sizing';
 import type { Product } from '../points/schemas';
 import type { Axis } from './axes';
 
@@ -14,9 +14,7 @@ export interface SizeBand {
 
 /** The sizes that reach into `axis`, smallest first. A size spans all of its product lines. */
 export function listSizeBands(products: Product[], axis: Axis): SizeBand[] {
-  const diapers = products.filter(
-    ({ category, isWithdrawn }) => category === 'diaper' && !isWithdrawn,
-  );
+  const diapers = products.filter(isOfferedDiaper);
   const bands: SizeBand[] = [];
   for (const [sizeIndex, size] of listSizes(diapers).entries()) {
     const sizeProducts = diapers.filter((product) => product.size === size);

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../time/durations';
 import {
   HEIGHT_CM_RANGE,
   MAX_ENTRY_DURATION_MS,
@@ -5,7 +6,6 @@ import {
   TEMPERATURE_C_RANGE,
   WEIGHT_KG_RANGE,
 } from './schemas';
-import { MINUTE_MS } from '../time/durations';
 
 export const MILK_PRESETS_ML = [20, 40, 60, 80, 100, 120, 140, 160, 180, 200, 220, 240];
 
@@ -62,13 +62,21 @@ export function parseWeightKg(text: string): number | null {
 
 /** Whole milliliters. Null outside `MILK_ML_RANGE`. */
 export function parseMilkMl(text: string): number | null {
-  const numberText = normalizeAmountText(text).replace(/(ml|cc)$/, '');
+  const numberText = normalizeAmountText(text).replace(/(ml|cc|ミリ)$/, '');
   return keepWithin(parseWholeNumber(numberText), MILK_ML_RANGE);
 }
 
-/** Whole minutes, up to the longest entry. Blank text is 0. */
-export function parseMinutes(text: string): number | null {
+/** Whole minutes. Blank text is 0. Null above `maxMinutes`. */
+export function parseMinutes(
+  text: string,
+  maxMinutes = MAX_ENTRY_DURATION_MS / MINUTE_MS,
+): number | null {
   const numberText = normalizeAmountText(text).replace(/(min|m|分)$/, '');
-  const range = { min: 0, max: MAX_ENTRY_DURATION_MS / MINUTE_MS };
-  return keepWithin(parseWholeNumber(numberText || '0'), range);
+  return keepWithin(parseWholeNumber(numberText || '0'), { min: 0, max: maxMinutes });
+}
+
+/** A whole number of diapers. Null above `maxCount`. */
+export function parsePieceCount(text: string, maxCount: number): number | null {
+  const numberText = normalizeAmountText(text).replace(/(pcs|枚|個)$/, '');
+  return keepWithin(parseWholeNumber(numberText), { min: 0, max: maxCount });
 }

@@ -1,3 +1,4 @@
+import { startsInRange } from '../sync/days';
 import { addCalendarDays, getLocalDayStart } from '../time/calendar';
 import type { LogEntry, TimeRange } from './schemas';
 import { isSleepOverdue } from './sleep';
@@ -11,10 +12,6 @@ export function isFeed(entry: LogEntry): boolean {
   return entry.type === 'milk' || entry.type === 'breast';
 }
 
-export function startsWithin(entry: LogEntry, range: TimeRange): boolean {
-  return entry.startAt >= range.startAt && entry.startAt < range.endAt;
-}
-
 /** The entries that start on a day, and the sleeps that run into it, latest first. */
 export function getDayEntries(entries: LogEntry[], day: TimeRange, now: number): LogEntry[] {
   function isSleepFromDayBefore(entry: LogEntry): boolean {
@@ -22,6 +19,6 @@ export function getDayEntries(entries: LogEntry[], day: TimeRange, now: number):
     return entry.startAt < day.startAt && (entry.endAt ?? now) > day.startAt;
   }
   return entries
-    .filter((entry) => startsWithin(entry, day) || isSleepFromDayBefore(entry))
+    .filter((entry) => startsInRange(entry, day) || isSleepFromDayBefore(entry))
     .sort((first, second) => second.startAt - first.startAt);
 }

@@ -6,8 +6,8 @@ import { getLocalDayStart } from '../time/calendar';
 import { HOUR_MS } from '../time/durations';
 import type { EntryType } from './schemas';
 
-/** A time up to this far ahead is taken as a slip, and is not moved to the day before. */
-const MAX_SLIP_MS = HOUR_MS;
+/** A time up to this far ahead is an input error, and is not moved to the day before. */
+const MAX_FUTURE_OFFSET_MS = HOUR_MS;
 
 /** Whether entries of `type` are often copied from the child's health handbook months later. */
 export function isBackfillType(type: EntryType): boolean {
@@ -22,7 +22,9 @@ function setTimeOfDay(dayInstant: number, time: Date): Date {
 /** `time` on the entry's day, or on the day before when that would be well in the future. */
 export function resolveStartTime(startAt: number, time: Date, now: number): number {
   const sameDay = setTimeOfDay(startAt, time);
-  return (sameDay.getTime() > now + MAX_SLIP_MS ? addDays(sameDay, -1) : sameDay).getTime();
+  return (
+    sameDay.getTime() > now + MAX_FUTURE_OFFSET_MS ? addDays(sameDay, -1) : sameDay
+  ).getTime();
 }
 
 /** The first occurrence of `time` from the minute of `startAt` on. */

@@ -1,20 +1,14 @@
+import { foldText } from '../input/foldText';
 import type { LogEntry } from './schemas';
 
 // The `title` of a medicine, vaccination or solids entry is a list of names, such as "Rice, Carrot".
 
 /** A comma between digits is a decimal separator, as in "Syrup 0,5%". */
 const NAME_SEPARATOR = /[、，]|,(?!\d)/;
-const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 
 /** Ignores case, width, spaces and the kana script, in which two parents' spellings can differ. */
 function getNameKey(name: string): string {
-  return name
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/\s/g, '')
-    .replace(/[ぁ-ゖ]/g, (kana) =>
-      String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET),
-    );
+  return foldText(name).replace(/\s/g, '');
 }
 
 export function splitNames(title: string | null): string[] {

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '../time/schemas';
 
-export const DAILY_REGISTRATION_LIMIT = 30;
-export const DAILY_UNKNOWN_CODE_LIMIT = 10;
+const DAILY_REGISTRATION_LIMIT = 30;
+const DAILY_UNKNOWN_CODE_LIMIT = 10;
 
 /** `registrationCounters/{uid}`: a member's attempts on `date`, in Japan time. */
 export const registrationCounterSchema = z.object({

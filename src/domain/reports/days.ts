@@ -1,6 +1,7 @@
-import { getDayEntries, getDayRange, isFeed, startsWithin } from '../log/day';
+import { getDayEntries, getDayRange, isFeed } from '../log/day';
 import type { LogEntry, TimeRange } from '../log/schemas';
 import { clipRanges, getSleepRanges, sumRangesMs } from '../log/sleep';
+import { startsInRange } from '../sync/days';
 import { SECOND_MS } from '../time/durations';
 
 /** A day's totals, or their averages. A figure is null if its kind of entry was not logged. */
@@ -75,7 +76,7 @@ export function summarizeDay(entries: LogEntry[], date: string, now: number): Re
     date,
     range,
     entries: dayEntries,
-    isLogged: dayEntries.some((entry) => startsWithin(entry, range)),
+    isLogged: dayEntries.some((entry) => startsInRange(entry, range)),
     sleepRanges,
     totals: getTotals(dayEntries, sleepRanges),
     maxTemperatureC: findMaxTemperatureC(dayEntries),

@@ -1,5 +1,5 @@
-import { startsWithin } from '../log/day';
 import type { LogEntry } from '../log/schemas';
+import { startsInRange } from '../sync/days';
 import type { Figure, ReportDay } from './days';
 import { type DocumentColors, renderStyles } from './documentStyles';
 import type { DocumentText } from './documentText';
@@ -45,7 +45,7 @@ function renderSection({ name, otherType, entries }: ReportSection, text: Docume
 
 function renderTimeline({ entries, range }: ReportDay, text: DocumentText): Markup {
   const rows = entries.map((entry) => {
-    const time = startsWithin(entry, range)
+    const time = startsInRange(entry, range)
       ? text.formatTime(entry.startAt)
       : text.labels.fromDayBefore;
     return markup`<tr><th class="time">${time}</th>${renderEntryCells(entry, text, true)}</tr>`;

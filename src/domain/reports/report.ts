@@ -1,7 +1,7 @@
-import { startsWithin } from '../log/day';
 import type { LogEntry } from '../log/schemas';
 import { isSleepOverdue } from '../log/sleep';
-import { addCalendarDays } from '../time/calendar';
+import { startsInRange } from '../sync/days';
+import { listDates } from '../time/calendar';
 import { findMaxTemperatureC, type ReportDay, summarizeDay, type Totals } from './days';
 
 export const REPORT_DAY_COUNTS = [1, 7, 30] as const;
@@ -72,12 +72,9 @@ export function createReport(
   dayCount: ReportDayCount,
   now: number,
 ): Report {
-  const firstDate = addCalendarDays(lastDate, 1 - dayCount);
-  const days = Array.from({ length: dayCount }, (_, index) =>
-    summarizeDay(entries, addCalendarDays(firstDate, index), now),
-  );
+  const days = listDates(lastDate, dayCount).map((date) => summarizeDay(entries, date, now));
   const periodEntries = days.flatMap((day) =>
-    day.entries.filter((entry) => startsWithin(entry, day.range)),
+    day.entries.filter((entry) => startsInRange(entry, day.range)),
   );
   return {
     lastDate,

@@ -1,7 +1,7 @@
 import { getDayRange } from '../log/day';
 import type { LogEntry, TimeRange } from '../log/schemas';
 import { clipRanges, sumRangesMs } from '../log/sleep';
-import { addCalendarDays, getLocalDate } from '../time/calendar';
+import { getLocalDate, listDates } from '../time/calendar';
 import { getSleepAdvice, getSleepNormMs } from './advice';
 import { findCurrentNight, getUsualBedtime } from './bedtime';
 import { HISTORY_DAY_COUNT } from './history';
@@ -10,13 +10,6 @@ import type { SleepDay, SleepInsight } from './types';
 
 const REQUIRED_DAY_COUNT = 3;
 const WEEK_DAY_COUNT = 7;
-
-/** The `dayCount` dates that end with `lastDate`, oldest first. */
-function listDates(lastDate: string, dayCount: number): string[] {
-  return Array.from({ length: dayCount }, (_, index) =>
-    addCalendarDays(lastDate, index + 1 - dayCount),
-  );
-}
 
 function getWeekDays(history: SleepHistory, now: number): SleepDay[] {
   const currentNight = findCurrentNight(history, now);

@@ -31,6 +31,13 @@ export function addCalendarDays(date: string, dayCount: number): string {
   return getLocalDate(addDays(parseISO(date), dayCount));
 }
 
+/** The `dayCount` dates that end with `lastDate`, oldest first. */
+export function listDates(lastDate: string, dayCount: number): string[] {
+  return Array.from({ length: dayCount }, (_, index) =>
+    addCalendarDays(lastDate, index + 1 - dayCount),
+  );
+}
+
 /** Clamps to the end of a shorter month: 2026-08-31 plus 6 months is 2027-02-28. */
 export function addCalendarMonths(date: string, monthCount: number): string {
   return getLocalDate(addMonths(parseISO(date), monthCount));

@@ -1,4 +1,4 @@
-import { type EntryFields, MAX_ENTRY_DURATION_MS, type Side } from '../log/schemas';
+import { type EntryFields, MAX_ENTRY_DURATION_MS, MAX_SIDE_SEC, type Side } from '../log/schemas';
 import { MINUTE_MS, SECOND_MS } from '../time/durations';
 import type { Feed, FeedCorrection, FeedingTimer, TimerState } from './schemas';
 
@@ -42,15 +42,15 @@ export function toggleTimerSide(timer: FeedingTimer, side: Side, now: number): F
   return { ...pausedTimer, side, isRunning: true, changedAt: now };
 }
 
-/** The feed of a paused timer ends at the pause, not at `now`. */
+/** A paused timer's feed ends at the pause. The values stay within what the server accepts. */
 export function measureFeed(timer: FeedingTimer, now: number): Feed {
   const { entryId, startAt, side, changedAt } = pauseTimer(timer, now);
   return {
     entryId,
     startAt,
     endAt: Math.min(Math.max(changedAt, startAt), startAt + MAX_ENTRY_DURATION_MS),
-    leftSec: getSideSeconds(timer, 'L', now),
-    rightSec: getSideSeconds(timer, 'R', now),
+    leftSec: Math.min(getSideSeconds(timer, 'L', now), MAX_SIDE_SEC),
+    rightSec: Math.min(getSideSeconds(timer, 'R', now), MAX_SIDE_SEC),
     lastSide: side,
   };
 }

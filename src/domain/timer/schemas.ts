@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { compactNumberText } from '../input/digits';
+import { parseMinutes } from '../log/amounts';
 import { MAX_ENTRY_DURATION_MS, sideSchema } from '../log/schemas';
 import { MINUTE_MS } from '../time/durations';
 
@@ -41,11 +41,11 @@ export const timerStateSchema = z.object({
 });
 export type TimerState = z.infer<typeof timerStateSchema>;
 
+/** Unbounded, because `feedCorrectionSchema` checks the sum of both sides. */
 const minutesSchema = z
   .string()
-  .transform(compactNumberText)
-  .pipe(z.string().regex(/^\d*$/, 'feedMinutesInvalid'))
-  .transform(Number);
+  .transform((text) => parseMinutes(text, Infinity))
+  .pipe(z.number('feedMinutesInvalid'));
 
 /** The form that corrects a long feed. An empty field is 0 minutes. */
 export const feedCorrectionSchema = z

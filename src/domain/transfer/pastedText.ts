@@ -1,3 +1,4 @@
+import { foldText } from '../input/foldText';
 import { splitDayBlocks } from './piyoLog/blocks';
 import { splitLines } from './piyoLog/lines';
 import { type ParsedExport, parsePiyoLogExport } from './piyoLog/parsePiyoLogExport';
@@ -42,13 +43,10 @@ export function parsePastedText(text: string): PastedExport | PasteProblem {
 }
 
 function normalizeName(name: string): string {
-  return name
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/\s|(?:ちゃん|くん|君|さん)$/g, '');
+  return foldText(name).replace(/\s|(?:ちゃん|くん|君|さん)$/g, '');
 }
 
-/** Ignores width, case, spaces and an honorific. False if either name is missing. */
+/** Ignores width, case, the kana script, spaces and an honorific. False if either name is missing. */
 export function areNamesDifferent(exportName: string | null, childName: string): boolean {
   if (!exportName || !childName) return false;
   return normalizeName(exportName) !== normalizeName(childName);

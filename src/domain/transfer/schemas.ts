@@ -6,20 +6,20 @@ import {
   entryTypeSchema,
   HEIGHT_CM_RANGE,
   MAX_ENTRY_DURATION_MS,
+  MAX_SIDE_SEC,
   MILK_ML_RANGE,
   NOTE_MAX_LENGTH,
   sideSchema,
   TEMPERATURE_C_RANGE,
   WEIGHT_KG_RANGE,
 } from '../log/schemas';
-import { SECOND_MS } from '../time/durations';
 import { instantSchema } from '../time/schemas';
 
 export const MAX_IMPORT_ENTRY_COUNT = 3000;
 /** The entries that one call writes or removes, in one transaction. */
 export const IMPORT_BATCH_SIZE = 240;
 
-const SIDE_SEC_RANGE = { min: 0, max: MAX_ENTRY_DURATION_MS / SECOND_MS };
+const SIDE_SEC_RANGE = { min: 0, max: MAX_SIDE_SEC };
 
 function createAmountSchema({ min, max }: { min: number; max: number }) {
   return z.number().min(min).max(max).nullable().default(null);

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/context/RuntimeProvider';
-import { getDayRange, startsWithin } from '@/domain/log/day';
+import { getDayRange } from '@/domain/log/day';
 import { type Figure, type ReportDay, summarizeDay } from '@/domain/reports/days';
+import { startsInRange } from '@/domain/sync/days';
 import { addCalendarDays, getLocalDayStart } from '@/domain/time/calendar';
 import { useChildText } from '@/hooks/children/useChildText';
 import { useAction } from '@/hooks/common/useAction';
@@ -41,7 +42,7 @@ export function useDaySummaryShare() {
       figureLines.unshift(t('report.totalsSoFar', { time: formatDate(now, 'time') }));
     }
     const entryLines = entries.map((entry) =>
-      startsWithin(entry, range) ? formatEntry(entry) : formatEntry(entry, t('log.fromDayBefore')),
+      startsInRange(entry, range) ? formatEntry(entry) : formatEntry(entry, t('log.fromDayBefore')),
     );
     return `${figureLines.join('\n')}\n\n${entryLines.join('\n')}`.trimStart();
   }
