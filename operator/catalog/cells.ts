@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getPlayableUrl } from '../../src/domain/content/player';
 import { idSchema } from '../../src/domain/ids';
 import { JAPAN_UTC_OFFSET_MS } from '../../src/domain/time/calendar';
-import { DAY_MS } from '../../src/domain/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time/durations';
 import { dateCell, integerCell } from '../tables/cells';
 
 const MAX_TEXT_LENGTH = 20_000;
@@ -34,7 +34,7 @@ function createJapanTimeCell(defaultTimeMs: number) {
       const [, hours, minutes] = TRAILING_TIME.exec(text) ?? [];
       return {
         date: text.replace(TRAILING_TIME, ''),
-        timeMs: hours ? (Number(hours) * 60 + Number(minutes)) * 60_000 : defaultTimeMs,
+        timeMs: hours ? Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS : defaultTimeMs,
       };
     })
     .pipe(z.object({ date: dateCell, timeMs: z.number() }))

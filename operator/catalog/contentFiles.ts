@@ -50,8 +50,7 @@ async function readMarkdownFile(filePath: string, encoding: string): Promise<Con
 
 async function readContentFile(filePath: string, encoding: string): Promise<ContentRow[]> {
   if (MARKDOWN_EXTENSION.test(filePath)) return [await readMarkdownFile(filePath, encoding)];
-  const rows = await readTable(filePath, encoding, { schema: contentRowSchema, keyColumn: 'id' });
-  return rows.map(({ value }) => value);
+  return readTable(filePath, encoding, { schema: contentRowSchema, keyColumn: 'id' });
 }
 
 /** Reads CSV and Markdown files. Rejects with the errors of all of them. */

@@ -27,14 +27,13 @@ const rowSchema = z.object({
   pointBalance: integerCell.pipe(z.int().min(0).max(MAX_POINT_BALANCE)),
 });
 
-async function readMembers(filePath: string, encoding: string): Promise<ImportedLegacyMember[]> {
-  const rows = await readTable(filePath, encoding, {
+function readMembers(filePath: string, encoding: string): Promise<ImportedLegacyMember[]> {
+  return readTable(filePath, encoding, {
     schema: rowSchema,
     keyColumn: 'memberId',
     // An ID is unique only within its source.
     getKey: ({ source, memberId }) => getLegacyRecordPath(source, memberId),
   });
-  return rows.map(({ value }) => value);
 }
 
 async function importMembers(context: OperatorContext, filePath: string, options: ImportOptions) {

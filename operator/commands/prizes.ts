@@ -37,11 +37,10 @@ async function importPrizes(
   filePath: string,
   options: CatalogImportOptions,
 ) {
-  const rows = await readTable(filePath, options.encoding, {
+  const prizes = await readTable(filePath, options.encoding, {
     schema: prizeRowSchema,
     keyColumn: 'id',
   });
-  const prizes = rows.map(({ value }) => value);
   await importItems(context, PRIZES, prizes, options);
 }
 

@@ -24,11 +24,10 @@ async function importProducts(
   filePath: string,
   options: CatalogImportOptions,
 ) {
-  const rows = await readTable(filePath, options.encoding, {
+  const products = await readTable(filePath, options.encoding, {
     schema: productRowSchema,
     keyColumn: 'id',
   });
-  const products = rows.map(({ value }) => value);
   await importItems(context, PRODUCTS, products, options);
 }
 

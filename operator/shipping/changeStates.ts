@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { parseOptionalDocument } from '../../functions/src/shared/documents';
 import { runTransaction } from '../../functions/src/shared/transaction';
+import { splitIntoBatches } from '../../src/domain/transfer/batches';
 import { type OperatorContext, OperatorError } from '../context';
 import { assertNoErrors } from '../tables/readTable';
 
@@ -25,23 +26,17 @@ function getRef(firestore: Firestore, { collectionName }: StateChange, id: strin
 }
 
 function planChange(snapshots: DocumentSnapshot[], change: StateChange) {
-  const pendingSnapshots: DocumentSnapshot[] = [];
+  const pendingIds: string[] = [];
   const errors: string[] = [];
   for (const snapshot of snapshots) {
     const state = parseOptionalDocument(stateSchema, snapshot)?.state;
     if (!state) errors.push(`${snapshot.id}: not found`);
-    else if (state === change.fromState) pendingSnapshots.push(snapshot);
+    else if (state === change.fromState) pendingIds.push(snapshot.id);
     else if (state !== change.toState && state !== change.skippedState) {
       errors.push(`${snapshot.id}: state=${state} cannot become ${change.toState}`);
     }
   }
-  return { pendingIds: pendingSnapshots.map(({ id }) => id), errors };
-}
-
-function* splitIntoChunks(ids: string[]) {
-  for (let startIndex = 0; startIndex < ids.length; startIndex += TRANSACTION_SIZE) {
-    yield ids.slice(startIndex, startIndex + TRANSACTION_SIZE);
-  }
+  return { pendingIds, errors };
 }
 
 /** Resolves with the IDs that need the change. Rejects with every illegal transition. */
@@ -50,12 +45,14 @@ async function validateChange(context: OperatorContext, ids: string[], change: S
   const pendingIds: string[] = [];
   const errors: string[] = [];
   let checkedCount = 0;
-  for (const chunk of splitIntoChunks(ids)) {
-    const snapshots = await firestore.getAll(...chunk.map((id) => getRef(firestore, change, id)));
+  for (const batchIds of splitIntoBatches(ids, TRANSACTION_SIZE)) {
+    const snapshots = await firestore.getAll(
+      ...batchIds.map((id) => getRef(firestore, change, id)),
+    );
     const plan = planChange(snapshots, change);
     pendingIds.push(...plan.pendingIds);
     errors.push(...plan.errors);
-    checkedCount += chunk.length;
+    checkedCount += batchIds.length;
     context.reportProgress('Checked', checkedCount, ids.length);
   }
   assertNoErrors(change.collectionName, errors);
@@ -66,10 +63,10 @@ async function validateChange(context: OperatorContext, ids: string[], change: S
 async function commitChange(context: OperatorContext, ids: string[], change: StateChange) {
   const firestore = context.getFirestore();
   let changedCount = 0;
-  for (const chunk of splitIntoChunks(ids)) {
+  for (const batchIds of splitIntoBatches(ids, TRANSACTION_SIZE)) {
     changedCount += await runTransaction(firestore, async (transaction) => {
       const snapshots = await transaction.getAll(
-        ...chunk.map((id) => getRef(firestore, change, id)),
+        ...batchIds.map((id) => getRef(firestore, change, id)),
       );
       const { pendingIds, errors } = planChange(snapshots, change);
       if (errors.length > 0) {

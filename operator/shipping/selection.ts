@@ -33,7 +33,7 @@ export async function readSelectedIds(
       keyColumn: name,
       allowsOtherColumns: true,
     });
-    return rows.flatMap(({ value }) => Object.values(value));
+    return rows.flatMap((row) => Object.values(row));
   }
   if (file || texts.length === 0) {
     throw new OperatorError(`give either ${name} arguments or --file`);

@@ -3,6 +3,7 @@ import QRCode from 'qrcode';
 
 import type { Product } from '../../src/domain/points/schemas';
 import { formatSerial } from '../../src/domain/points/serial';
+import { splitIntoBatches } from '../../src/domain/transfer/batches';
 
 const COLUMN_COUNT = 3;
 const ROW_COUNT = 8;
@@ -45,8 +46,7 @@ export async function* renderStickerSheet(codes: string[], product: Product, poi
   const label = `<div class="label"><p class="brand"><b>Dakko</b><span class="points">${points} pt</span></p><p class="product">${productName}</p><p class="hint">アプリで読み取ってポイント登録</p></div>`;
 
   yield `<!doctype html>\n<html lang="ja"><head><meta charset="utf-8"><title>${productName}</title><style>${STYLES}</style></head><body>\n`;
-  for (let startIndex = 0; startIndex < codes.length; startIndex += STICKERS_PER_PAGE) {
-    const pageCodes = codes.slice(startIndex, startIndex + STICKERS_PER_PAGE);
+  for (const pageCodes of splitIntoBatches(codes, STICKERS_PER_PAGE)) {
     const stickers = await Promise.all(pageCodes.map((code) => renderSticker(code, label)));
     yield `<section class="page">${stickers.join('\n')}</section>\n`;
   }

@@ -9,7 +9,7 @@ const halfWidthText = z.string().normalize('NFKC').trim();
 function createNumberCell(pattern: RegExp, description: string) {
   return halfWidthText
     .overwrite((text) => text.replace('−', '-'))
-    .regex(pattern, { error: ({ input }) => `value="${input}" is not ${description}` })
+    .regex(pattern, { abort: true, error: ({ input }) => `value="${input}" is not ${description}` })
     .transform((text) => Number(text.replace(/,/g, '')));
 }
 

@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { splitIntoBatches } from '../../src/domain/transfer/batches';
 import { type OperatorContext, OperatorError } from '../context';
 
 const BATCH_SIZE = 500;
@@ -28,11 +29,12 @@ export async function writeInBatches<Item>(
   addWrites: (batch: WriteBatch, batchItems: Item[], firestore: Firestore) => void | Promise<void>,
 ): Promise<void> {
   const firestore = context.getFirestore();
-  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+  let doneCount = 0;
+  for (const batchItems of splitIntoBatches(items, BATCH_SIZE)) {
     const batch = firestore.batch();
-    const batchItems = items.slice(startIndex, startIndex + BATCH_SIZE);
     await addWrites(batch, batchItems, firestore);
     await batch.commit();
-    context.reportProgress(label, startIndex + batchItems.length, items.length);
+    doneCount += batchItems.length;
+    context.reportProgress(label, doneCount, items.length);
   }
 }

@@ -15,12 +15,6 @@ export interface ImportOptions {
   dryRun?: boolean;
 }
 
-export interface TableRow<Value> {
-  /** As a spreadsheet numbers it. */
-  rowNumber: number;
-  value: Value;
-}
-
 /** Every line ending becomes `\n`, because a file can mix them. */
 export async function readTextFile(filePath: string, encoding: string): Promise<string> {
   const stats = await stat(filePath).catch(() => null);
@@ -35,7 +29,7 @@ export async function readTextFile(filePath: string, encoding: string): Promise<
     return new TextDecoder(encoding, { fatal: true }).decode(bytes).replace(/\r\n?/g, '\n');
   } catch {
     throw new OperatorError(
-      `${filePath}: cannot be read with encoding=${encoding}. For a CSV saved by Japanese Excel, add --encoding shift_jis`,
+      `${filePath}: cannot be read with encoding=${encoding}. For a CSV saved by Japanese Excel, add --encoding shift_jis, and for its Unicode text, --encoding utf-16le`,
     );
   }
 }
@@ -116,7 +110,7 @@ export async function readTable<Schema extends z.ZodObject>(
   filePath: string,
   encoding: string,
   format: TableFormat<Schema>,
-): Promise<TableRow<z.output<Schema>>[]> {
+): Promise<z.output<Schema>[]> {
   const { schema, keyColumn } = format;
   const text = await readTextFile(filePath, encoding);
   const header = findHeader(text, keyColumn);
@@ -133,9 +127,9 @@ export async function readTable<Schema extends z.ZodObject>(
       `${filePath}: rowCount=${filledRows.length} is not from 1 to ${MAX_ROW_COUNT}`,
     );
   }
-  errors.push(...parsed.errors.map(({ row = 0, message }) => `row ${row + 1}: ${message}`));
+  for (const { row = 0, message } of parsed.errors) errors.push(`row ${row + 1}: ${message}`);
 
-  const rows: TableRow<z.output<Schema>>[] = [];
+  const rows: z.output<Schema>[] = [];
   const rowNumbersByKey = new Map<unknown, number>();
   for (const { rowNumber, cells } of filledRows) {
     if (cells.some((cell, index) => cell && !header.headings[index]?.trim())) {
@@ -158,7 +152,7 @@ export async function readTable<Schema extends z.ZodObject>(
     if (firstRowNumber)
       errors.push(`row ${rowNumber}, column ${keyColumn}: repeats row ${firstRowNumber}`);
     else rowNumbersByKey.set(key, rowNumber);
-    rows.push({ rowNumber, value: result.data });
+    rows.push(result.data);
   }
   assertNoErrors(filePath, errors);
   return rows;

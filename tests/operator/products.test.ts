@@ -37,6 +37,11 @@ describe('products import', () => {
     expect(errorOutput).toContain('row 2, column maxWeightKg');
   });
 
+  it('reports only the cause for a weight that is not a number', async () => {
+    const { errorOutput } = await importRow('tape-l,Tape,diaper,L,48,9,n/a');
+    expect(errorOutput).toMatch(/errors:\n {2}row 2, column maxWeightKg: value="n\/a"[^\n]+\n$/);
+  });
+
   it('leaves a withdrawn product withdrawn', async () => {
     const { id } = await createProduct({ isWithdrawn: true });
     await importRow(`${id},Tape,diaper,M,58,6,11`);

@@ -13,9 +13,8 @@ const schema = z.object({ id: z.string(), cost: integerCell, activeFrom: dateCel
 const HEADER = 'id,cost,activeFrom';
 const ROW = 'bib,1200,2027-01-05';
 
-async function readValues(contents: string | Uint8Array, encoding = 'utf-8') {
-  const rows = await readTable(writeInputFile(contents), encoding, { schema, keyColumn: 'id' });
-  return rows.map(({ value }) => value);
+function readValues(contents: string | Uint8Array, encoding = 'utf-8') {
+  return readTable(writeInputFile(contents), encoding, { schema, keyColumn: 'id' });
 }
 
 describe('readTable', () => {
@@ -47,6 +46,19 @@ describe('readTable', () => {
 
   it('names --encoding for input that is not UTF-8', async () => {
     await expect(readValues(shiftJisBytes)).rejects.toThrow('--encoding shift_jis');
+  });
+
+  it('reads UTF-16 with the encoding that its error names', async () => {
+    const bytes = Buffer.from(`\uFEFF${HEADER}\r\n${ROW}`.replaceAll(',', '\t'), 'utf16le');
+
+    await expect(readValues(bytes)).rejects.toThrow('--encoding utf-16le');
+    expect(await readValues(bytes, 'utf-16le')).toMatchObject([{ id: 'bib' }]);
+  });
+
+  it('reports a malformed quote in each of many rows', async () => {
+    await expect(readValues(HEADER + '\n"a"b",1,2027/1/5'.repeat(150_000))).rejects.toThrow(
+      'row 2: Trailing quote on quoted field is malformed',
+    );
   });
 
   it('names the spreadsheet row and the column of each error', async () => {
