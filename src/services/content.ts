@@ -1,10 +1,8 @@
 import { FirebaseError } from 'firebase/app';
 import {
   collection,
-  doc,
   documentId,
   type Firestore,
-  getDocFromServer,
   limit,
   orderBy,
   query,
@@ -12,9 +10,8 @@ import {
 } from 'firebase/firestore';
 
 import { type Content, type ContentKind, contentSchema } from '@/domain/content/schemas';
-import { idSchema } from '@/domain/ids';
 
-import { parseDocument } from './documents';
+import { fetchDocumentById } from './documents';
 import { fetchPage, type Page, PAGE_SIZE, type PageCursor } from './paging';
 
 /** Enough rows to fill a screen, so that scrolling can ask for the next page. */
@@ -48,7 +45,7 @@ export async function fetchContentPage(
   const items: Content[] = [];
   let nextCursor = cursor;
   do {
-    const batch = await fetchPage(firstBatchQuery, 'publishedAt', contentSchema, nextCursor);
+    const batch = await fetchPage(firstBatchQuery, ['publishedAt'], contentSchema, nextCursor);
     items.push(...batch.items);
     nextCursor = batch.nextCursor;
   } while (nextCursor && items.filter(isMatch).length < MIN_MATCH_COUNT);
@@ -60,10 +57,8 @@ export async function fetchContent(
   firestore: Firestore,
   contentId: string,
 ): Promise<Content | null> {
-  if (!idSchema.safeParse(contentId).success) return null;
   try {
-    const snapshot = await getDocFromServer(doc(firestore, 'content', contentId));
-    return snapshot.exists() ? parseDocument(snapshot, contentSchema) : null;
+    return await fetchDocumentById(firestore, 'content', contentId, contentSchema);
   } catch (error) {
     if (error instanceof FirebaseError && error.code === 'permission-denied') return null;
     throw error;

@@ -1,10 +1,15 @@
 import {
+  doc,
   type DocumentSnapshot,
+  type Firestore,
+  getDocFromServer,
   getDocsFromServer,
   type Query,
   type QuerySnapshot,
 } from 'firebase/firestore';
 import type { z } from 'zod';
+
+import { idSchema } from '@/domain/ids';
 
 export function parseDocument<Value>(snapshot: DocumentSnapshot, schema: z.ZodType<Value>): Value {
   return schema.parse({ ...snapshot.data(), id: snapshot.id });
@@ -30,4 +35,16 @@ export async function fetchDocuments<Value>(
   schema: z.ZodType<Value>,
 ): Promise<Value[]> {
   return parseDocuments(await getDocsFromServer(documentQuery), schema);
+}
+
+/** Null for a missing document. `id` can come from a link, so a malformed one is missing too. */
+export async function fetchDocumentById<Value>(
+  firestore: Firestore,
+  collectionName: string,
+  id: string,
+  schema: z.ZodType<Value>,
+): Promise<Value | null> {
+  if (!idSchema.safeParse(id).success) return null;
+  const snapshot = await getDocFromServer(doc(firestore, collectionName, id));
+  return snapshot.exists() ? parseDocument(snapshot, schema) : null;
 }

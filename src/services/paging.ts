@@ -5,12 +5,10 @@ import { parseDocuments } from './documents';
 
 export const PAGE_SIZE = 30;
 
-/** The sort position of a page's last document, in a form that survives JSON storage. */
-export const pageCursorSchema = z.object({
-  seconds: z.number(),
-  nanoseconds: z.number(),
-  id: z.string(),
-});
+const timestampSchema = z.object({ seconds: z.number(), nanoseconds: z.number() });
+
+/** The sort values of a page's last document and its ID, in a form that survives JSON storage. */
+export const pageCursorSchema = z.array(z.union([z.string(), z.number(), timestampSchema]));
 export type PageCursor = z.infer<typeof pageCursorSchema>;
 
 export interface Page<Item> {
@@ -18,26 +16,25 @@ export interface Page<Item> {
   nextCursor: PageCursor | null;
 }
 
-/** `firstPageQuery` orders by `timestampField`, then by document ID, with a limit of `PAGE_SIZE`. */
+function toSortValue(value: PageCursor[number]) {
+  return typeof value === 'object' ? new Timestamp(value.seconds, value.nanoseconds) : value;
+}
+
+/** `firstPageQuery` orders by `sortFields`, then by document ID, with a limit of `PAGE_SIZE`. */
 export async function fetchPage<Item>(
   firstPageQuery: Query,
-  timestampField: string,
+  sortFields: string[],
   itemSchema: z.ZodType<Item>,
   cursor: PageCursor | null,
 ): Promise<Page<Item>> {
   const snapshot = await getDocsFromServer(
-    cursor
-      ? query(
-          firstPageQuery,
-          startAfter(new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.id),
-        )
-      : firstPageQuery,
+    cursor ? query(firstPageQuery, startAfter(...cursor.map(toSortValue))) : firstPageQuery,
   );
   const lastDocument = snapshot.docs[PAGE_SIZE - 1];
-  // In descending order, a null or a number follows every timestamp, so it ends the list too.
-  const nextCursor = pageCursorSchema.safeParse({
-    ...lastDocument?.get(timestampField),
-    id: lastDocument?.id,
-  });
+  // A malformed sort value, such as null, ends the list too.
+  const nextCursor = pageCursorSchema.safeParse([
+    ...sortFields.map((field) => lastDocument?.get(field)),
+    lastDocument?.id,
+  ]);
   return { items: parseDocuments(snapshot, itemSchema), nextCursor: nextCursor.data ?? null };
 }

@@ -47,7 +47,7 @@ export function fetchPointTxnPage(
     orderBy(documentId(), 'desc'),
     limit(PAGE_SIZE),
   );
-  return fetchPage(firstPageQuery, 'createdAt', pointTxnSchema, cursor);
+  return fetchPage(firstPageQuery, ['createdAt'], pointTxnSchema, cursor);
 }
 
 export function fetchEarliestLots(firestore: Firestore, uid: string): Promise<PointLot[]> {

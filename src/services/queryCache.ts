@@ -2,7 +2,7 @@ import {
   experimental_createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/react-query-persist-client';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import { MINUTE_MS } from '@/domain/time/durations';
@@ -30,6 +30,12 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** Invalidation alone would accept the result of a first fetch that began before the change. */
+export async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 /** Stores each query under a key of its own, and discards a stored copy that fails `schema`. */
 export function createQueryPersister(
   { services: { storage }, session }: Pick<Runtime, 'services' | 'session'>,
@@ -50,7 +56,8 @@ export function createQueryPersister(
     },
     prefix: getStorageKey(ownerId, 'query'),
     maxAge: Infinity,
-    refetchOnRestore: 'always',
+    // A member's data can have changed on another device. The catalogs follow their `staleTime`.
+    refetchOnRestore: ownerId === DEVICE_OWNER ? true : 'always',
     deserialize(text: string) {
       const persisted: PersistedQuery = JSON.parse(text);
       const data = schema.parse(persisted.state.data);

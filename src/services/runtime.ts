@@ -6,7 +6,7 @@ import { createPushPermission } from './notifications/permission';
 import { createReminderSchedule } from './notifications/reminderSchedule';
 import { createPushToken } from './notifications/token';
 import { createPreferences } from './preferences';
-import { createQueryClient, LEDGER_QUERY_KEY } from './queryCache';
+import { createQueryClient, LEDGER_QUERY_KEY, refreshQueries } from './queryCache';
 import { createSession } from './session';
 import { createToasts } from './toasts';
 import type { Services } from './types';
@@ -34,7 +34,7 @@ export function createRuntime(services: Services) {
   function refreshLedgerOnBalanceChange(): () => void {
     return session.store.subscribe(({ uid, profile }, { profile: previousProfile }) => {
       if (profile && previousProfile && profile.pointBalance !== previousProfile.pointBalance) {
-        void queryClient.invalidateQueries({ queryKey: [uid, LEDGER_QUERY_KEY] });
+        void refreshQueries(queryClient, [uid, LEDGER_QUERY_KEY]);
       }
     });
   }

@@ -75,6 +75,17 @@ describe('Prizes', () => {
     await waitForText('A few more packs and a prize is yours');
   });
 
+  it('shows the next prize on Home for the current balance', async () => {
+    const prize = await createTemporaryPrize({ cost: 7_000_010 });
+    const member = await createMember({ pointBalance: 0 });
+    await renderApp({ member });
+    await findControl(/^0 points/);
+
+    await updateDocument(`users/${member.uid}`, { pointBalance: 7_000_009 });
+
+    await waitForText(new RegExp(prize.title));
+  });
+
   it('shows a cached prize offline, without allowing its exchange', async () => {
     const prize = await createTemporaryPrize({ cost: 1 });
     const member = await createMember({ pointBalance: 100 });

@@ -13,7 +13,8 @@ import { fetchDiaperProducts, fetchRecentPacks, fetchStockBasis } from '@/servic
 import { fetchMapCounts } from '@/services/map';
 import { PAGE_SIZE } from '@/services/paging';
 import { fetchEarliestLots, fetchPointTxnPage } from '@/services/points';
-import { fetchOrderPage, fetchPrizes } from '@/services/rewards';
+import { fetchPrizePage } from '@/services/prizes';
+import { fetchOrderPage } from '@/services/rewards';
 
 import { TEST_PORTS } from '../../dev/emulatorConfig';
 import { connectBackend, EMULATOR_HOST } from '../support/backend';
@@ -55,7 +56,7 @@ describe('a list', () => {
   const contentFilter = { kinds: ['campaign'], locale: 'en', isMatch: () => true } as const;
 
   it.each<[string, string, () => Promise<{ id: string }[]>]>([
-    ['prizes', 'cost', () => fetchPrizes(firestore, '2027-01-10')],
+    ['prizes', 'cost', async () => (await fetchPrizePage(firestore, '2027-01-10', null)).items],
     ['products', 'pieceCount', () => fetchDiaperProducts(firestore)],
     [
       'content',

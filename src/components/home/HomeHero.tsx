@@ -20,9 +20,9 @@ import { useNextPrize } from '@/hooks/rewards/useNextPrize';
 
 import { MascotGreeting } from './MascotGreeting';
 
-function BalanceSummary({ pointBalance }: { pointBalance: number }) {
+function BalanceSummary({ uid, pointBalance }: { uid: string; pointBalance: number }) {
   const { t } = useTranslation();
-  const nextPrize = useNextPrize(pointBalance);
+  const nextPrize = useNextPrize(uid, pointBalance);
   const balanceText = t('points.amount', { count: pointBalance });
 
   return (
@@ -55,9 +55,9 @@ function BalanceSummary({ pointBalance }: { pointBalance: number }) {
   );
 }
 
-function MemberPanel() {
+function MemberPanel({ uid }: { uid: string }) {
   const pointBalance = usePointBalance();
-  if (pointBalance !== null) return <BalanceSummary pointBalance={pointBalance} />;
+  if (pointBalance !== null) return <BalanceSummary uid={uid} pointBalance={pointBalance} />;
   return (
     <AccountFallback
       skeleton={
@@ -71,6 +71,7 @@ function MemberPanel() {
 }
 
 export function HomeHero() {
+  const uid = useUid();
   return (
     <Column padding="2" borderRadius="sheet" overflow="hidden">
       <Gradient from="primary-tint" to="bath-tint" />
@@ -81,7 +82,7 @@ export function HomeHero() {
         borderRadius="card"
         backgroundColor="surface"
       >
-        {useUid() ? <MemberPanel /> : <GuestBanner />}
+        {uid ? <MemberPanel uid={uid} /> : <GuestBanner />}
       </Column>
     </Column>
   );

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GuestBanner } from '@/components/auth/GuestBanner';
@@ -10,6 +10,8 @@ import {
   Chip,
   Column,
   EmptyState,
+  loadNextPage,
+  NextPageStatus,
   QueryFallback,
   Row,
   Skeleton,
@@ -52,16 +54,9 @@ export function PrizeGrid() {
   const { t } = useTranslation();
   const uid = useUid();
   const pointBalance = usePointBalance();
-  const { prizes, query } = usePrizes();
   const [isAffordableChosen, setIsAffordableChosen] = useState(false);
   const isFiltered = isAffordableChosen && pointBalance !== null;
-  const shownPrizes = useMemo(
-    () =>
-      isFiltered
-        ? prizes?.filter((prize) => prize.stock > 0 && prize.cost <= pointBalance)
-        : prizes,
-    [prizes, isFiltered, pointBalance],
-  );
+  const { prizes, hasMore, query } = usePrizes(isFiltered ? pointBalance : null);
 
   const header = (
     <Column gap="2" paddingBottom="2">
@@ -91,7 +86,8 @@ export function PrizeGrid() {
           </>
         )}
         <Text variant="detail" color="muted" flex={1} textAlign="right">
-          {shownPrizes && t('rewards.prizeCount', { count: shownPrizes.length })}
+          {prizes &&
+            t(hasMore ? 'rewards.minPrizeCount' : 'rewards.prizeCount', { count: prizes.length })}
         </Text>
       </Row>
     </Column>
@@ -99,13 +95,15 @@ export function PrizeGrid() {
 
   return (
     <FlashList
-      data={shownPrizes}
+      data={prizes}
       numColumns={2}
       keyExtractor={(prize) => prize.id}
       contentContainerStyle={usePagePadding()}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl(query.refetch)}
+      onEndReached={hasMore ? () => loadNextPage(query) : undefined}
       ListHeaderComponent={header}
+      ListFooterComponent={prizes && <NextPageStatus query={query} />}
       ListEmptyComponent={
         prizes ? (
           <NoPrizes isFiltered={isFiltered} />

@@ -11,7 +11,7 @@ import {
   StackHeader,
 } from '@/components/ui';
 import type { Prize } from '@/domain/rewards/schemas';
-import { usePrizes } from '@/hooks/rewards/usePrizes';
+import { usePrize } from '@/hooks/rewards/usePrizes';
 
 interface PrizeLoaderProps {
   prizeId: string;
@@ -21,8 +21,7 @@ interface PrizeLoaderProps {
 /** Renders a prize's screen, or a screen that says why the prize cannot be shown. */
 export function PrizeLoader({ prizeId, children }: PrizeLoaderProps) {
   const { t } = useTranslation();
-  const { prizes, query } = usePrizes();
-  const prize = prizes?.find(({ id }) => id === prizeId);
+  const { prize, query } = usePrize(prizeId);
   if (prize) return children(prize);
 
   const skeleton = (
@@ -35,7 +34,7 @@ export function PrizeLoader({ prizeId, children }: PrizeLoaderProps) {
   return (
     <Screen header={<StackHeader />}>
       <ScrollBody>
-        {prizes && !query.isFetching ? (
+        {prize === null && !query.isFetching ? (
           <NotFoundState title={t('failure.prizeUnavailable')} />
         ) : (
           <QueryFallback query={query} skeleton={skeleton} />

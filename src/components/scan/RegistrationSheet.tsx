@@ -6,16 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Mascot } from '@/components/illustrations/Mascot';
 import { Starfish } from '@/components/illustrations/Starfish';
-import { Button, Column, CountUpText, ProgressBar, Row, Text } from '@/components/ui';
+import { Button, Column, CountUpText, FigureText, ProgressBar, Row, Text } from '@/components/ui';
 import type { Registration } from '@/domain/points/schemas';
 import { useNextPrize } from '@/hooks/rewards/useNextPrize';
 import { usePackText } from '@/hooks/rewards/usePackText';
+import { TEXT_STYLES } from '@/theme/typography';
 
 import { Confetti } from './Confetti';
 
-function NewBalance({ points, pointBalance }: Registration) {
+function NewBalance({ uid, points, pointBalance }: Registration & { uid: string }) {
   const { t } = useTranslation();
-  const nextPrize = useNextPrize(pointBalance);
+  const nextPrize = useNextPrize(uid, pointBalance);
   return (
     <Column gap="2" padding="4" borderRadius="card" backgroundColor="points-tint">
       <Row gap="2">
@@ -40,12 +41,18 @@ function NewBalance({ points, pointBalance }: Registration) {
 }
 
 interface RegistrationSheetProps {
+  uid: string;
   registration: Registration;
   onScanAnother(): void;
   onDone(): void;
 }
 
-export function RegistrationSheet({ registration, onScanAnother, onDone }: RegistrationSheetProps) {
+export function RegistrationSheet({
+  uid,
+  registration,
+  onScanAnother,
+  onDone,
+}: RegistrationSheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const getPackText = usePackText();
@@ -69,20 +76,20 @@ export function RegistrationSheet({ registration, onScanAnother, onDone }: Regis
             <Mascot pose="cheering" size={128} />
           </Column>
           <Column>
-            <Text
-              variant="figureLarge"
+            <FigureText
+              fontSize={TEXT_STYLES.figureLarge.fontSize}
               role="heading"
               color="points"
               textAlign="center"
               maxFontSizeMultiplier={1.1}
             >
               {earnedText}
-            </Text>
+            </FigureText>
             <Text color="muted" textAlign="center">
               {getPackText(registration.product)}
             </Text>
           </Column>
-          <NewBalance {...registration} />
+          <NewBalance uid={uid} {...registration} />
           <Button label={t('scan.scanAnother')} onPress={onScanAnother} />
           <Button variant="secondary" label={t('common.done')} onPress={onDone} />
         </Column>

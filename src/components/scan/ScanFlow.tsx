@@ -59,6 +59,7 @@ export function ScanFlow({ uid }: { uid: string }) {
       </Column>
       {scanner.registration && (
         <RegistrationSheet
+          uid={uid}
           registration={scanner.registration}
           onScanAnother={() => {
             scanner.clearRegistration();

@@ -34,6 +34,28 @@ export function useRefreshControl(refetch: () => Promise<unknown>) {
   );
 }
 
+export function loadNextPage(query: PagedQuery<unknown>): void {
+  if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+}
+
+/** The footer of a paged list: a spinner while the next page loads, or Retry after it failed. */
+export function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
+  const { t } = useTranslation();
+  const { primary } = useColors();
+  return (
+    <Column paddingTop="3">
+      {query.isFetchingNextPage && <ActivityIndicator color={primary} />}
+      {query.isFetchNextPageError && !query.isFetchingNextPage && (
+        <Button
+          variant="plain"
+          label={t('common.loadMoreRetry')}
+          onPress={() => loadNextPage(query)}
+        />
+      )}
+    </Column>
+  );
+}
+
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   renderItem: ListRenderItem<Item>;
@@ -50,10 +72,8 @@ export function PagedList<Item extends { id: string }>({
   empty,
   skeleton = <ListSkeleton />,
 }: PagedListProps<Item>) {
-  const { t } = useTranslation();
   const padding = usePagePadding();
   const refreshControl = useRefreshControl(query.refetch);
-  const { primary } = useColors();
 
   if (!query.data?.length) {
     return (
@@ -64,10 +84,6 @@ export function PagedList<Item extends { id: string }>({
     );
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   return (
     <FlashList
       data={query.data}
@@ -76,16 +92,9 @@ export function PagedList<Item extends { id: string }>({
       contentContainerStyle={padding}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       ListHeaderComponent={header}
-      ListFooterComponent={
-        <Column paddingTop="3">
-          {query.isFetchingNextPage && <ActivityIndicator color={primary} />}
-          {query.isFetchNextPageError && !query.isFetchingNextPage && (
-            <Button variant="plain" label={t('common.loadMoreRetry')} onPress={loadNextPage} />
-          )}
-        </Column>
-      }
+      ListFooterComponent={<NextPageStatus query={query} />}
     />
   );
 }

@@ -4,7 +4,7 @@ import { useRuntime } from '@/context/RuntimeProvider';
 import { orderSchema, type Prize, type ShippingAddress } from '@/domain/rewards/schemas';
 import { useAction } from '@/hooks/common/useAction';
 import { useCachedQuery, usePagedQuery } from '@/hooks/common/useCachedQuery';
-import { LEDGER_QUERY_KEY } from '@/services/queryCache';
+import { LEDGER_QUERY_KEY, refreshQueries } from '@/services/queryCache';
 import { cancelOrder, fetchOrder, fetchOrderPage, placeOrder } from '@/services/rewards';
 import { DEVICE_OWNER } from '@/services/storage';
 
@@ -41,8 +41,8 @@ export function useOrder(uid: string, orderId: string) {
 function useRewardsRefresh(uid: string): () => void {
   const { queryClient } = useRuntime();
   return () => {
-    void queryClient.invalidateQueries({ queryKey: [DEVICE_OWNER, PRIZES_KEY] });
-    void queryClient.invalidateQueries({ queryKey: [uid, LEDGER_QUERY_KEY] });
+    void refreshQueries(queryClient, [DEVICE_OWNER, PRIZES_KEY]);
+    void refreshQueries(queryClient, [uid, LEDGER_QUERY_KEY]);
   };
 }
 
