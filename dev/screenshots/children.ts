@@ -2,11 +2,13 @@ import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
 import { addCalendarDays, getLocalDate } from '@/domain/time/calendar';
 import { MAX_CHILD_COUNT } from '@/hooks/children/childForm';
+import { getOutboxKeyPrefix } from '@/services/care/careContext';
 
 import { blockBackend } from '../browser/openApp';
 import { createSceneMember } from '../browser/sceneData';
 import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
 import { goOffline, pressButton } from './support/actions';
+import { createFallbackScenes } from './support/fallbackScenes';
 
 const CHILD_NAME = 'Haru';
 const LONG_CHILD_NAME = 'Maximiliana Sakurako';
@@ -185,6 +187,15 @@ export const scenes: Scene[] = [
   },
   createDroppedScene(),
   {
+    name: 'sync-unreadable',
+    async launch() {
+      const login = await createParent();
+      const recordKey = `${getOutboxKeyPrefix(login.uid)}1`;
+      return { login, initScript: `localStorage.setItem('${recordKey}', 'corrupt')` };
+    },
+    prepare: (context) => pressButton(context, context.t('sync.labels.refused')),
+  },
+  {
     name: 'sign-out-unsynced',
     launch: async () => ({ login: await createParent() }),
     async prepare(context) {
@@ -200,4 +211,9 @@ export const scenes: Scene[] = [
     launch: async () => ({ path: '/children', login: await createParent(LONG_CHILD_NAME) }),
     prepare: ({ page, t }) => page.getByText(t('caregivers.notShared')).waitFor(),
   },
+  ...createFallbackScenes('list', {
+    path: '/children',
+    login: twins,
+    isAccountUncached: true,
+  }),
 ];

@@ -1,6 +1,7 @@
 import { blockBackend, setDeviceOffline } from '../browser/openApp';
 import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
-import { createFallbackScenes } from './support/fallbackScenes';
+import { waitForText } from './support/actions';
+import { createEmptyScene, createFallbackScenes } from './support/fallbackScenes';
 
 const login = getTestLogin('hana');
 const newsLaunch = { path: '/content', login };
@@ -137,4 +138,11 @@ export const scenes: Scene[] = [
     prepare: ({ page, t }) => page.getByText(t('content.unavailable')).waitFor(),
   },
   ...createFallbackScenes('detail', { path: '/content/withdrawn' }),
+  ...(['news', 'tips', 'videos'] as const).map((section) =>
+    createEmptyScene(
+      section,
+      { path: `/content?section=${section}`, login, collectionId: 'content' },
+      (context) => waitForText(context, context.t(`content.empty.${section}.title`)),
+    ),
+  ),
 ];

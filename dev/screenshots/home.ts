@@ -4,6 +4,7 @@ import { HOUR_MS } from '@/domain/time/durations';
 import { createSceneMember } from '../browser/sceneData';
 import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
 import { goOffline, waitForText } from './support/actions';
+import { createFallbackScenes } from './support/fallbackScenes';
 
 async function createParent(name: string, ageDays: number) {
   const birthDate = addCalendarDays(getJapanDate(Date.now()), -ageDays);
@@ -63,4 +64,9 @@ export const scenes: Scene[] = [
       await goOffline(context);
     },
   },
+  ...createFallbackScenes('account', {
+    path: '/',
+    login: getTestLogin('hana'),
+    isAccountUncached: true,
+  }),
 ];

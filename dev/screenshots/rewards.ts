@@ -1,7 +1,7 @@
 import { createSceneMember } from '../browser/sceneData';
 import { getTestLogin, type Scene } from '../browser/scenes';
 import { goOffline, pressButton, waitForText } from './support/actions';
-import { createFallbackScenes } from './support/fallbackScenes';
+import { createEmptyScene, createFallbackScenes } from './support/fallbackScenes';
 
 const login = getTestLogin('hana');
 
@@ -100,6 +100,9 @@ export const scenes: Scene[] = [
     hasFailedRequest: true,
     prepare: (context) => waitForText(context, context.t('failure.orderNotFound')),
   },
+  createEmptyScene('prizes', { path: '/rewards', login, collectionId: 'prizes' }, (context) =>
+    waitForText(context, context.t('rewards.noPrizes')),
+  ),
   ...createFallbackScenes('prizes', { path: '/rewards', login }),
   ...createFallbackScenes('prize', { path: '/prizes/bib' }),
   ...createFallbackScenes('history', { path: '/points', login }),

@@ -3,8 +3,10 @@ import { RECENT_SIGN_IN_MS } from '@/domain/accounts/recentSignIn';
 import { createSceneMember } from '../browser/sceneData';
 import { getTestLogin, type Scene, type SceneContext } from '../browser/scenes';
 import { goOffline, pressButton, waitForText } from './support/actions';
+import { createErrorScene } from './support/fallbackScenes';
 
 const LONG_NICKNAME = 'Grandma Setsuko Mori';
+const FONT_PACKAGE = '@expo-google-fonts/dm-sans';
 const SETTINGS_LAUNCH = { path: '/settings', login: getTestLogin('hana') };
 const DELETION_LAUNCH = { ...SETTINGS_LAUNCH, path: '/account/delete' };
 
@@ -98,5 +100,16 @@ export const scenes: Scene[] = [
       login: await createSceneMember({ nickname: LONG_NICKNAME }),
     }),
     prepare: (context) => waitForText(context, LONG_NICKNAME),
+  },
+  createErrorScene('account', { ...SETTINGS_LAUNCH, isAccountUncached: true }),
+  {
+    name: 'licenses',
+    launch: { path: '/licenses' },
+    prepare: (context) => waitForText(context, FONT_PACKAGE),
+  },
+  {
+    name: 'license',
+    launch: { path: '/licenses' },
+    prepare: (context) => pressButton(context, FONT_PACKAGE),
   },
 ];
