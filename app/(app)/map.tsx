@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BandMap, MapSkeleton } from '@/components/map/BandMap';
 import { BandPicker } from '@/components/map/BandPicker';
-import { QueryFallback, Screen, ScrollBody, StackHeader, Text } from '@/components/ui';
+import { HeaderTitle, QueryFallback, Screen, ScrollBody, StackHeader, Text } from '@/components/ui';
 import type { AgeBand } from '@/domain/children/age';
 import { getChildBand } from '@/domain/children/ageBands';
 import { useUid } from '@/hooks/auth/useSession';
@@ -24,9 +24,7 @@ export default function MapScreen() {
 
   const heading = (
     <>
-      <Text variant="subtitle" role="heading" textAlign="center">
-        {t('map.title')}
-      </Text>
+      <HeaderTitle>{t('map.title')}</HeaderTitle>
       {activeChild && (
         <Text variant="detail" color="muted" textAlign="center">
           {t(`common.bands.${band}`)}

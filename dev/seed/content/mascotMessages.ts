@@ -23,7 +23,7 @@ export const MASCOT_MESSAGES: SampleMascotMessage[] = [
     id: 'daytime-chores',
     timeOfDay: 'daytime',
     en: 'The chores can wait. How about a little rest?',
-    ja: '家事はあとでも大丈夫。ひと休みしない？',
+    ja: '家事はあとまわしでいいよ。ひと休みしない？',
   },
   {
     id: 'evening-thanks',

@@ -35,7 +35,7 @@ export const NEWS: SampleArticle[] = [
       ],
     },
     ja: {
-      title: 'おむつがなくなる時期がわかります',
+      title: 'おむつの買いどきがわかります',
       summary: '毎日の記録から予測',
       paragraphs: [
         '登録したパックとおむつ替えの記録から、手持ちのおむつがあと何日もつかを予測します。',

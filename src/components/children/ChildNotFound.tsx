@@ -8,6 +8,7 @@ export function ChildNotFound() {
   return (
     <ScrollBody>
       <EmptyState
+        pose="puzzled"
         title={t('children.notFound')}
         action={{ label: t('children.manage'), onPress: () => router.dismissTo('/children') }}
       />

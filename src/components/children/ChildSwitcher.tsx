@@ -7,6 +7,7 @@ import type { Child } from '@/domain/children/schemas';
 import { useChildActions } from '@/hooks/children/useChildActions';
 import { useChildren } from '@/hooks/children/useChildren';
 import { useChildText } from '@/hooks/children/useChildText';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 
 import { ChildAvatar } from './ChildAvatar';
 import { ChildOption } from './ChildOption';
@@ -55,10 +56,11 @@ function SwitcherSheet({ onClose }: { onClose(): void }) {
 
 function ChildTitle({ child }: { child: Child }) {
   const { getChildName, getAgeText } = useChildText();
+  const variant = useIsNarrowWindow() ? 'subtitle' : 'title';
   return (
     <>
       <Row gap="1">
-        <Text variant="title" maxFontSizeMultiplier={1.1} numberOfLines={1} flexShrink={1}>
+        <Text variant={variant} maxFontSizeMultiplier={1.1} numberOfLines={1} flexShrink={1}>
           {getChildName(child)}
         </Text>
         <Icon name="chevron-down" color="muted" />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Tappable, Text, TOUCH_TARGET } from '@/components/ui';
+import { Card, Column, Tappable, Text, TOUCH_TARGET } from '@/components/ui';
 import { selectDailyItem } from '@/domain/content/rotation';
 import { useToday } from '@/hooks/common/useClock';
 import { useContentSection } from '@/hooks/content/useContentSection';
@@ -9,13 +9,14 @@ import { useContentSection } from '@/hooks/content/useContentSection';
 import { AudienceHeading } from './AudienceHeading';
 import { ContentCard, ContentCardSkeleton } from './ContentCard';
 
-/** Home's section. It shows no error: the list behind its link says why nothing has loaded. */
+/** Home's section. It has no Retry: the list behind its link says why nothing has loaded. */
 export function ContentHighlights() {
   const { t } = useTranslation();
   const news = useContentSection('news');
   const tips = useContentSection('tips');
   const latestNews = news.matches?.[0];
   const dailyTip = selectDailyItem(tips.matches ?? [], useToday());
+  const isUnavailable = [news, tips].every(({ query }) => !query.data && !query.isLoading);
 
   return (
     <Column gap="0.5">
@@ -36,6 +37,11 @@ export function ContentHighlights() {
         {latestNews && <ContentCard content={latestNews} />}
         {tips.query.isLoading && <ContentCardSkeleton cardCount={1} />}
         {dailyTip && <ContentCard content={dailyTip} />}
+        {isUnavailable && (
+          <Card>
+            <Text color="muted">{t('content.highlightsUnavailable')}</Text>
+          </Card>
+        )}
       </Column>
     </Column>
   );

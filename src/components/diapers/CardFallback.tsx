@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, Skeleton, SkeletonBlock } from '@/components/ui';
+import { Button, IconBadge, ListCard, ListRow, Skeleton, SkeletonBlock } from '@/components/ui';
 import { useIsOnline } from '@/hooks/common/useNetwork';
 import { useRetry } from '@/hooks/common/useRetry';
 
@@ -9,45 +9,38 @@ interface CardFallbackProps {
   /** Of the card that the skeleton stands for, in points. */
   height: number;
   query: { isError: boolean; refetch(): unknown };
+  /** It replaces a part of a card, so it has no frame of its own. */
+  isInsideCard?: boolean;
 }
 
 /** `QueryFallback` for one card, so that the other cards stay usable. */
-export function CardFallback({ title, height, query }: CardFallbackProps) {
+export function CardFallback({ title, height, query, isInsideCard = false }: CardFallbackProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const retry = useRetry(query);
 
-  if (!isOnline) {
+  if (isOnline && !query.isError) {
     return (
-      <Notice
-        tone="primary"
-        icon="cloud-off-outline"
-        title={title}
-        message={t('common.offlineMessage')}
-      />
+      <Skeleton>
+        <SkeletonBlock height={height} borderRadius="card" />
+      </Skeleton>
     );
   }
-  if (query.isError) {
-    return (
-      <Notice
-        tone="points"
-        icon="alert-circle-outline"
-        title={title}
-        message={t('common.loadErrorMessage')}
-      >
-        <Button
-          variant="plain"
-          alignSelf="flex-end"
-          marginVertical={-10}
-          label={t('common.retry')}
-          onPress={retry}
-        />
-      </Notice>
-    );
-  }
-  return (
-    <Skeleton>
-      <SkeletonBlock height={height} borderRadius="card" />
-    </Skeleton>
+  const row = isOnline ? (
+    <ListRow
+      title={title}
+      detail={t('common.loadErrorTitle')}
+      leading={<IconBadge name="alert-circle-outline" tone="points" />}
+      trailing={
+        <Button variant="plain" paddingHorizontal="1" label={t('common.retry')} onPress={retry} />
+      }
+    />
+  ) : (
+    <ListRow
+      title={title}
+      detail={t('common.offlineMessage')}
+      leading={<IconBadge name="cloud-off-outline" tone="primary" />}
+    />
   );
+  return isInsideCard ? row : <ListCard>{row}</ListCard>;
 }

@@ -46,6 +46,7 @@ export function ChangeHistoryCard({ childId }: { childId: string }) {
       )}
       {status !== 'ready' && (
         <CardFallback
+          isInsideCard
           title={t('diapers.period', { dayCount })}
           height={146}
           query={{ isError: status === 'error', refetch: retry }}

@@ -10,13 +10,13 @@ import {
   DiscardGuard,
   FormBody,
   FormTextField,
+  HeaderTitle,
   IconBadge,
   IconButton,
   Notice,
   Row,
   Screen,
   StackHeader,
-  Text,
 } from '@/components/ui';
 import { useServices } from '@/context/RuntimeProvider';
 import {
@@ -88,9 +88,7 @@ export function EntryForm({ initial, entry }: EntryFormProps) {
       center={
         <Row gap="2" justifyContent="center">
           <IconBadge {...ENTRY_BADGES[type]} size={32} />
-          <Text variant="subtitle" role="heading">
-            {t(`log.types.${type}`)}
-          </Text>
+          <HeaderTitle>{t(`log.types.${type}`)}</HeaderTitle>
         </Row>
       }
       trailing={

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Mascot } from '@/components/illustrations/Mascot';
-import { Column, Gradient, Icon, Row, Tappable, Text } from '@/components/ui';
+import { Column, FigureText, Gradient, Icon, Row, Tappable, Text } from '@/components/ui';
 import type { Child } from '@/domain/children/schemas';
 import { useChildText } from '@/hooks/children/useChildText';
 import { useGrowthText } from '@/hooks/growth/useGrowthText';
@@ -40,9 +40,9 @@ export function GrowthBanner({ child }: { child: Child }) {
           </Text>
           <Row flexWrap="wrap" columnGap="4" marginTop="2">
             {valueTexts.map((valueText) => (
-              <Text key={valueText} variant="figure" color="on-deep">
+              <FigureText key={valueText} color="on-deep">
                 {valueText}
-              </Text>
+              </FigureText>
             ))}
             {valueTexts.length === 0 && (
               <Text variant="detail" color="on-deep">

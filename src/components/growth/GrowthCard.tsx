@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, Overline, Row, Text } from '@/components/ui';
+import { Card, Column, FigureText, Overline, Row, Text } from '@/components/ui';
 import type { Measurement, MeasureType } from '@/domain/growth/measurements';
 import { useFormat } from '@/hooks/common/useFormat';
 import type { useDiaperProducts } from '@/hooks/diapers/useDiaperProducts';
 import { useGrowthText } from '@/hooks/growth/useGrowthText';
+import { TEXT_STYLES } from '@/theme/typography';
 
 import { GrowthChart } from './GrowthChart';
 
@@ -55,9 +56,9 @@ export function GrowthCard({ type, measurements, productsQuery }: GrowthCardProp
     <Card gap="3">
       <Column>
         <Overline>{t(`growth.latest.${type}`)}</Overline>
-        <Text variant="figureLarge" marginBottom="1">
+        <FigureText fontSize={TEXT_STYLES.figureLarge.fontSize}>
           {formatValue(type, latest.value)}
-        </Text>
+        </FigureText>
         <LatestChange type={type} change={latest.change} />
       </Column>
       <GrowthChart

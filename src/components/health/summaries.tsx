@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, Column, Row, Text } from '@/components/ui';
+import { Badge, Card, Column, FigureText, Row, Text } from '@/components/ui';
 import { formatTemperatureC } from '@/domain/log/amounts';
 import { listNameUsages } from '@/domain/log/names';
 import type { LogEntry } from '@/domain/log/schemas';
@@ -25,9 +25,9 @@ function Reading({ label, entry }: { label: string; entry: LogEntry | undefined 
       <Text variant="detailMedium" color="muted">
         {label}
       </Text>
-      <Text variant="figure" color="breast" maxFontSizeMultiplier={1.3}>
+      <FigureText color="breast" maxFontSizeMultiplier={1.3}>
         {t('log.celsius', { temperatureC: formatTemperatureC(entry.temperatureC) })}
-      </Text>
+      </FigureText>
       <Text variant="detail" color="muted">
         {formatAgo(now - entry.startAt)}
       </Text>

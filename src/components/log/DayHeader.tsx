@@ -23,7 +23,7 @@ export const DayHeader = memo(function DayHeader(props: DayHeaderProps) {
   return (
     <Column gap="3" paddingBottom="3">
       <GuestFeedsOffer />
-      <Card paddingTop="1" paddingBottom="3">
+      <Card paddingTop="1" paddingBottom={isKnown ? '3' : '1'}>
         <DayNavigator date={date} today={today} onChange={onDateChange} />
         {isKnown && <DaySummary day={day} dayEntries={dayEntries} now={now} />}
       </Card>

@@ -32,7 +32,7 @@ export function LogHeader() {
 
   return (
     <TabHeader title={activeChild ? <ChildSwitcher variant="title" /> : t('common.tabs.log')}>
-      <Row marginRight={-4}>
+      <Row gap="1" marginRight={-4}>
         <SyncIndicator />
         {links.map(({ path, icon, name, label }) => (
           <Tappable

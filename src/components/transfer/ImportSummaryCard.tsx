@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ENTRY_BADGES } from '@/components/log/entryAppearance';
-import { Card, Column, Divider, IconBadge, Row, Text } from '@/components/ui';
+import { Card, Column, Divider, FigureText, IconBadge, Row, Text } from '@/components/ui';
 import type { Child } from '@/domain/children/schemas';
 import { type EntryType, entryTypeSchema } from '@/domain/log/schemas';
 import type { ImportedEntry } from '@/domain/transfer/schemas';
@@ -40,7 +40,7 @@ export function ImportSummaryCard({ child, entries }: { child: Child; entries: I
     <Card gap="3">
       <ChildHeading child={child} detail={formatPeriod(firstEntry.startAt, lastEntry.startAt)} />
       <Divider />
-      <Text variant="figure">{formatEntryCount(entries.length)}</Text>
+      <FigureText>{formatEntryCount(entries.length)}</FigureText>
       <Row flexWrap="wrap" rowGap="3">
         {typeCounts.map((typeCount) => (
           <TypeCount key={typeCount.type} {...typeCount} />

@@ -7,6 +7,7 @@ import {
   Divider,
   EmptyState,
   ErrorText,
+  FigureText,
   IconBadge,
   ListCard,
   ListRow,
@@ -15,7 +16,6 @@ import {
   Screen,
   ScrollBody,
   StackHeader,
-  Text,
 } from '@/components/ui';
 import type { Child } from '@/domain/children/schemas';
 import type { CsvPart, ExportMonth } from '@/domain/transfer/logCsv';
@@ -50,7 +50,7 @@ function WholeLog({ child, part }: { child: Child; part: CsvPart }) {
       <Card gap="3">
         <ChildHeading child={child} detail={formatPeriod(part.firstEntryAt, part.lastEntryAt)} />
         <Divider />
-        <Text variant="figure">{formatEntryCount(part.entryCount)}</Text>
+        <FigureText>{formatEntryCount(part.entryCount)}</FigureText>
       </Card>
       <FormatHints />
     </>

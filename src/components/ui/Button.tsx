@@ -31,6 +31,7 @@ export function Button({ label, variant = 'primary', icon, ...props }: ButtonPro
       alignItems="center"
       justifyContent="center"
       gap="2"
+      minWidth={TOUCH_TARGET}
       minHeight={variant === 'plain' ? TOUCH_TARGET : 52}
       paddingHorizontal="4"
       paddingVertical="2"

@@ -4,9 +4,9 @@ import { Text, type TextProps } from './Text';
 
 const UNIT_SIZE_RATIO = 0.6;
 /** Splitting at it puts the units at the odd indexes. */
-const UNIT_PATTERN = /([^\d.,]+)/;
+const UNIT_PATTERN = /([^\d.,+]+)/;
 
-type FigureTextProps = Pick<TextProps, 'color' | 'maxFontSizeMultiplier'> & {
+type FigureTextProps = Pick<TextProps, 'color' | 'maxFontSizeMultiplier' | 'role' | 'textAlign'> & {
   fontSize?: number;
   children: string;
 };
@@ -14,11 +14,12 @@ type FigureTextProps = Pick<TextProps, 'color' | 'maxFontSizeMultiplier'> & {
 /** A quantity such as "8h 53m", with large digits and small units. */
 export function FigureText({
   fontSize = TEXT_STYLES.figure.fontSize,
+  role,
   children,
   ...props
 }: FigureTextProps) {
   return (
-    <Text variant="figure" fontSize={fontSize} {...props}>
+    <Text variant="figure" role={role} fontSize={fontSize} {...props}>
       {children.split(UNIT_PATTERN).map((part, index) =>
         index % 2 === 0 ? (
           part

@@ -13,7 +13,15 @@ export function Text({ variant = 'body', ...props }: TextProps) {
 
 /** A small capitalized caption above a figure or a group. */
 export function Overline(props: TextProps) {
+  // In Japanese text, capitals would change only a name in Latin letters.
+  const textTransform = useLanguage() === 'en' ? 'uppercase' : 'none';
   return (
-    <Text variant="label" color="muted" textTransform="uppercase" letterSpacing={0.6} {...props} />
+    <Text
+      variant="label"
+      color="muted"
+      textTransform={textTransform}
+      letterSpacing={0.6}
+      {...props}
+    />
   );
 }

@@ -2,12 +2,32 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/components/navigation/goBack';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
+import { TEXT_STYLES } from '@/theme/typography';
 
 import { IconButton } from './Button';
 import { Column, Row, TOUCH_TARGET } from './layout';
 import { Text } from './Text';
 
 const HEADER_STYLE = { gap: '2', paddingHorizontal: '4', paddingVertical: '2' } as const;
+/** Ten Japanese characters fit on one line at 320 pt, at any text size. */
+const NARROW_TITLE_SIZE = 17;
+
+export function HeaderTitle({ children }: { children: string }) {
+  const fontSize = useIsNarrowWindow() ? NARROW_TITLE_SIZE : TEXT_STYLES.subtitle.fontSize;
+  return (
+    <Text
+      variant="subtitle"
+      fontSize={fontSize}
+      role="heading"
+      textAlign="center"
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.1}
+    >
+      {children}
+    </Text>
+  );
+}
 
 interface StackHeaderProps {
   title?: string;
@@ -20,28 +40,15 @@ interface StackHeaderProps {
 
 export function StackHeader({ title, exit = 'back', center, trailing }: StackHeaderProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   return (
-    <Row {...HEADER_STYLE}>
+    <Row {...HEADER_STYLE} gap={isNarrow ? '1' : '2'}>
       <IconButton
         icon={exit === 'back' ? 'chevron-left' : 'close'}
         label={t(`common.${exit}`)}
         onPress={goBack}
       />
-      <Column flex={1}>
-        {title ? (
-          <Text
-            variant="subtitle"
-            role="heading"
-            textAlign="center"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.1}
-          >
-            {title}
-          </Text>
-        ) : (
-          center
-        )}
-      </Column>
+      <Column flex={1}>{title ? <HeaderTitle>{title}</HeaderTitle> : center}</Column>
       <Column minWidth={TOUCH_TARGET}>{trailing}</Column>
     </Row>
   );

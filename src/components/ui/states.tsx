@@ -2,12 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Mascot, type MascotPose } from '@/components/illustrations/Mascot';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { useIsOnline } from '@/hooks/common/useNetwork';
 import { useRetry } from '@/hooks/common/useRetry';
 
 import { Button } from './Button';
 import { Column } from './layout';
 import { Text } from './Text';
+
+const REGULAR_LAYOUT = { portraitSize: 148, paddingHorizontal: '4', paddingVertical: '8' } as const;
+const NARROW_LAYOUT = { portraitSize: 112, paddingHorizontal: 0, paddingVertical: '4' } as const;
 
 interface EmptyStateProps {
   pose?: MascotPose;
@@ -18,7 +22,7 @@ interface EmptyStateProps {
 
 export function MascotPortrait({
   pose = 'default',
-  size = 148,
+  size = REGULAR_LAYOUT.portraitSize,
 }: {
   pose?: MascotPose;
   size?: number;
@@ -40,10 +44,17 @@ export function MascotPortrait({
 
 /** Rakko, one sentence and one action. Also the layout of locked, error and result states. */
 export function EmptyState({ pose, title, message, action }: EmptyStateProps) {
+  const { portraitSize, ...padding } = useIsNarrowWindow() ? NARROW_LAYOUT : REGULAR_LAYOUT;
   return (
-    <Column flexGrow={1} justifyContent="center" gap="2" paddingHorizontal="4" paddingVertical="8">
-      <MascotPortrait pose={pose} />
-      <Text variant="subtitle" role="heading" textAlign="center" marginTop="3">
+    <Column flexGrow={1} justifyContent="center" gap="2" {...padding}>
+      <MascotPortrait pose={pose} size={portraitSize} />
+      <Text
+        variant="subtitle"
+        role="heading"
+        textAlign="center"
+        marginTop="3"
+        maxFontSizeMultiplier={1.1}
+      >
         {title}
       </Text>
       {message ? (
