@@ -1,12 +1,17 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 
 import { createRuntime, type Runtime } from '@/services/runtime';
 import type { Services } from '@/services/types';
+import { FONT_ASSETS } from '@/theme/fonts';
 
 const RuntimeContext = createContext<Runtime | null>(null);
 
-/** Renders `children` once stored state is restored. It never waits for the network. */
+/**
+ * Renders `children` once the stored state and the bundled fonts have loaded, side by side, or have
+ * failed to. The network starts only after that first render.
+ */
 export function RuntimeProvider({
   services,
   children,
@@ -16,14 +21,16 @@ export function RuntimeProvider({
 }) {
   const [runtime] = useState(() => createRuntime(services));
   const [isRestored, setIsRestored] = useState(false);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isReady = isRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     void runtime.restore().then(() => setIsRestored(true));
   }, [runtime]);
 
-  useEffect(() => (isRestored ? runtime.start() : undefined), [runtime, isRestored]);
+  useEffect(() => (isReady ? runtime.start() : undefined), [runtime, isReady]);
 
-  if (!isRestored) return null;
+  if (!isReady) return null;
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>{children}</QueryClientProvider>

@@ -1,11 +1,9 @@
-import { useFonts } from 'expo-font';
 import { createContext, type ReactNode, use } from 'react';
 import { useColorScheme } from 'react-native';
 import { TamaguiProvider, Theme } from '@tamagui/core';
 import { useStore } from 'zustand';
 
 import { type ColorName, darkColors, lightColors } from '@/theme/colors';
-import { FONT_ASSETS } from '@/theme/fonts';
 import { tamaguiConfig } from '@/theme/tamagui';
 
 import { useRuntime } from './RuntimeProvider';
@@ -14,14 +12,11 @@ type Scheme = 'light' | 'dark';
 
 const SchemeContext = createContext<Scheme>('light');
 
-/** Renders `children` once the bundled fonts are loaded, or have failed to load. */
 export function ThemeProvider({ children }: { children: ReactNode }) {
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const preference = useStore(useRuntime().preferences.store, (state) => state.theme);
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? deviceScheme : preference;
 
-  if (!areFontsLoaded && !fontError) return null;
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme={scheme}>
       <SchemeContext value={scheme}>{children}</SchemeContext>
