@@ -1,9 +1,10 @@
-import type { LogEntry } from '@/domain/log/schemas';
 import { splitIntoBatches } from '@/domain/transfer/batches';
 import {
   type CsvPart,
   type ExportMonth,
-  formatCsvParts,
+  type CsvRecord,
+  formatCsvRecords,
+  joinCsvRecords,
   listExportMonths,
 } from '@/domain/transfer/logCsv';
 import {
@@ -95,15 +96,11 @@ export async function createExportPlan(
   if (firstEntryAt === null) return { kind: 'empty' };
 
   const months = listExportMonths(firstEntryAt, services.clock.getNow());
-  let entries: LogEntry[] = [];
-  let parts: CsvPart[] = [];
+  let records: CsvRecord[] = [];
   for (const month of months) {
-    const monthEntries = await care.readEntries(childId, month);
-    if (monthEntries.length === 0) continue;
-    entries = [...monthEntries, ...entries];
-    parts = formatCsvParts(entries);
-    if (parts.length > 1) return { kind: 'byMonth', months };
+    records = [...formatCsvRecords(await care.readEntries(childId, month)), ...records];
+    if (joinCsvRecords(records).length > 1) return { kind: 'byMonth', months };
   }
-  const [part] = parts;
+  const [part] = joinCsvRecords(records);
   return part ? { kind: 'whole', part } : { kind: 'empty' };
 }

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, IconBadge, ListCardSegment, Tappable, Text } from '@/components/ui';
 import type { LogEntry } from '@/domain/log/schemas';
 import { isOpenSleep } from '@/domain/log/sleep';
-import { MINUTE_MS } from '@/domain/time/durations';
-import { useClockValue } from '@/hooks/common/useClock';
+import { useMinuteStart } from '@/hooks/common/useClock';
 import { useFormat } from '@/hooks/common/useFormat';
 import { joinDetails, useEntryText } from '@/hooks/log/useEntryText';
 import { openEntryEditor } from '@/hooks/log/useLogActions';
@@ -33,9 +32,7 @@ export const EntryRow = memo(function EntryRow({
   const { formatDate } = useFormat();
   const { describeEntry } = useEntryText();
   // Only the text of an open sleep depends on the time, so other rows do not render each minute.
-  const now = useClockValue(MINUTE_MS, (instant) =>
-    isOpenSleep(entry) ? instant - (instant % MINUTE_MS) : 0,
-  );
+  const now = useMinuteStart(isOpenSleep(entry));
   const { title, detail, value } = describeEntry(entry, now);
   const detailText = joinDetails([isFromDayBefore && t('log.fromDayBefore'), detail, entry.note]);
   const valueText = value ? (

@@ -36,6 +36,11 @@ export interface ExportMonth extends TimeRange {
   id: string;
 }
 
+export interface CsvRecord {
+  text: string;
+  startAt: number;
+}
+
 /** A CSV text with its own header, of at most `MAX_SHARE_LENGTH`. */
 export interface CsvPart {
   text: string;
@@ -50,21 +55,31 @@ function listCells(entry: LogEntry): Cell[] {
   return [entry.type, formatISO(entry.startAt), endText, ...values];
 }
 
-/** `entries` by start, in as few parts as the share sheet allows. */
-export function formatCsvParts(entries: LogEntry[]): CsvPart[] {
+/** One record for each of `entries`, by start. */
+export function formatCsvRecords(entries: LogEntry[]): CsvRecord[] {
+  return [...entries]
+    .sort(compareByStart)
+    .map((entry) => ({ text: formatCsv([listCells(entry)]), startAt: entry.startAt }));
+}
+
+/** `records` in as few parts as the share sheet allows. */
+export function joinCsvRecords(records: CsvRecord[]): CsvPart[] {
   const parts: CsvPart[] = [];
-  for (const entry of [...entries].sort(compareByStart)) {
-    const record = formatCsv([listCells(entry)]);
+  for (const { text, startAt } of records) {
     let part = parts.at(-1);
-    if (!part || part.text.length + record.length > MAX_SHARE_LENGTH) {
-      part = { text: HEADER, entryCount: 0, firstEntryAt: entry.startAt, lastEntryAt: 0 };
+    if (!part || part.text.length + text.length > MAX_SHARE_LENGTH) {
+      part = { text: HEADER, entryCount: 0, firstEntryAt: startAt, lastEntryAt: 0 };
       parts.push(part);
     }
-    part.text += record;
+    part.text += text;
     part.entryCount += 1;
-    part.lastEntryAt = entry.startAt;
+    part.lastEntryAt = startAt;
   }
   return parts;
+}
+
+export function formatCsvParts(entries: LogEntry[]): CsvPart[] {
+  return joinCsvRecords(formatCsvRecords(entries));
 }
 
 function getMonthStart(instant: number): string {

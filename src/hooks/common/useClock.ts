@@ -49,6 +49,11 @@ export function useJapanToday(): string {
   return useClockValue(MINUTE_MS, getJapanDate);
 }
 
+/** The start of the current minute. While `isEnabled` is false it is 0, and causes no render. */
+export function useMinuteStart(isEnabled = true): number {
+  return useClockValue(MINUTE_MS, (now) => (isEnabled ? now - (now % MINUTE_MS) : 0));
+}
+
 /** The current time. The component renders again at each multiple of `intervalMs`. */
 export function useNow(intervalMs: number): number {
   const { clock } = useRuntime().services;

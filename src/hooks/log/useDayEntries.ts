@@ -3,15 +3,14 @@ import { useMemo } from 'react';
 import { useServices } from '@/context/RuntimeProvider';
 import { getDayEntries, getDayRange } from '@/domain/log/day';
 import { addCalendarDays } from '@/domain/time/calendar';
-import { MINUTE_MS } from '@/domain/time/durations';
-import { useClockValue } from '@/hooks/common/useClock';
+import { useMinuteStart } from '@/hooks/common/useClock';
 
 import { useLogEntries } from './useLogEntries';
 
 /** The timeline of `date`. The result keeps its identity until the entries or the minute change. */
 export function useDayEntries(childId: string, date: string) {
   const { clock } = useServices();
-  const minuteStartAt = useClockValue(MINUTE_MS, (now) => now - (now % MINUTE_MS));
+  const minuteStartAt = useMinuteStart();
   const { entries, status, retry } = useLogEntries(childId, addCalendarDays(date, -1), date);
 
   return useMemo(() => {

@@ -6,9 +6,8 @@ import type { Child } from '@/domain/children/schemas';
 import { renderReportHtml } from '@/domain/reports/document';
 import { createReport, isReportEmpty, type ReportDayCount } from '@/domain/reports/report';
 import { addCalendarDays } from '@/domain/time/calendar';
-import { MINUTE_MS } from '@/domain/time/durations';
 import { useAction } from '@/hooks/common/useAction';
-import { useClockValue } from '@/hooks/common/useClock';
+import { useMinuteStart } from '@/hooks/common/useClock';
 import { useEntriesOfType, useLogEntries } from '@/hooks/log/useLogEntries';
 import { lightColors } from '@/theme/colors';
 
@@ -18,8 +17,8 @@ import { useReportText } from './useReportText';
 export function useReport(child: Child, lastDate: string, dayCount: ReportDayCount) {
   const { care, services } = useRuntime();
   const { getDocumentText, getPeriodText } = useReportText(child);
-  const isSynced = useStore(care.store, (state) => state.isConnected);
-  const now = useClockValue(MINUTE_MS, (instant) => instant - (instant % MINUTE_MS));
+  const isConnected = useStore(care.store, (state) => state.isConnected);
+  const now = useMinuteStart();
   const dateBeforePeriod = addCalendarDays(lastDate, -dayCount);
   const { entries, status, retry } = useLogEntries(child.id, dateBeforePeriod, lastDate);
   // The document's header gives the last weight, which can be older than the period.
@@ -29,7 +28,7 @@ export function useReport(child: Child, lastDate: string, dayCount: ReportDayCou
     () => (isLoaded ? createReport(entries, lastDate, dayCount, now) : null),
     [isLoaded, entries, lastDate, dayCount, now],
   );
-  const preview = report && { report, text: getDocumentText(report, isSynced) };
+  const preview = report && { report, text: getDocumentText(report, isConnected) };
 
   const print = useAction(async () => {
     if (preview)
@@ -39,7 +38,7 @@ export function useReport(child: Child, lastDate: string, dayCount: ReportDayCou
   return {
     periodText: getPeriodText(lastDate, dayCount),
     preview,
-    isSynced,
+    isConnected,
     canPrint: report !== null && !isReportEmpty(report),
     query: { isError: status === 'error', refetch: retry },
     print,

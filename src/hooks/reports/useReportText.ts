@@ -79,7 +79,7 @@ export function useReportText(child: Child) {
     return [...facts, { label, value: formatValue('weight', lastWeight.weightKg) }];
   }
 
-  function getDocumentText(report: Report, isSynced: boolean): DocumentText {
+  function getDocumentText(report: Report, isConnected: boolean): DocumentText {
     const { createdAt, days } = report;
     const sexText = child.sex === 'unset' ? [] : [t(`children.sexes.${child.sex}`)];
     return {
@@ -89,7 +89,7 @@ export function useReportText(child: Child) {
       childDetail: [getDateText(child), ...sexText].join(t('report.separator')),
       facts: getFacts(report),
       warnings: [
-        ...(isSynced ? [] : [t('report.unsyncedNote')]),
+        ...(isConnected ? [] : [t('report.unsyncedNote')]),
         ...(report.hasOverdueSleep ? [t('report.openSleepNote')] : []),
       ],
       figures: describeFigures(report.totals, report.maxTemperatureC),

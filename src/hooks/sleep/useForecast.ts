@@ -3,8 +3,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { predictNextFeed } from '@/domain/feeds/nextFeed';
 import { predictBedtime } from '@/domain/sleep/bedtime';
 import { predictNextNap } from '@/domain/sleep/nextNap';
-import { MINUTE_MS } from '@/domain/time/durations';
-import { useClockValue } from '@/hooks/common/useClock';
+import { useMinuteStart } from '@/hooks/common/useClock';
 import { useServices } from '@/context/RuntimeProvider';
 
 import { usePredictionHistory } from './usePredictionHistory';
@@ -12,7 +11,7 @@ import { usePredictionHistory } from './usePredictionHistory';
 /** The next nap, feed and bedtime. Each is null without a sound and current prediction. */
 export function useForecast(childId: string) {
   const { clock } = useServices();
-  const minuteStartAt = useClockValue(MINUTE_MS, (now) => now - (now % MINUTE_MS));
+  const minuteStartAt = useMinuteStart();
   // A save is shown first, and the predictions follow.
   const entries = useDeferredValue(usePredictionHistory(childId).entries);
 
