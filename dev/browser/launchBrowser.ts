@@ -32,6 +32,8 @@ export function launchBrowser(): Promise<Browser> {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',
+      // Some page loads would stop to serialize the bundle's code cache, which no phone does.
+      '--v8-cache-options=none',
       // Firestore requests an image from google.com after a network error; only loopback resolves.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],

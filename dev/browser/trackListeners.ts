@@ -35,7 +35,8 @@ export function trackListeners(page: Page): () => Promise<void> {
       url.searchParams.set('AID', '0');
       await fetch(url, {
         method: 'POST',
-        headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
+        // The emulator closes the socket after its response, so a second request on it would fail.
+        headers: { 'Content-Type': 'application/x-www-form-urlencoded', Connection: 'close' },
         body: createRemovalBody(stream),
       });
     }
