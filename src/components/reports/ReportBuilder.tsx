@@ -43,7 +43,7 @@ export function ReportBuilder({ child }: { child: Child }) {
   const [chosenDate, setChosenDate] = useState(today);
   const isOneDay = dayCount === 1;
   const lastDate = isOneDay ? chosenDate : today;
-  const { periodText, preview, isSynced, canPrint, query, print } = useReport(
+  const { periodText, preview, isConnected, canPrint, query, print } = useReport(
     child,
     lastDate,
     dayCount,
@@ -96,7 +96,7 @@ export function ReportBuilder({ child }: { child: Child }) {
             </Text>
           )}
         </Column>
-        {preview && !isSynced && (
+        {preview && !isConnected && (
           <Notice
             tone="points"
             icon="cloud-off-outline"
