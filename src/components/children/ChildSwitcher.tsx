@@ -56,16 +56,23 @@ function SwitcherSheet({ onClose }: { onClose(): void }) {
 
 function ChildTitle({ child }: { child: Child }) {
   const { getChildName, getAgeText } = useChildText();
-  const variant = useIsNarrowWindow() ? 'subtitle' : 'title';
+  const isNarrow = useIsNarrowWindow();
   return (
     <>
       <Row gap="1">
-        <Text variant={variant} maxFontSizeMultiplier={1.1} numberOfLines={1} flexShrink={1}>
+        <Text
+          variant={isNarrow ? 'subtitle' : 'title'}
+          maxFontSizeMultiplier={1.1}
+          numberOfLines={1}
+          flexShrink={1}
+        >
           {getChildName(child)}
         </Text>
         <Icon name="chevron-down" color="muted" />
       </Row>
-      <Text color="muted">{getAgeText(child)}</Text>
+      <Text variant={isNarrow ? 'label' : 'body'} color="muted" maxFontSizeMultiplier={1.1}>
+        {getAgeText(child)}
+      </Text>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconBadge, ListCard, ListRow, Skeleton, SkeletonBlock } from '@/components/ui';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { useIsOnline } from '@/hooks/common/useNetwork';
 import { useRetry } from '@/hooks/common/useRetry';
 
@@ -18,6 +19,7 @@ export function CardFallback({ title, height, query, isInsideCard = false }: Car
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const retry = useRetry(query);
+  const isNarrow = useIsNarrowWindow();
 
   if (isOnline && !query.isError) {
     return (
@@ -30,7 +32,7 @@ export function CardFallback({ title, height, query, isInsideCard = false }: Car
     <ListRow
       title={title}
       detail={t('common.loadErrorTitle')}
-      leading={<IconBadge name="alert-circle-outline" tone="points" />}
+      leading={!isNarrow && <IconBadge name="alert-circle-outline" tone="points" />}
       trailing={
         <Button variant="plain" paddingHorizontal="1" label={t('common.retry')} onPress={retry} />
       }

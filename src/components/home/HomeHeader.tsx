@@ -7,16 +7,18 @@ import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { Icon, IconButton, Row, TabHeader, Tappable, Text } from '@/components/ui';
 import { useProfile, useUid } from '@/hooks/auth/useSession';
 import { useChildren } from '@/hooks/children/useChildren';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 
 function HomeTitle() {
   const { t } = useTranslation();
   const uid = useUid();
   const profile = useProfile();
   const { activeChild, isLoaded } = useChildren();
+  const variant = useIsNarrowWindow() ? 'subtitle' : 'title';
   if (activeChild) return <ChildSwitcher variant="title" />;
 
   const heading = (
-    <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+    <Text variant={variant} role="heading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
       {profile?.nickname ?? t('common.appName')}
     </Text>
   );

@@ -84,11 +84,7 @@ export function ReportPreview({ report, text }: { report: Report; text: Document
                 key={name}
                 title={text.labels[name]}
                 leading={<IconBadge {...ENTRY_BADGES[type]} size={34} />}
-                trailing={
-                  <Text variant="detailMedium" color="muted">
-                    {t('report.entryCount', { count: entries.length })}
-                  </Text>
-                }
+                detail={t('report.entryCount', { count: entries.length })}
               />
             ))}
           </ListCard>

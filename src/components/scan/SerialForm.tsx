@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, type TextInputProps } from 'react-native';
 
 import { Button, FormBody, Text, TextField } from '@/components/ui';
 import { editSerialDigits, formatSerial, SERIAL_LENGTH } from '@/domain/points/serial';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { useIsOnline } from '@/hooks/common/useNetwork';
 import type { SerialScanner } from '@/hooks/scan/useSerialScanner';
 
@@ -13,6 +14,7 @@ import { StickerHint } from './StickerHint';
 
 const styles = StyleSheet.create({
   input: { minHeight: 62, paddingHorizontal: 8, fontSize: 21, textAlign: 'center' },
+  narrowInput: { fontSize: 17 },
 });
 
 interface SerialFormProps {
@@ -23,6 +25,7 @@ interface SerialFormProps {
 export function SerialForm({ scanner, cameraProblem }: SerialFormProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowWindow();
   const [digits, setDigits] = useState('');
   // Regrouping the text would move the caret to the end, so an edit sets it once.
   const [selection, setSelection] = useState<TextInputProps['selection']>();
@@ -57,7 +60,7 @@ export function SerialForm({ scanner, cameraProblem }: SerialFormProps) {
         autoComplete="off"
         autoFocus={!cameraProblem}
         maxFontSizeMultiplier={1.1}
-        style={styles.input}
+        style={[styles.input, isNarrow && styles.narrowInput]}
         value={text}
         selection={selection}
         onSelectionChange={() => setSelection(undefined)}

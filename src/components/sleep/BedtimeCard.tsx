@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Mascot } from '@/components/illustrations/Mascot';
 import { Column, Gradient, Icon, Overline, Text } from '@/components/ui';
 import type { Prediction } from '@/domain/sleep/types';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { usePredictionText } from '@/hooks/sleep/usePredictionText';
 
 const STARS = [
@@ -14,19 +15,21 @@ const STARS = [
 export function BedtimeCard({ bedtime }: { bedtime: Prediction | null }) {
   const { t } = useTranslation();
   const { formatRoundedTime, formatRange } = usePredictionText();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <Column minHeight={136} padding="4" borderRadius="card" overflow="hidden">
       <Gradient from="deep-violet" to="deep-violet-end" />
-      {STARS.map(({ size, ...position }) => (
-        <Column key={position.top} position="absolute" {...position}>
-          <Icon name="star-four-points" color="star" size={size} />
-        </Column>
-      ))}
+      {!isNarrow &&
+        STARS.map(({ size, ...position }) => (
+          <Column key={position.top} position="absolute" {...position}>
+            <Icon name="star-four-points" color="star" size={size} />
+          </Column>
+        ))}
       <Column position="absolute" right={2} bottom={-16}>
-        <Mascot pose="sleeping" size={124} />
+        <Mascot pose="sleeping" size={isNarrow ? 96 : 124} />
       </Column>
-      <Column accessible paddingRight={96}>
+      <Column accessible paddingRight={isNarrow ? 68 : 96}>
         <Overline color="on-deep">{t('sleep.predictedBedtime')}</Overline>
         {bedtime && (
           <Text variant="hero" fontSize={54} color="on-deep" maxFontSizeMultiplier={1}>

@@ -15,10 +15,10 @@ function TypeCount({ type, count }: { type: EntryType; count: number }) {
   const { formatNumber } = useFormat();
   const name = t(`log.types.${type}`);
   return (
-    <Row accessible aria-label={`${name}, ${count}`} width="50%" gap="2.5" paddingRight="1">
-      <IconBadge {...ENTRY_BADGES[type]} size={36} />
+    <Row accessible aria-label={`${name}, ${count}`} width="50%" gap="2">
+      <IconBadge {...ENTRY_BADGES[type]} size={32} />
       <Column flex={1}>
-        <Text variant="label" color="muted">
+        <Text variant="label" color="muted" maxFontSizeMultiplier={1.1}>
           {name}
         </Text>
         <Text variant="strong">{formatNumber(count)}</Text>

@@ -1,3 +1,5 @@
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
+
 import { Row, TOUCH_TARGET } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -18,6 +20,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const isNarrow = useIsNarrowWindow();
   return (
     <Row role="tablist" alignItems="stretch" borderRadius="sheet" backgroundColor="surface-tint">
       {options.map((option) => {
@@ -30,7 +33,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             flex={1}
             minHeight={TOUCH_TARGET}
-            paddingHorizontal="1"
+            paddingHorizontal={isNarrow ? 0 : '1'}
             justifyContent="center"
             borderRadius="sheet"
             borderWidth={3}
@@ -41,7 +44,7 @@ export function SegmentedControl<Value extends string | number>({
               variant={isSelected ? 'detailStrong' : 'detailMedium'}
               color={isSelected ? 'on-primary' : 'muted'}
               textAlign="center"
-              maxFontSizeMultiplier={1.1}
+              maxFontSizeMultiplier={isNarrow ? 1 : 1.1}
             >
               {option.label}
             </Text>

@@ -56,10 +56,11 @@ export function StackHeader({ title, exit = 'back', center, trailing }: StackHea
 
 /** The header of a tab: a large title or custom content, with actions on the right. */
 export function TabHeader({ title, children }: { title: ReactNode; children?: ReactNode }) {
+  const variant = useIsNarrowWindow() ? 'subtitle' : 'title';
   return (
     <Row {...HEADER_STYLE} minHeight={60} flexWrap="wrap">
       {typeof title === 'string' ? (
-        <Text variant="title" role="heading" flexGrow={1} maxFontSizeMultiplier={1.1}>
+        <Text variant={variant} role="heading" flexGrow={1} maxFontSizeMultiplier={1.1}>
           {title}
         </Text>
       ) : (
