@@ -8,7 +8,6 @@ import { createPhoneServices } from '@/platform';
 import { readFirebaseOptions, readRequiredSetting } from '@/platform/configuration';
 import { createFirebaseHandles } from '@/platform/firebase';
 import { createPushService, createReminderScheduler } from '@/platform/notifications';
-import { reloadOnTimeZoneChange } from '@/platform/timeZone';
 import { Root } from '@/Root';
 import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/types';
@@ -28,5 +27,4 @@ const services: Services = {
   allowedMediaOrigins: [],
 };
 
-reloadOnTimeZoneChange();
 registerRootComponent(() => createElement(Root, { services }));

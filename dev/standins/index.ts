@@ -67,6 +67,8 @@ export function createBrowserServices(): Services {
     clipboard,
     push: createFakePushService(),
     reminders: createFakeReminderScheduler(),
+    // A browser follows the system's time zone without a reload.
+    reloadIfTimeZoneChanged() {},
     // A browser has no settings app, so this has the effect of granting the permissions there.
     async openSystemSettings() {
       writeSetting('cameraPermission', 'granted');

@@ -9,6 +9,7 @@ import { phoneLocation } from './location';
 import { selectMapView } from './MapView';
 import { clipboard, printHtml, shareText } from './sharing';
 import { createTextRecognizer } from './textRecognizer';
+import { createTimeZoneReload } from './timeZone';
 import { VideoView } from './VideoView';
 
 export function createPhoneServices(
@@ -26,6 +27,7 @@ export function createPhoneServices(
     location: phoneLocation,
     MapView: selectMapView(FallbackMapView),
     openSystemSettings: openSettings,
+    reloadIfTimeZoneChanged: createTimeZoneReload(),
     shareText,
     printHtml,
     clipboard,

@@ -157,6 +157,8 @@ export interface Services {
   location: CoarseLocation;
   MapView: ComponentType<MapViewProps>;
   openSystemSettings(): Promise<void>;
+  /** Restarts the app if the system's time zone is no longer that of the launch. */
+  reloadIfTimeZoneChanged(): void;
   /** Opens the share sheet. Resolves with false if the platform reports that it was dismissed. */
   shareText(content: { title: string; message: string }): Promise<boolean>;
   /** Opens the print dialog, which can also save a PDF. Cancelling it is not an error. */

@@ -46,6 +46,7 @@ export function createDevice({
     location: createTestLocation(locationPermission, position),
     MapView: OutlineMapView,
     openSystemSettings: jest.fn(async () => {}),
+    reloadIfTimeZoneChanged: jest.fn(),
     shareText: jest.fn(async (_content: { title: string; message: string }) => true),
     printHtml: jest.fn(async (_html: string) => {}),
     clipboard: createTestClipboard(),
