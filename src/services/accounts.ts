@@ -80,7 +80,7 @@ export async function requestPasswordReset(
   }
 }
 
-/** Signs out and removes the member's data from this device, except for the unsent changes. */
+/** Signs out and removes the member's data from this device, except for the outbox and the timers. */
 export async function signOutMember(
   { services, session, care, pushToken, queryClient }: Runtime,
   uid: string,
@@ -89,5 +89,5 @@ export async function signOutMember(
   await signOut(services.firebase.auth);
   care.close();
   queryClient.removeQueries({ queryKey: [uid] });
-  await session.removeStoredData(uid, { keepsOutbox: true });
+  await session.removeStoredData(uid, { keepsUnsynced: true });
 }

@@ -8,36 +8,33 @@ import {
   startTimer,
   toggleTimerSide,
 } from '@/domain/timer/feedingTimer';
-import {
-  type Feed,
-  type FeedingTimer,
-  type TimerState,
-  timerStateSchema,
-} from '@/domain/timer/schemas';
+import type { Feed, FeedingTimer } from '@/domain/timer/schemas';
 
 import type { CareActions } from './care/types';
 import type { createSession } from './session';
-import { DEVICE_OWNER, getStorageKey, readStoredValue, writeStoredValue } from './storage';
+import { DEVICE_OWNER } from './storage';
 import { createTaskQueue } from './tasks';
+import {
+  getTimerStateKey,
+  readTimerState,
+  type StoredTimerState,
+  writeTimerState,
+} from './timerStorage';
 import type { Services } from './types';
 
-const EMPTY_STATE: TimerState = { timers: {}, guestFeeds: [] };
+const EMPTY_STATE: StoredTimerState = { timers: {}, guestFeeds: [], isDamaged: false };
 
 type Care = Pick<CareActions, 'addEntry' | 'deleteEntry'> & {
   onChildRemoved(listener: (childId: string, wasShared: boolean) => void): () => void;
 };
 
-function getStateKey(ownerId: string): string {
-  return getStorageKey(ownerId, 'feedingTimers');
-}
-
-function removeTimer(state: TimerState, timerKey: string): TimerState {
+function removeTimer(state: StoredTimerState, timerKey: string): StoredTimerState {
   const timers = { ...state.timers };
   delete timers[timerKey];
   return { ...state, timers };
 }
 
-function removeGuestFeed(state: TimerState, entryId: string): TimerState {
+function removeGuestFeed(state: StoredTimerState, entryId: string): StoredTimerState {
   return { ...state, guestFeeds: state.guestFeeds.filter((feed) => feed.entryId !== entryId) };
 }
 
@@ -50,7 +47,7 @@ export function createFeedingTimers(
   session: Pick<ReturnType<typeof createSession>, 'store'>,
   care: Care,
 ) {
-  const store = createStore<TimerState>(() => EMPTY_STATE);
+  const store = createStore<StoredTimerState>(() => EMPTY_STATE);
   /** Keeps two fast taps from overwriting each other. */
   const enqueueTask = createTaskQueue();
 
@@ -58,15 +55,14 @@ export function createFeedingTimers(
     return session.store.getState().uid ?? DEVICE_OWNER;
   }
 
-  async function readState(ownerId: string): Promise<TimerState | null> {
-    return readStoredValue(storage, getStateKey(ownerId), timerStateSchema);
-  }
-
-  function updateState(getNextState: (state: TimerState) => TimerState, ownerId = getOwnerId()) {
+  function updateState(
+    getNextState: (state: StoredTimerState) => StoredTimerState,
+    ownerId = getOwnerId(),
+  ) {
     return enqueueTask(async () => {
       if (ownerId !== getOwnerId()) return;
-      const state = getNextState((await readState(ownerId)) ?? EMPTY_STATE);
-      await writeStoredValue(storage, getStateKey(ownerId), state);
+      const state = getNextState((await readTimerState(storage, ownerId)) ?? EMPTY_STATE);
+      await writeTimerState(storage, ownerId, state);
       if (ownerId === getOwnerId()) store.setState(state);
     });
   }
@@ -75,16 +71,18 @@ export function createFeedingTimers(
   function restore(): Promise<void> {
     return enqueueTask(async () => {
       const ownerId = getOwnerId();
-      const ownState = (await readState(ownerId)) ?? EMPTY_STATE;
-      const guestState = ownerId === DEVICE_OWNER ? null : await readState(DEVICE_OWNER);
+      const ownState = (await readTimerState(storage, ownerId)) ?? EMPTY_STATE;
+      const guestState =
+        ownerId === DEVICE_OWNER ? null : await readTimerState(storage, DEVICE_OWNER);
       if (ownerId !== getOwnerId()) return;
       if (!guestState) return store.setState(ownState);
 
-      const state = mergeTimerStates(ownState, guestState);
+      const isDamaged = ownState.isDamaged || guestState.isDamaged;
+      const state = { ...mergeTimerStates(ownState, guestState), isDamaged };
       // Both parts are in storage already, so a failed write must not hide them.
       store.setState(state);
-      await writeStoredValue(storage, getStateKey(ownerId), state);
-      await storage.removeItem(getStateKey(DEVICE_OWNER));
+      await writeTimerState(storage, ownerId, state);
+      await storage.removeItem(getTimerStateKey(DEVICE_OWNER));
     });
   }
 
@@ -147,6 +145,10 @@ export function createFeedingTimers(
     return updateState((state) => ({ ...state, guestFeeds: [] }));
   }
 
+  function dismissDamageNotice(): Promise<void> {
+    return updateState((state) => ({ ...state, isDamaged: false }));
+  }
+
   /** A former caregiver's feed joins their unsynced entries, which they can share as text. */
   async function endTimer(childId: string, wasShared: boolean): Promise<void> {
     const timer = store.getState().timers[childId];
@@ -180,5 +182,6 @@ export function createFeedingTimers(
     discardTimer,
     importGuestFeeds,
     deleteGuestFeeds,
+    dismissDamageNotice,
   };
 }

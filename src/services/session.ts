@@ -17,6 +17,7 @@ import {
 } from './storage';
 import { keepRunning } from './tasks';
 import { applyNetworkTimeout } from './timeout';
+import { getTimerStateKey } from './timerStorage';
 import type { Services } from './types';
 
 const STORAGE_KEY = getStorageKey(DEVICE_OWNER, 'session');
@@ -68,10 +69,11 @@ export function createSession({ firebase, storage, clock }: Services) {
     write.catch(ignoreCacheFailure);
   }
 
-  async function removeStoredData(uid: string, { keepsOutbox }: { keepsOutbox: boolean }) {
+  async function removeStoredData(uid: string, { keepsUnsynced }: { keepsUnsynced: boolean }) {
     const keys = await listStorageKeys(storage, getStorageKey(uid, ''));
-    const isKept = (key: string) => keepsOutbox && key.startsWith(getOutboxKeyPrefix(uid));
-    await storage.multiRemove(keys.filter((key) => !isKept(key)));
+    const isUnsynced = (key: string) =>
+      key.startsWith(getOutboxKeyPrefix(uid)) || key === getTimerStateKey(uid);
+    await storage.multiRemove(keepsUnsynced ? keys.filter((key) => !isUnsynced(key)) : keys);
   }
 
   /** Signs out and removes all of the member's data, unsent changes included. Idempotent. */
@@ -80,7 +82,7 @@ export function createSession({ firebase, storage, clock }: Services) {
       update({ uid: null, profile: null, isProfileMissing: false, isAccountDeleted: true });
       await signOut(firebase.auth);
     }
-    await removeStoredData(uid, { keepsOutbox: false });
+    await removeStoredData(uid, { keepsUnsynced: false });
   }
 
   /** Only an account deletion removes a profile. One that this device never saw can be new. */
@@ -96,8 +98,9 @@ export function createSession({ firebase, storage, clock }: Services) {
     if (uid === previousUid) return;
     isListenerBehind = false;
     update({ uid, profile: null, isProfileMissing: false, isAccountDeleted: false });
-    // Auth ends a session after a deletion and after a password reset alike, so the outbox stays.
-    if (previousUid) removeStoredData(previousUid, { keepsOutbox: true }).catch(ignoreCacheFailure);
+    // Auth ends a session after a deletion and a password reset alike, so unsynced data stays.
+    if (previousUid)
+      removeStoredData(previousUid, { keepsUnsynced: true }).catch(ignoreCacheFailure);
   }
 
   function applyProfile(snapshot: DocumentSnapshot): void {

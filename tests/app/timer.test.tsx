@@ -156,15 +156,15 @@ describe('Feeding timer', () => {
   it('saves one entry when the app is killed before Finish removes the timer', async () => {
     const { member, childId } = await createParent();
     const device = createFixedTimeDevice();
-    const { setItem } = device.storage;
+    const { removeItem } = device.storage;
     await renderApp({ member, path: '/timer', device });
     await findControl(/Hana/);
     await startSide('Left');
-    device.storage.setItem = (key, value) =>
-      value.includes('"timers":{}') ? new Promise(() => {}) : setItem(key, value);
+    device.storage.removeItem = (key) =>
+      key.endsWith('/feedingTimers') ? new Promise(() => {}) : removeItem(key);
     await press('Finish');
     await waitForEntries(childId, [{ lastSide: 'L' }]);
-    device.storage.setItem = setItem;
+    device.storage.removeItem = removeItem;
 
     await restartApp({ path: '/timer' });
     await startSide('Right');
@@ -281,6 +281,25 @@ describe('Accounts', () => {
     await press('Delete');
 
     await waitFor(() => expect(storage.findKeys('leftSec')).toEqual([]));
+  });
+
+  it('continues a member’s timer when they sign in again', async () => {
+    const { member, childId, clock } = await openMemberTimer();
+    await startSide('Left');
+    clock.advance(3 * MINUTE_MS);
+    await press('Back');
+    await press('Settings');
+    await press('Sign out');
+    await waitForText('A timed feed isn’t in the log yet');
+    await press('Yes, sign out');
+    await waitForPath('/');
+
+    await press('Sign in');
+    await submitSignIn(member);
+    await press(/Feeding · Left/);
+    await press('Finish');
+
+    await waitForEntries(childId, [{ leftSec: 180 }]);
   });
 
   it('hides the timer of a member without a child after sign-out', async () => {

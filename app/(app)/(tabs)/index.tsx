@@ -9,6 +9,7 @@ import { ForecastCard } from '@/components/home/ForecastCard';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeHero } from '@/components/home/HomeHero';
 import { Shortcuts } from '@/components/home/Shortcuts';
+import { DamagedTimerNotice } from '@/components/timer/DamagedTimerNotice';
 import { GuestFeedsOffer } from '@/components/timer/GuestFeedsOffer';
 import { Screen, ScrollBody } from '@/components/ui';
 import { useUid } from '@/hooks/auth/useSession';
@@ -22,6 +23,7 @@ export default function HomeScreen() {
     <Screen isTab header={<HomeHeader />}>
       <ScrollBody>
         <RevokedShareNotices />
+        <DamagedTimerNotice />
         <HomeHero />
         {uid && isLoaded && !activeChild && <JoinPrompt />}
         {bornChildId && <CareTiles childId={bornChildId} />}

@@ -14,18 +14,20 @@ import { useSignOut } from '@/hooks/auth/useAccountActions';
 import { useRevokedEntryCount } from '@/hooks/caregivers/useRevokedShares';
 import { useIsOnline } from '@/hooks/common/useNetwork';
 import { useSyncStatus } from '@/hooks/log/useSyncStatus';
+import { useFeedingTimers, useGuestFeeds } from '@/hooks/timer/useFeedingTimers';
 
 function SignOutSheet({ uid, onClose }: { uid: string; onClose(): void }) {
   const { t } = useTranslation();
   const signOut = useSignOut(() => router.dismissTo('/'));
   const { pendingCount } = useSyncStatus();
   const revokedEntryCount = useRevokedEntryCount();
+  const unsavedFeedCount = Object.keys(useFeedingTimers()).length + useGuestFeeds().length;
 
   return (
     <ConfirmSheet
       title={t('settings.signOutTitle')}
       message={t(
-        pendingCount + revokedEntryCount > 0
+        pendingCount + unsavedFeedCount + revokedEntryCount > 0
           ? 'settings.signOutSyncedOnly'
           : 'settings.signOutMessage',
       )}
@@ -41,6 +43,14 @@ function SignOutSheet({ uid, onClose }: { uid: string; onClose(): void }) {
           icon="cloud-alert-outline"
           title={t('settings.signOutUnsyncedTitle', { count: pendingCount })}
           message={t('settings.signOutUnsynced')}
+        />
+      )}
+      {unsavedFeedCount > 0 && (
+        <Notice
+          tone="points"
+          icon="timer-outline"
+          title={t('settings.signOutFeedTitle')}
+          message={t('settings.signOutFeed')}
         />
       )}
       {revokedEntryCount > 0 && (
