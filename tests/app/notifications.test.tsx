@@ -287,16 +287,32 @@ describe('sign-out', () => {
     expect(screen).toHavePathname('/');
   });
 
-  it('revokes the token on the first connection after an offline sign-out', async () => {
-    const member = await createMember();
-    const { connectivity, push } = await openApp(member, '/settings');
-    await waitForStoredToken(member.uid, TEST_PUSH_TOKEN);
-    connectivity.setOnline(false);
-    await signOut();
-    expect(push.revokeToken).not.toHaveBeenCalled();
+  describe('offline', () => {
+    async function openOffline() {
+      const member = await createMember();
+      const device = await openApp(member, '/settings');
+      await waitForStoredToken(member.uid, TEST_PUSH_TOKEN);
+      device.connectivity.setOnline(false);
+      return device;
+    }
 
-    connectivity.setOnline(true);
+    it('revokes the token at once', async () => {
+      const { push } = await openOffline();
 
-    await waitFor(() => expect(push.revokeToken).toHaveBeenCalledTimes(1));
+      await signOut();
+
+      await waitFor(() => expect(push.revokeToken).toHaveBeenCalledTimes(1));
+    });
+
+    it('repeats a failed revocation on the next connection', async () => {
+      const { connectivity, push } = await openOffline();
+      push.revokeToken.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+      await signOut();
+      expect(push.revokeToken).toHaveBeenCalledTimes(1);
+
+      connectivity.setOnline(true);
+
+      await waitFor(() => expect(push.revokeToken).toHaveBeenCalledTimes(2));
+    });
   });
 });

@@ -3,6 +3,7 @@ import { SECOND_MS } from '@/domain/time/durations';
 import type { createNetworkMonitor } from '../network';
 import { updateProfile } from '../profile';
 import type { createSession } from '../session';
+import { createTaskQueue } from '../tasks';
 import type { Services } from '../types';
 import type { createPushPermission } from './permission';
 
@@ -19,29 +20,36 @@ export function createPushToken(
   /** One save for each sign-in and launch, or two phones would overwrite each other forever. */
   let savedUid: string | null = null;
 
-  /** Null until the device has been online without a member since the last save. */
-  let revocation: Promise<void> | null = null;
+  /** False once the system has revoked the token, until the next `getToken`. */
+  let isTokenLive = true;
+  /** Keeps a revocation from overtaking the next member's token. */
+  const enqueueTask = createTaskQueue();
 
-  /** A session that ended offline, or by a revoked login, has left the token in its profile. */
-  function revokeToken(): void {
-    revocation ??= services.push.revokeToken().catch(() => {
-      // The next change of the network state tries again.
-      revocation = null;
-    });
+  /**
+   * A session that ended offline, or by a revoked login, has left the token in its profile. iOS
+   * revokes offline too. On Android that fails, and the next change of the network state retries.
+   */
+  async function revokeToken(): Promise<void> {
+    if (!isTokenLive) return;
+    await services.push.revokeToken();
+    isTokenLive = false;
+  }
+
+  function getToken(): Promise<string | null> {
+    isTokenLive = true;
+    return services.push.getToken();
   }
 
   async function syncToken(): Promise<void> {
     const { uid, profile } = session.store.getState();
     if (uid !== savedUid) savedUid = null;
     const isGranted = pushPermission.store.getState().permission === 'granted';
-    if (!isGranted || !network.store.getState().isOnline) return;
-    if (uid === null) return revokeToken();
-    if (!profile || savedUid) return;
+    if (!isGranted) return;
+    if (uid === null) return enqueueTask(revokeToken);
+    if (!profile || savedUid || !network.store.getState().isOnline) return;
 
     savedUid = profile.id;
-    await revocation;
-    revocation = null;
-    deviceToken = await services.push.getToken();
+    deviceToken = await enqueueTask(getToken);
     if (deviceToken === null || deviceToken === profile.pushToken) return;
     await updateProfile(services, profile.id, { pushToken: deviceToken });
   }
