@@ -78,6 +78,27 @@ describe('a member', () => {
     expect(await screen.findByText('We can’t find this order')).toBeVisible();
   });
 
+  it.each([
+    ['entryId=e1&childId=a%2Fb&date=2026-09-01', 'This entry was moved or deleted'],
+    ['entryId=e1&date=2026-09-01', 'Rakko can’t find that page'],
+  ])('finds no entry for %s', async (query, expectedText) => {
+    const member = await createMember({ child: { birthDate: '2026-08-31' } });
+
+    await renderApp({ member, path: `/entry/milk?${query}` });
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
+  it('has a sheet closed by a link to another screen', async () => {
+    await renderApp({ member: await createMember(), path: '/settings' });
+    await press('Sign out');
+    await screen.findByText('Sign out?');
+
+    openLink('/points');
+
+    expect(screen.queryByText('Sign out?', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
+
   it('keeps an invitation while completing the profile', async () => {
     const member = await createAuthUser();
     await renderApp({ path: '/children/join?code=7K3M9XQ2BD4F' });

@@ -9,7 +9,11 @@ import { calendarDateSchema } from '@/domain/time/schemas';
 
 const paramsSchema = z.union([
   z.object({ entryId: z.string(), childId: z.string(), date: calendarDateSchema }),
-  z.object({ type: entryTypeSchema, date: calendarDateSchema.optional() }),
+  z.object({
+    type: entryTypeSchema,
+    date: calendarDateSchema.optional(),
+    entryId: z.undefined().optional(),
+  }),
 ]);
 
 export default function EntryScreen() {
@@ -24,7 +28,11 @@ export default function EntryScreen() {
   return (
     <MemberGate>
       {() =>
-        'entryId' in params ? <StoredEntryEditor {...params} /> : <NewEntryEditor {...params} />
+        params.entryId !== undefined ? (
+          <StoredEntryEditor {...params} />
+        ) : (
+          <NewEntryEditor {...params} />
+        )
       }
     </MemberGate>
   );

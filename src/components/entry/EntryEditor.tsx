@@ -43,6 +43,8 @@ interface StoredEntryEditorProps {
 
 export function StoredEntryEditor({ childId, date, entryId }: StoredEntryEditorProps) {
   const { t } = useTranslation();
+  const { children, isLoaded } = useChildren();
+  const isChildUnknown = isLoaded && !children.some(({ id }) => id === childId);
   const { entries, status, retry } = useLogEntries(childId, date, date);
   const liveEntry = entries.find(({ id }) => id === entryId);
   // The form stays when the entry leaves this day, as it does when it is moved or deleted.
@@ -52,7 +54,7 @@ export function StoredEntryEditor({ childId, date, entryId }: StoredEntryEditorP
   if (entry) return <EntryForm initial={entry} entry={entry} />;
   return (
     <EditorFallback>
-      {status === 'ready' ? (
+      {status === 'ready' || isChildUnknown ? (
         <NotFoundState title={t('log.editor.notFound')} />
       ) : (
         <QueryFallback

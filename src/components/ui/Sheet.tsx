@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { type ReactNode, use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -17,7 +18,7 @@ const HAS_NATIVE_ANIMATION = Platform.OS !== 'ios';
 
 interface SheetProps {
   title: string;
-  /** Called for the close button, a tap outside, and Android's back button. */
+  /** Called for the close button, a tap outside, Android's back button, and a link to another screen. */
   onClose(): void;
   children: ReactNode;
 }
@@ -26,6 +27,10 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  // A native modal would stay above the screen that a link opens.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+
   return (
     <Modal
       transparent
