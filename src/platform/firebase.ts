@@ -7,7 +7,10 @@ import { getFunctions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '@/domain/region';
 import type { FirebaseHandles } from '@/services/types';
 
+import { installCommitTimeout } from './commitTimeout';
+
 export function createFirebaseHandles(options: FirebaseOptions): FirebaseHandles {
+  installCommitTimeout();
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) }),

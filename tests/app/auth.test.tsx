@@ -6,6 +6,8 @@ import { PROJECT_ID, TEST_PORTS } from '../../dev/emulatorConfig';
 import {
   chooseDate,
   fillField,
+  fillJoinForm,
+  fillProfile,
   findControl,
   press,
   renderApp,
@@ -17,19 +19,6 @@ import {
   waitForText,
 } from '../support/app';
 import { createAuthUser, createMember, EMULATOR_HOST, readProfile } from '../support/backend';
-
-async function fillProfile(nickname: string): Promise<void> {
-  await fillField('Nickname', nickname);
-  await press('Prefecture: Choose');
-  await press('Hokkaido', 'radio');
-  await press('I agree to the terms and the privacy policy', 'checkbox');
-}
-
-async function fillJoinForm(email = `${randomUUID()}@example.com`): Promise<void> {
-  await fillField('E-mail', email);
-  await fillField('Password', 'a-new-password');
-  await fillProfile('Mio');
-}
 
 async function fetchSentEmails(): Promise<unknown> {
   const url = `http://${EMULATOR_HOST}:${TEST_PORTS.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`;

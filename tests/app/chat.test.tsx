@@ -5,6 +5,7 @@ import { readFileSync } from 'node:fs';
 import { addCalendarDays, getLocalDate } from '@/domain/time/calendar';
 import { SECOND_MS } from '@/domain/time/durations';
 import { sendMessage, subscribeToMessages } from '@/services/chat/messages';
+import { NETWORK_TIMEOUT_MS } from '@/services/timeout';
 
 import { PROJECT_ID, TEST_PORTS } from '../../dev/emulatorConfig';
 import {
@@ -23,6 +24,7 @@ import {
   waitForText,
   within,
 } from '../support/app';
+import { clearFault, injectFault, retryThroughFaults } from '../support/app/faults';
 import { connectFirebase, disconnectFirebase } from '../support/app/firebase';
 import {
   createMember,
@@ -309,6 +311,116 @@ describe('moderation', () => {
 
     await findMessageRow('Message deleted');
     expect(await readMessage(ROOM_ID, id)).toMatchObject({ deleted: true, text: '' });
+  });
+});
+
+describe('faults', () => {
+  const OFFLINE_TEXT = 'No connection. Try again when you’re online.';
+
+  it('leaves out a malformed message', async () => {
+    const [valid, malformed] = await createMessages(ROOM_ID, [{}, {}]);
+    await updateDocument(`${MESSAGES_PATH}/${malformed.id}`, { nickname: ['malformed'] });
+
+    await openApp();
+
+    await findMessageRow(valid.text);
+    expect(screen.queryByText(malformed.text)).toBeNull();
+  });
+
+  it('times out on earlier messages, and loads them on Retry', async () => {
+    const drafts = Array.from({ length: 51 }, (_, index) => ({ text: `Number ${index}` }));
+    await createMessages('6-8', drafts);
+    const device = await openApp({ path: '/parents' });
+    const stalledRequest = injectFault(device, 'stall', 'startAt%22%3A%7B%22before%22%3Afalse');
+    await press(/^6–8 months/);
+    scrollToRow(await findMessageRow('Number 50'), 0);
+    await stalledRequest;
+    device.clock.advance(NETWORK_TIMEOUT_MS);
+    clearFault();
+
+    await press('Couldn’t load more. Retry');
+
+    await waitFor(() => {
+      scrollToRow(screen.getAllByTestId('chat-message')[0], 0);
+      expect(screen.getByText('Number 0')).toBeVisible();
+    });
+  });
+
+  it('marks the stored tail as outdated after a stall, and catches up on Retry', async () => {
+    const [storedMessage] = await createMessages(ROOM_ID, [{}]);
+    const device = await openApp({ path: '/parents' });
+    await press(/^3–5 months/);
+    await findMessageRow(storedMessage.text);
+    await press('Back');
+    const stalledRequest = injectFault(device, 'stall', '%22limit%22%3A50');
+    await press(/^3–5 months/);
+    await stalledRequest;
+    device.clock.advance(NETWORK_TIMEOUT_MS);
+    clearFault();
+    const [{ text }] = await createMessages(ROOM_ID, [{}]);
+
+    await press('Not up to date. Retry');
+
+    expect(await findMessageRow(text)).toBeVisible();
+  });
+
+  it('posts a message once, however its attempts fail', async () => {
+    const text = createText();
+    const device = await openApp();
+    await fillField('Message', text);
+
+    await retryThroughFaults(device, {
+      requestText: text,
+      buttonName: 'Send',
+      errorText: /^Couldn’t send/,
+    });
+
+    await waitFor(() => expect(screen.getByLabelText('Message').props.value).toBe(''));
+    expect(await readMessagesWithText(text)).toHaveLength(1);
+  });
+
+  it.each([
+    ['Send report', 'reporterId', 'Thank you. We’ll take a look.', [['Report'], [/Spam/, 'radio']]],
+    ['Block', 'blockedUserId', 'Yuki is blocked', [['Hide all of their messages']]],
+  ])('finishes %s, however its attempts fail', async (buttonName, requestText, doneText, steps) => {
+    const [{ text }] = await createMessages(ROOM_ID, [{}]);
+    const device = await openApp();
+    await openOptions(text);
+    for (const [name, role] of steps) await press(name, role);
+
+    await retryThroughFaults(device, { requestText, buttonName, errorText: OFFLINE_TEXT });
+
+    expect(await screen.findByText(doneText)).toBeVisible();
+  });
+
+  it('deletes a message, however its attempts fail', async () => {
+    const device = await openApp();
+    const [{ text }] = await createMessages(ROOM_ID, [{ userId: device.member.uid }]);
+    await openOptions(text);
+
+    await retryThroughFaults(device, {
+      requestText: '"deleted"',
+      buttonName: 'Delete',
+      errorText: OFFLINE_TEXT,
+    });
+
+    await waitForTextRemoval('Delete this message?');
+    expect(await findMessageRow('Message deleted')).toBeVisible();
+  });
+
+  it('unblocks a member, however its attempts fail', async () => {
+    const member = await createParent();
+    const block = { userId: member.uid, blockedUserId: 'yuki', blockedNickname: 'Yuki' };
+    await writeDocument(`blocks/${member.uid}_yuki`, { ...block, createdAt: new Date() });
+    const device = await renderApp({ member, path: '/chat/blocked' });
+
+    await retryThroughFaults(device, {
+      requestText: '"delete"',
+      buttonName: 'Unblock',
+      errorText: OFFLINE_TEXT,
+    });
+
+    expect(await screen.findByText('You haven’t blocked anyone')).toBeVisible();
   });
 });
 

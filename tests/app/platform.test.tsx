@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
-import { fireEvent, render } from '@testing-library/react-native';
+import { act, fireEvent, render } from '@testing-library/react-native';
 import { reloadAppAsync, requireOptionalNativeModule } from 'expo';
 import { CameraView } from 'expo-camera';
 import Constants from 'expo-constants';
@@ -8,14 +8,23 @@ import { getCalendars } from 'expo-localization';
 import { AppState, Platform } from 'react-native';
 
 import { phoneCamera } from '@/platform/camera';
+import { installCommitTimeout } from '@/platform/commitTimeout';
 import { readFirebaseOptions } from '@/platform/configuration';
 import { createConnectivity } from '@/platform/connectivity';
 import { DatePicker } from '@/platform/DatePicker';
 import { createPermission } from '@/platform/permissions';
 import { createTextRecognizer } from '@/platform/textRecognizer';
-import { reloadOnTimeZoneChange } from '@/platform/timeZone';
+import { createTimeZoneReload } from '@/platform/timeZone';
 
-import { createDevice, findControl, press, renderApp, screen } from '../support/app';
+import {
+  createDevice,
+  fillField,
+  findControl,
+  press,
+  renderApp,
+  screen,
+  waitForPath,
+} from '../support/app';
 
 // These packages are the native side of the adapters under test.
 jest.mock('@react-native-community/datetimepicker', () => () => null);
@@ -110,26 +119,66 @@ describe('connectivity', () => {
 });
 
 describe('time zone', () => {
+  /** Launches in Tokyo. */
+  async function launch(path: string) {
+    jest.mocked(reloadAppAsync).mockClear();
+    jest.mocked(AppState.addEventListener).mockClear();
+    jest.mocked(getCalendars).mockReturnValue([{ timeZone: 'Asia/Tokyo' }]);
+    const device = { ...createDevice(), reloadIfTimeZoneChanged: createTimeZoneReload() };
+    await renderApp({ path, device });
+  }
+
+  function emitAppStates(timeZone: string, states: string[]): void {
+    jest.mocked(getCalendars).mockReturnValue([{ timeZone }]);
+    const { calls } = jest.mocked(AppState.addEventListener).mock;
+    for (const state of states) act(() => calls.forEach(([, listener]) => listener(state)));
+  }
+
   it.each([
     ['Pacific/Honolulu', ['inactive', 'background', 'active'], 1],
     ['Pacific/Honolulu', ['inactive', 'active'], 0],
     ['Asia/Tokyo', ['background', 'active'], 0],
   ])(
-    'from Asia/Tokyo to %s over the states %j reloads %i times',
-    (timeZone, states, expectedCount) => {
-      jest.mocked(reloadAppAsync).mockClear();
-      jest
-        .mocked(getCalendars)
-        .mockReturnValueOnce([{ timeZone: 'Asia/Tokyo' }])
-        .mockReturnValue([{ timeZone }]);
-      reloadOnTimeZoneChange();
-      const [, emitState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+    'from Asia/Tokyo to %s over the states %j reloads a tab %i times',
+    async (timeZone, states, expectedCount) => {
+      await launch('/');
 
-      states.forEach((state) => emitState(state));
+      emitAppStates(timeZone, states);
 
       expect(reloadAppAsync).toHaveBeenCalledTimes(expectedCount);
     },
   );
+
+  it('defers the reload from a form until a return to a tab', async () => {
+    await launch('/');
+    await press('Sign in');
+    await fillField('Password', 'unsaved');
+    emitAppStates('Pacific/Honolulu', ['background', 'active']);
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+
+    await press('Close');
+    await waitForPath('/');
+    emitAppStates('Pacific/Honolulu', ['background', 'active']);
+
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('commit timeout', () => {
+  const originalClass = XMLHttpRequest;
+  beforeAll(installCommitTimeout);
+  afterAll(() => Object.assign(globalThis, { XMLHttpRequest: originalClass }));
+
+  it.each([
+    ['v1/projects/p/databases/(default)/documents:commit', 15_000],
+    ['google.firestore.v1.Firestore/Write/channel', 0],
+  ])('gives a request for %s timeoutMs=%i', (path, expectedTimeoutMs) => {
+    const request = new XMLHttpRequest();
+
+    request.open('POST', `https://firestore.example/${path}`);
+
+    expect(request.timeout).toBe(expectedTimeoutMs);
+  });
 });
 
 describe('text recognizer', () => {

@@ -16,6 +16,7 @@ import type { ChatMessage } from '@/domain/chat/schemas';
 import type { TimelineRow } from '@/domain/chat/timeline';
 import type { RoomFeed } from '@/hooks/chat/useRoomFeed';
 import { useIsOnline } from '@/hooks/common/useNetwork';
+import { useRetry } from '@/hooks/common/useRetry';
 
 import { MessageRow } from './MessageRow';
 
@@ -32,6 +33,8 @@ export function EarlierMessages({ feed }: { feed: RoomFeed }) {
   const { t } = useTranslation();
   const { primary } = useColors();
   const isOnline = useIsOnline();
+  const retry = useRetry({ refetch: feed.loadEarlier });
+  const isError = feed.earlierStatus === 'error';
   if (feed.earlierStatus === 'none' || !isOnline) return null;
   return (
     <Column minHeight={TOUCH_TARGET} justifyContent="center">
@@ -40,8 +43,8 @@ export function EarlierMessages({ feed }: { feed: RoomFeed }) {
       ) : (
         <Button
           variant="plain"
-          label={t(feed.earlierStatus === 'error' ? 'common.loadMoreRetry' : 'chat.earlier')}
-          onPress={feed.loadEarlier}
+          label={t(isError ? 'common.loadMoreRetry' : 'chat.earlier')}
+          onPress={isError ? retry : feed.loadEarlier}
         />
       )}
     </Column>

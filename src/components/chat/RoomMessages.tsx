@@ -17,6 +17,7 @@ import type { AgeBand } from '@/domain/children/age';
 import { useBlocks } from '@/hooks/chat/useBlocks';
 import { useRoomFeed } from '@/hooks/chat/useRoomFeed';
 import { useIsOnline } from '@/hooks/common/useNetwork';
+import { useRetry } from '@/hooks/common/useRetry';
 
 import { EarlierMessages, MessageList } from './MessageList';
 import { DeleteMessageSheet, MessageOptionsSheet } from './MessageSheets';
@@ -43,6 +44,7 @@ export function RoomMessages({ uid, roomId }: { uid: string; roomId: AgeBand }) 
   const isOnline = useIsOnline();
   const feed = useRoomFeed(uid, roomId);
   const blocks = useBlocks(uid);
+  const reconnect = useRetry({ refetch: feed.restart });
   const [selectedMessage, setSelectedMessage] = useState<ChatMessage | null>(null);
   const closeSheet = () => setSelectedMessage(null);
 
@@ -78,7 +80,7 @@ export function RoomMessages({ uid, roomId }: { uid: string; roomId: AgeBand }) 
         </ScrollBody>
       )}
       {feed.isError && isOnline && (
-        <Button variant="plain" icon="refresh" label={t('chat.reconnect')} onPress={feed.restart} />
+        <Button variant="plain" icon="refresh" label={t('chat.reconnect')} onPress={reconnect} />
       )}
       {selectedMessage?.userId === uid && (
         <DeleteMessageSheet

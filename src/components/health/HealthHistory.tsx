@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import type { Child } from '@/domain/children/schemas';
 import type { LogEntry } from '@/domain/log/schemas';
+import { useRetry } from '@/hooks/common/useRetry';
 import {
   HEALTH_HISTORY_DAY_COUNT,
   useRecentEntriesOfType,
@@ -43,6 +44,7 @@ function HistoryList({ child, type, periodText, entries, status, retry }: Histor
   const { t } = useTranslation();
   const padding = usePagePadding();
   const { getAuthorName } = useEntryAuthor(child.id);
+  const reload = useRetry({ refetch: retry });
 
   if (entries.length === 0) {
     return (
@@ -66,7 +68,7 @@ function HistoryList({ child, type, periodText, entries, status, retry }: Histor
     <Column gap="3" paddingBottom="2">
       {status === 'error' && (
         <Notice tone="points" icon="cloud-alert-outline" title={t('health.incomplete')}>
-          <Button variant="secondary" label={t('common.retry')} onPress={retry} />
+          <Button variant="secondary" label={t('common.retry')} onPress={reload} />
         </Notice>
       )}
       {type === 'temperature' && <TemperatureSummary entries={entries} />}

@@ -57,7 +57,15 @@ function BalanceSummary({ uid, pointBalance }: { uid: string; pointBalance: numb
 
 function MemberPanel({ uid }: { uid: string }) {
   const pointBalance = usePointBalance();
-  if (pointBalance !== null) return <BalanceSummary uid={uid} pointBalance={pointBalance} />;
+  if (pointBalance !== null) {
+    return (
+      <Column gap="3">
+        <BalanceSummary uid={uid} pointBalance={pointBalance} />
+        {/* The children can fail to load after the profile has. */}
+        <AccountFallback />
+      </Column>
+    );
+  }
   return (
     <AccountFallback
       skeleton={

@@ -6,6 +6,7 @@ import { ActivityIndicator, RefreshControl } from 'react-native';
 import { useColors } from '@/context/ThemeProvider';
 import type { PagedQuery } from '@/hooks/common/useCachedQuery';
 import { useIsOnline } from '@/hooks/common/useNetwork';
+import { useRetry } from '@/hooks/common/useRetry';
 
 import { Button } from './Button';
 import { Column } from './layout';
@@ -42,15 +43,12 @@ export function loadNextPage(query: PagedQuery<unknown>): void {
 export function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
   const { t } = useTranslation();
   const { primary } = useColors();
+  const retry = useRetry({ refetch: () => loadNextPage(query) });
   return (
     <Column paddingTop="3">
       {query.isFetchingNextPage && <ActivityIndicator color={primary} />}
       {query.isFetchNextPageError && !query.isFetchingNextPage && (
-        <Button
-          variant="plain"
-          label={t('common.loadMoreRetry')}
-          onPress={() => loadNextPage(query)}
-        />
+        <Button variant="plain" label={t('common.loadMoreRetry')} onPress={retry} />
       )}
     </Column>
   );

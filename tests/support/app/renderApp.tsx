@@ -21,6 +21,8 @@ interface AppOptions {
   /** The deep link that opens the app. */
   path?: string;
   device?: Device;
+  /** Runs after the member's sign-in. */
+  beforeLaunch?(device: Device): Promise<unknown>;
 }
 
 let runningApp: { device: Device; services: Services } | null = null;
@@ -46,11 +48,17 @@ async function stopApp(): Promise<void> {
 }
 
 /** Starts the real routes against the emulators, and resolves once the first screen is shown. */
-export async function renderApp({ member, path = '/', device = createDevice() }: AppOptions = {}) {
+export async function renderApp({
+  member,
+  path = '/',
+  device = createDevice(),
+  beforeLaunch,
+}: AppOptions = {}) {
   globalThis.fetch = device.connectivity.fetch;
   const services: Services = { ...device, firebase: connectFirebase(device) };
   runningApp = { device, services };
   if (member) await storeSignIn(services, member);
+  await beforeLaunch?.(device);
 
   renderRouter('./app', {
     initialUrl: path,
