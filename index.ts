@@ -27,4 +27,7 @@ const services: Services = {
   allowedMediaOrigins: [],
 };
 
-registerRootComponent(() => createElement(Root, { services }));
+// Evaluates `Root` now, so that it holds the splash screen before the first render.
+const app = createElement(Root, { services });
+
+registerRootComponent(() => app);

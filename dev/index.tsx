@@ -43,8 +43,7 @@ function createServices(): Services {
 }
 /* eslint-enable @typescript-eslint/no-require-imports */
 
-const services = createServices();
+// As in the production entry, `Root` is evaluated before the first render.
+const app = <Root services={createServices()} />;
 
-registerRootComponent(function DevApp() {
-  return <Root services={services} />;
-});
+registerRootComponent(() => app);

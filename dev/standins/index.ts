@@ -15,6 +15,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserVideoView } from './BrowserVideoView';
 import { camera, textRecognizer } from './camera';
 import { location } from './location';
+import { applyPhoneLayout } from './phoneLayout';
 import { readSettings, writeSetting } from './settings';
 import { clipboard, printHtml, shareText } from './sharing';
 
@@ -39,16 +40,8 @@ function createBrowserFirebaseHandles(): FirebaseHandles {
   };
 }
 
-/** A phone's multiline input grows with its text by default. */
-function enableTextareaGrowth(): void {
-  document.head.insertAdjacentHTML(
-    'beforeend',
-    '<style>textarea { field-sizing: content }</style>',
-  );
-}
-
 export function createBrowserServices(): Services {
-  enableTextareaGrowth();
+  applyPhoneLayout();
   const deviceServices = createDeviceServices();
   const { clockOffsetMs } = readSettings();
   return {

@@ -17,7 +17,7 @@ export function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
-    resources: { en: { translation: en }, ja: { translation: ja } },
+    resources: { [language]: { translation: language === 'ja' ? ja : en } },
     initAsync: false,
     showSupportNotice: false,
     // React renders text, not HTML.
