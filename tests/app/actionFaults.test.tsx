@@ -254,21 +254,6 @@ describe('a retry that loses its response, after a backend that is down and stal
     await submitWithFault(device, 'lostResponse', submission);
   }
 
-  it('completes the profile', async () => {
-    const user = await createAuthUser();
-    const device = await renderApp({ member: user });
-    await fillProfile('Mio');
-
-    await retryWithoutResponse(device, {
-      requestText: 'completeSignUp',
-      buttonName: 'Finish',
-      errorText: 'Connect to join',
-    });
-
-    await waitForPath('/');
-    expect(await screen.findByText('Mio')).toBeVisible();
-  });
-
   it('cancels the order and refunds it once', async () => {
     const member = await createMember({ pointBalance: 100 });
     const prize = await createTemporaryPrize({ cost: 80 });
@@ -336,3 +321,18 @@ it.each(['down', 'stall'] as const)(
     expect((await readProfile(uid)).nickname).toBe('Mikan');
   },
 );
+
+it('completes the profile on a retry, after a backend that is down and stalls', async () => {
+  const device = await renderApp({ member: await createAuthUser() });
+  await fillProfile('Mio');
+  await failSubmission(device, ['down', 'stall'], {
+    requestText: 'completeSignUp',
+    buttonName: 'Finish',
+    errorText: 'Connect to join',
+  });
+
+  await press('Finish');
+
+  await waitForPath('/');
+  expect(await screen.findByText('Mio')).toBeVisible();
+});

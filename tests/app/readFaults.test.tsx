@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getLocalDate } from '@/domain/time/calendar';
 import { DAY_MS, SECOND_MS } from '@/domain/time/durations';
+import { PAGE_SIZE } from '@/services/paging';
 import { NETWORK_TIMEOUT_MS } from '@/services/timeout';
 
 import {
@@ -11,13 +12,14 @@ import {
   pressElement,
   renderApp,
   screen,
+  scrollToRow,
   submitSignIn,
   waitFor,
 } from '../support/app';
 import { findSwitcher } from '../support/app/children';
 import type { Device } from '../support/app/device';
 import { clearFault, disconnectFirestore, injectFault } from '../support/app/faults';
-import { createMember, updateDocument, writeDocument } from '../support/backend';
+import { createMember, updateDocument, writeDocument, writeDocuments } from '../support/backend';
 import { createContent } from '../support/backendContent';
 import { createChild, createEntries } from '../support/backendLog';
 import { findFixtureDocument } from '../support/fixtures';
@@ -164,6 +166,32 @@ it('offers Retry for the recent imports when their callable stalls', async () =>
   await press('Couldn’t load recent imports. Retry');
 
   await waitFor(() => expect(device.connectivity.getCallCount('listImports')).toBe(1));
+});
+
+it('offers Retry for the next page of a list when it stalls', async () => {
+  const member = await createMember();
+  await writeDocuments(
+    Array.from({ length: PAGE_SIZE + 1 }, (_, index) => ({
+      path: `pointTxns/${randomUUID()}`,
+      fields: {
+        userId: member.uid,
+        delta: index + 1,
+        kind: 'adjust',
+        createdAt: new Date(Date.now() - index * DAY_MS),
+      },
+    })),
+  );
+  const device = await renderApp({ member, path: '/points' });
+  const firstRow = await screen.findByText('+1');
+  const request = injectFault(device, 'stall', 'pointTxns');
+  scrollToRow(firstRow, PAGE_SIZE - 5);
+  await request;
+  device.clock.advance(NETWORK_TIMEOUT_MS);
+  clearFault();
+
+  await press('Couldn’t load more. Retry');
+
+  expect(await screen.findByText(`+${PAGE_SIZE + 1}`)).toBeVisible();
 });
 
 it('offers Retry on Home when the profile stalls after a sign-in', async () => {
