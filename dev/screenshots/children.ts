@@ -3,6 +3,7 @@ import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { addCalendarDays, getLocalDate } from '@/domain/time/calendar';
 import { MAX_CHILD_COUNT } from '@/hooks/children/childForm';
 import { getOutboxKeyPrefix } from '@/services/care/careContext';
+import { getTimerStateKey } from '@/services/timerStorage';
 
 import { blockBackend } from '../browser/openApp';
 import { createSceneMember } from '../browser/sceneData';
@@ -194,6 +195,26 @@ export const scenes: Scene[] = [
       return { login, initScript: `localStorage.setItem('${recordKey}', 'corrupt')` };
     },
     prepare: (context) => pressButton(context, context.t('sync.labels.refused')),
+  },
+  {
+    name: 'timer-damaged',
+    async launch() {
+      const login = await createParent();
+      const stateKey = getTimerStateKey(login.uid);
+      return { login, initScript: `localStorage.setItem('${stateKey}', 'corrupt')` };
+    },
+    prepare: (context) => context.page.getByText(context.t('timer.damagedTitle')).waitFor(),
+  },
+  {
+    name: 'sign-out-timer',
+    launch: async () => ({ path: '/timer', login: await createParent() }),
+    async prepare(context) {
+      await pressButton(context, context.t('timer.sides.L'));
+      await pressButton(context, context.t('common.back'));
+      await pressButton(context, context.t('settings.title'));
+      await pressButton(context, context.t('settings.signOut'));
+      await context.page.getByText(context.t('settings.signOutFeed')).waitFor();
+    },
   },
   {
     name: 'sign-out-unsynced',
