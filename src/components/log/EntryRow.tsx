@@ -6,6 +6,7 @@ import type { LogEntry } from '@/domain/log/schemas';
 import { isOpenSleep } from '@/domain/log/sleep';
 import { useMinuteStart } from '@/hooks/common/useClock';
 import { useFormat } from '@/hooks/common/useFormat';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import { joinDetails, useEntryText } from '@/hooks/log/useEntryText';
 import { openEntryEditor } from '@/hooks/log/useLogActions';
 
@@ -35,11 +36,22 @@ export const EntryRow = memo(function EntryRow({
   const now = useMinuteStart(isOpenSleep(entry));
   const { title, detail, value } = describeEntry(entry, now);
   const detailText = joinDetails([isFromDayBefore && t('log.fromDayBefore'), detail, entry.note]);
-  const valueText = value ? (
-    <Text variant="detailMedium" color="muted" maxFontSizeMultiplier={1.1}>
-      {value}
-    </Text>
-  ) : null;
+  // Beside the value, a long title would break in the middle of a word on a narrow phone.
+  const isStacked = useIsNarrowWindow();
+  const trailing = Boolean(value || authorName) && (
+    <Column
+      {...(isStacked
+        ? { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: '2' }
+        : { alignItems: 'flex-end', gap: '0.5', maxWidth: authorName ? '32%' : undefined })}
+    >
+      {value ? (
+        <Text variant="detailMedium" color="muted" maxFontSizeMultiplier={1.1}>
+          {value}
+        </Text>
+      ) : null}
+      {authorName ? <AuthorLabel name={authorName} /> : null}
+    </Column>
+  );
 
   return (
     <ListCardSegment {...position}>
@@ -63,15 +75,9 @@ export const EntryRow = memo(function EntryRow({
               {detailText}
             </Text>
           ) : null}
+          {isStacked && trailing}
         </Column>
-        {authorName ? (
-          <Column alignItems="flex-end" gap="0.5" maxWidth="32%">
-            {valueText}
-            <AuthorLabel name={authorName} />
-          </Column>
-        ) : (
-          valueText
-        )}
+        {!isStacked && trailing}
       </Tappable>
     </ListCardSegment>
   );

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
 import { IconBadge, type IconName, Row, Text } from '@/components/ui';
+import { useIsNarrowWindow } from '@/hooks/common/useIsNarrowWindow';
 import type { Tone } from '@/theme/colors';
 
 /** The frame that the Log's buttons and their preview share. */
@@ -28,10 +29,16 @@ export const QuickButtonFace = memo(function QuickButtonFace({
   name: IconName;
   tone: Tone;
 }) {
+  const isNarrow = useIsNarrowWindow();
   return (
     <>
       <IconBadge {...badge} size={42} />
-      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+      <Text
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={isNarrow ? 1 : 1.1}
+        letterSpacing={isNarrow ? -0.3 : 0}
+      >
         {label}
       </Text>
     </>
