@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
@@ -8,16 +8,6 @@ import type { Services } from './types';
 export interface NetworkState {
   isOnline: boolean;
   isForeground: boolean;
-}
-
-/**
- * Opens new Firestore streams, because the current ones can be stalled, or in a backoff of up to a
- * minute that fails every read. Firestore does this before any request that follows the call.
- */
-export function reconnectFirestore(firestore: Firestore): void {
-  if (!onlineManager.isOnline()) return;
-  void disableNetwork(firestore);
-  void enableNetwork(firestore);
 }
 
 export function createNetworkMonitor({ connectivity, firebase }: Services) {

@@ -3,7 +3,7 @@ import { doc, updateDoc } from 'firebase/firestore';
 import type { ProfileChanges } from '@/domain/accounts/schemas';
 
 import { getFailureReason } from './failures';
-import { reconnectFirestore } from './network';
+import { reconnectFirestore } from './reconnect';
 import { applyNetworkTimeout } from './timeout';
 import type { Services } from './types';
 

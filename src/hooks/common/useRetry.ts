@@ -1,5 +1,5 @@
 import { useServices } from '@/context/RuntimeProvider';
-import { reconnectFirestore } from '@/services/network';
+import { reconnectFirestore } from '@/services/reconnect';
 
 /** The handler of a Retry button. A read on the stream that failed would fail again. */
 export function useRetry(query: { refetch(): unknown }): () => void {
