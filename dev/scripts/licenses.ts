@@ -37,7 +37,7 @@ async function listPackageDirectories(): Promise<string[]> {
     ...sources.flatMap((source) => PACKAGE_DIRECTORY_PATTERN.exec(source)?.[0] ?? []),
     ...[...Object.keys(dependencies), ICON_FONT_PACKAGE].map((name) => `/node_modules/${name}`),
   ];
-  return [...new Set(directories)].map((directory) => path.join(ROOT_DIRECTORY, directory));
+  return [...new Set(directories)].sort().map((directory) => path.join(ROOT_DIRECTORY, directory));
 }
 
 function readStandardText(license: string): Promise<string> {

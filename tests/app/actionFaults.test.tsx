@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { HOUR_MS } from '@/domain/time/durations';
+import { NETWORK_TIMEOUT_MS } from '@/services/timeout';
+
 import { createPiyoLogDays, formatPiyoLogExport } from '../../dev/seed/piyoLog';
 import {
   createTemporaryPrize,
@@ -25,6 +28,7 @@ import {
 } from '../support/app/family';
 import {
   failSubmission,
+  injectFault,
   retryThroughFaults,
   type Submission,
   submitWithFault,
@@ -41,6 +45,7 @@ import {
   SHIPPING_ADDRESS,
 } from '../support/backend';
 import { callFunction } from '../support/backendCallables';
+import { createLegacyMember } from '../support/backendLegacy';
 import { readEntries } from '../support/backendLog';
 
 async function openAsParent(path: string) {
@@ -62,6 +67,37 @@ describe('a retry, after a backend that is down, stalls and loses the response,'
     });
 
     expect(await findControl(/^50 points/)).toBeVisible();
+  });
+
+  it('signs in a legacy member', async () => {
+    const { memberId, password } = await createLegacyMember();
+    const device = await renderApp({ path: '/sign-in' });
+    await fillField('E-mail or member ID', memberId);
+    await fillField('Password', password);
+
+    await retryThroughFaults(device, {
+      requestText: 'signInLegacyMember',
+      buttonName: 'Sign in',
+      errorText: 'Connect to sign in',
+    });
+
+    expect(await screen.findByText(/We found your membership/)).toBeVisible();
+  });
+
+  it('confirms a deletion with the password', async () => {
+    const member = await createMember();
+    const device = await renderApp({ member, path: '/account/delete' });
+    device.clock.advance(HOUR_MS);
+    await press('Delete my account');
+    await fillField('Password', member.password);
+
+    await retryThroughFaults(device, {
+      requestText: 'signInWithPassword',
+      buttonName: 'Delete permanently',
+      errorText: 'Connect to delete your account',
+    });
+
+    expect(await screen.findByText('Your account is deleted')).toBeVisible();
   });
 
   it('creates the account', async () => {
@@ -335,4 +371,18 @@ it('completes the profile on a retry, after a backend that is down and stalls', 
 
   await waitForPath('/');
   expect(await screen.findByText('Mio')).toBeVisible();
+});
+
+it('offers an import although the check for duplicates stalls', async () => {
+  const { device } = await openAsParent('/import');
+  const days = createPiyoLogDays(getDateFromToday(-1), 1);
+  await device.clipboard.writeText(formatPiyoLogExport(days, 'Haru'));
+  const request = injectFault(device, 'stall', 'previewImport');
+  await press('Paste');
+  await request;
+
+  device.clock.advance(NETWORK_TIMEOUT_MS);
+
+  await waitForText('We couldn’t check for earlier imports');
+  expect(await findControl('Import 10 entries')).toBeEnabled();
 });
