@@ -11,6 +11,7 @@ import type { CompleteSignUpRequest, Credentials } from '@/domain/accounts/schem
 import { callFunction } from './callables';
 import { getFailureReason } from './failures';
 import { signInLegacyMember } from './legacySignIn';
+import { refreshQueries } from './queryCache';
 import type { Runtime } from './runtime';
 import { applyNetworkTimeout } from './timeout';
 import type { Services } from './types';
@@ -63,7 +64,7 @@ export async function completeSignUp(
   await care.pullChildren();
   await session.loadCreatedProfile();
   // Home is mounted below the form, and loaded the member's data before the profile existed.
-  void queryClient.invalidateQueries({ queryKey: [session.store.getState().uid] });
+  void refreshQueries(queryClient, [session.store.getState().uid]);
 }
 
 /** Succeeds for an unknown address too, so that the screen does not reveal who is a member. */

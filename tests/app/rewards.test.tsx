@@ -3,9 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { format } from 'date-fns/format';
 
 import { getLotExpiryDate } from '@/domain/points/expiry';
+import type { Prize } from '@/domain/rewards/schemas';
 import { PAGE_SIZE } from '@/services/paging';
 
 import {
+  createDevice,
   createTemporaryPrize,
   fillField,
   fillShippingAddress,
@@ -20,6 +22,7 @@ import {
   waitForPath,
   waitForText,
 } from '../support/app';
+import type { Device } from '../support/app/device';
 import {
   createMember,
   createSerial,
@@ -53,6 +56,16 @@ async function openExchange() {
   return { ...device, uid: member.uid, prize };
 }
 
+/** Stores a fresh copy of the catalog whose first page ends with `prize`. */
+function storeFirstCatalogPage({ storage }: Device, prize: Prize) {
+  const queryKey = ['device', 'prizes', 'catalog'];
+  const queryHash = JSON.stringify(queryKey);
+  const nextCursor = [prize.cost, prize.activeTo, prize.activeFrom, prize.id];
+  const state = { data: { pages: [{ items: [prize], nextCursor }] }, dataUpdatedAt: Date.now() };
+  const text = JSON.stringify({ queryKey, queryHash, state, buster: '' });
+  return storage.setItem(`dakko/v1/device/query-${queryHash}`, text);
+}
+
 // The grid renders only its first rows and sorts by cost, so its tests use the lowest costs.
 describe('Prizes', () => {
   it('hides prizes above the balance under Affordable', async () => {
@@ -73,6 +86,21 @@ describe('Prizes', () => {
     await press('Affordable', 'radio');
 
     await waitForText('A few more packs and a prize is yours');
+  });
+
+  it('finds an affordable prize on the page after a sold-out one', async () => {
+    // These costs sort after the prizes of every other test.
+    const soldOutPrize = await createTemporaryPrize({ cost: 8_000_000, stock: 0 });
+    const prize = await createTemporaryPrize({ cost: 8_000_001 });
+    const device = createDevice();
+    await storeFirstCatalogPage(device, soldOutPrize);
+    const member = await createMember({ pointBalance: prize.cost });
+    await renderApp({ member, device, path: '/rewards' });
+
+    await press('Affordable', 'radio');
+
+    await waitFor(() => expect(screen.queryByText(soldOutPrize.title)).not.toBeOnTheScreen());
+    await waitForText(prize.title);
   });
 
   it('shows the next prize on Home for the current balance', async () => {

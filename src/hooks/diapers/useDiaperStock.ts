@@ -8,7 +8,7 @@ import { useUid } from '@/hooks/auth/useSession';
 import { useCachedQuery } from '@/hooks/common/useCachedQuery';
 import { useToday } from '@/hooks/common/useClock';
 import { fetchStockBasis, saveStockAdjustment } from '@/services/diapers';
-import { LEDGER_QUERY_KEY } from '@/services/queryCache';
+import { LEDGER_QUERY_KEY, refreshQueries } from '@/services/queryCache';
 import { DEVICE_OWNER } from '@/services/storage';
 import { applyNetworkTimeout } from '@/services/timeout';
 
@@ -58,7 +58,7 @@ export function useStockAdjustment(uid: string) {
 
   async function adjustStock(remainingCount: number): Promise<void> {
     await saveStockAdjustment(services.firebase.firestore, uid, remainingCount);
-    await queryClient.invalidateQueries({ queryKey: [uid, ...STOCK_QUERY_KEY] });
+    await refreshQueries(queryClient, [uid, ...STOCK_QUERY_KEY]);
   }
 
   return (remainingCount: number) =>

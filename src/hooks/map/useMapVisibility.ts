@@ -7,6 +7,7 @@ import { useAction } from '@/hooks/common/useAction';
 import { useToast } from '@/hooks/common/useToast';
 import { useProfileUpdate } from '@/hooks/settings/useProfileUpdate';
 import { locateCell, type LocationProblem } from '@/services/map';
+import { refreshQueries } from '@/services/queryCache';
 import { DEVICE_OWNER } from '@/services/storage';
 
 import { MAP_COUNTS_QUERY_KEY } from './useMapCounts';
@@ -21,7 +22,7 @@ function useConfirmation(message: string): () => void {
   return () => {
     showSuccess(message);
     services.clock.scheduleTimeout(
-      () => void queryClient.invalidateQueries({ queryKey: [DEVICE_OWNER, MAP_COUNTS_QUERY_KEY] }),
+      () => void refreshQueries(queryClient, [DEVICE_OWNER, MAP_COUNTS_QUERY_KEY]),
       PUBLICATION_DELAY_MS,
     );
   };

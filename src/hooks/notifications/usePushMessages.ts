@@ -5,7 +5,7 @@ import { useRuntime } from '@/context/RuntimeProvider';
 import { isMessageAllowed, parseAppPath } from '@/domain/notifications/delivery';
 import { SECOND_MS } from '@/domain/time/durations';
 import { useUid } from '@/hooks/auth/useSession';
-import { LEDGER_QUERY_KEY } from '@/services/queryCache';
+import { LEDGER_QUERY_KEY, refreshQueries } from '@/services/queryCache';
 import type { PushMessage } from '@/services/types';
 
 const BANNER_DURATION_MS = 8 * SECOND_MS;
@@ -27,7 +27,7 @@ export function usePushMessages() {
       push.onMessage((message) => {
         const { profile } = session.store.getState();
         if (profile && message.category === 'order') {
-          void queryClient.invalidateQueries({ queryKey: [profile.id, LEDGER_QUERY_KEY] });
+          void refreshQueries(queryClient, [profile.id, LEDGER_QUERY_KEY]);
         }
         if (message.wasTapped) return openMessageTarget(message);
         if (profile && isMessageAllowed(message, profile.notifications, clock.getNow())) {

@@ -8,6 +8,7 @@ import { type ImportedEntry, importSummarySchema } from '@/domain/transfer/schem
 import { useAction } from '@/hooks/common/useAction';
 import { useCachedQuery } from '@/hooks/common/useCachedQuery';
 import { playHaptic, useToast } from '@/hooks/common/useToast';
+import { refreshQueries } from '@/services/queryCache';
 import { countImportedEntries, fetchImports, importEntries, undoImport } from '@/services/transfer';
 
 const IMPORTS_KEY = 'imports';
@@ -27,7 +28,7 @@ export function useRecentImports(uid: string, childId: string) {
 /** An import or an undo changes the list even when it fails halfway. */
 function useImportsRefresh(uid: string): () => void {
   const { queryClient } = useRuntime();
-  return () => void queryClient.invalidateQueries({ queryKey: [uid, IMPORTS_KEY] });
+  return () => void refreshQueries(queryClient, [uid, IMPORTS_KEY]);
 }
 
 /** The import of one pasted text. Its retries share `importId`, so that one undo covers them. */
