@@ -56,20 +56,22 @@ beforeAll(async () => {
 });
 
 /**
- * Resolves once every skeleton has given way to content or to Retry. A child's requests run one at
- * a time, so that can take several timeouts.
+ * Advances by one timeout, and throws until every skeleton has given way to content or to Retry. A
+ * child's requests run one at a time, so that can take several timeouts.
  */
-function advanceUntilRetry({ clock }: Device) {
-  return waitFor(() => {
-    clock.advance(NETWORK_TIMEOUT_MS);
-    expect(screen.queryAllByLabelText('Loading').length).toBe(0);
-    return screen.getAllByRole('button', { name: 'Retry' });
-  });
+function advanceAndGetRetries({ clock }: Device) {
+  clock.advance(NETWORK_TIMEOUT_MS);
+  expect(screen.queryAllByLabelText('Loading').length).toBe(0);
+  return screen.getAllByRole('button', { name: 'Retry' });
 }
 
-/** Some screens have one for each card. */
-async function pressEachRetry(device: Device): Promise<void> {
-  (await advanceUntilRetry(device)).forEach(pressElement);
+function advanceUntilRetry(device: Device) {
+  return waitFor(() => advanceAndGetRetries(device));
+}
+
+/** Some screens have one for each card. Presses at once, before a late response can remove one. */
+function pressEachRetry(device: Device): Promise<void> {
+  return waitFor(() => advanceAndGetRetries(device).forEach(pressElement));
 }
 
 /**
