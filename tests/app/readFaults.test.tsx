@@ -55,23 +55,26 @@ beforeAll(async () => {
   parent = await createParent();
 });
 
-/**
- * Advances by one timeout, and throws until every skeleton has given way to content or to Retry. A
- * child's requests run one at a time, so that can take several timeouts.
- */
-function advanceAndGetRetries({ clock }: Device) {
-  clock.advance(NETWORK_TIMEOUT_MS);
+/** Throws while a skeleton shows. Some screens have one button for each card. */
+function getRetryButtons() {
   expect(screen.queryAllByLabelText('Loading').length).toBe(0);
   return screen.getAllByRole('button', { name: 'Retry' });
 }
 
-function advanceUntilRetry(device: Device) {
-  return waitFor(() => advanceAndGetRetries(device));
+/** A child's requests run one at a time, so this can take several timeouts. */
+function advanceUntilRetry({ clock }: Device) {
+  return waitFor(() => {
+    clock.advance(NETWORK_TIMEOUT_MS);
+    return getRetryButtons();
+  });
 }
 
-/** Some screens have one for each card. Presses at once, before a late response can remove one. */
+/** Looks the buttons up again, because a late response can replace them with skeletons. */
 function pressEachRetry(device: Device): Promise<void> {
-  return waitFor(() => advanceAndGetRetries(device).forEach(pressElement));
+  return waitFor(async () => {
+    await advanceUntilRetry(device);
+    getRetryButtons().forEach(pressElement);
+  });
 }
 
 /**
