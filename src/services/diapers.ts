@@ -20,15 +20,9 @@ import {
   stockAnchorSchema,
   type StockBasis,
 } from '@/domain/diapers/schemas';
-import {
-  countRemaining,
-  createStockBasis,
-  getRolloverInstant,
-  listStockIntervals,
-} from '@/domain/diapers/stock';
+import { countRemainingUntil, createStockBasis, getRolloverInstant } from '@/domain/diapers/stock';
 import type { LogEntry, TimeRange } from '@/domain/log/schemas';
 import { type Product, productSchema } from '@/domain/points/schemas';
-import { startsInRange } from '@/domain/sync/days';
 
 import { fetchDocuments, tryParseDocument } from './documents';
 import { ignoreCacheFailure } from './storage';
@@ -79,11 +73,7 @@ async function rollAnchorForward(
   fetchChanges: FetchChanges,
 ): Promise<StockAnchor> {
   const changes = await fetchChanges({ startAt: basis.anchor.countedAt, endAt: countedAt });
-  const intervals = listStockIntervals(basis, countedAt).map((interval) => ({
-    addedCount: interval.addedCount,
-    changeCount: changes.filter((change) => startsInRange(change, interval)).length,
-  }));
-  const remainingCount = countRemaining(intervals);
+  const remainingCount = countRemainingUntil(basis, changes, countedAt);
   // The write only saves the next fetch this work. The rules deny it after a later adjustment.
   setDoc(doc(firestore, 'diaperStocks', uid), {
     userId: uid,

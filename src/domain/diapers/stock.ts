@@ -82,15 +82,20 @@ export function getStockStartDate(anchor: StockAnchor, today: string): string | 
   return anchorDate < rateStartDate ? anchorDate : rateStartDate;
 }
 
+/** The diapers left at `endAt`, given the diaper `changes` since the anchor. */
+export function countRemainingUntil(basis: StockBasis, changes: LogEntry[], endAt: number): number {
+  return countRemaining(
+    listStockIntervals(basis, endAt).map((interval) => ({
+      addedCount: interval.addedCount,
+      changeCount: changes.filter((change) => startsInRange(change, interval)).length,
+    })),
+  );
+}
+
 /** `entries` are those of every child, from `getStockStartDate` on. */
 export function getDiaperStock(basis: StockBasis, entries: LogEntry[], today: string): DiaperStock {
   const changes = entries.filter(isDiaperChange);
-  const remainingCount = countRemaining(
-    listStockIntervals(basis, Infinity).map((interval) => ({
-      addedCount: interval.addedCount,
-      changeCount: changes.filter((entry) => startsInRange(entry, interval)).length,
-    })),
-  );
+  const remainingCount = countRemainingUntil(basis, changes, Infinity);
   const dailyRate = getDailyAverage(countDailyChanges(changes, today, RATE_DAY_COUNT + 1), today);
   if (dailyRate === null) return { remainingCount, runOut: null };
   const dayCount = Math.floor(remainingCount / dailyRate);
