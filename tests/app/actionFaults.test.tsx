@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { HOUR_MS } from '@/domain/time/durations';
 import { NETWORK_TIMEOUT_MS } from '@/services/timeout';
 
 import { createPiyoLogDays, formatPiyoLogExport } from '../../dev/seed/piyoLog';
 import {
+  createMemberWithOrder,
   createTemporaryPrize,
   fillField,
   fillJoinForm,
@@ -42,9 +41,7 @@ import {
   readPointBalance,
   readPointTxns,
   readProfile,
-  SHIPPING_ADDRESS,
 } from '../support/backend';
-import { callFunction } from '../support/backendCallables';
 import { createLegacyMember } from '../support/backendLegacy';
 import { readEntries } from '../support/backendLog';
 
@@ -291,15 +288,8 @@ describe('a retry that loses its response, after a backend that is down and stal
   }
 
   it('cancels the order and refunds it once', async () => {
-    const member = await createMember({ pointBalance: 100 });
-    const prize = await createTemporaryPrize({ cost: 80 });
-    const { result } = await callFunction(member, 'placeOrder', {
-      prizeId: prize.id,
-      expectedCost: prize.cost,
-      shippingAddress: SHIPPING_ADDRESS,
-      requestId: randomUUID(),
-    });
-    const device = await renderApp({ member, path: `/orders/${result.orderId}` });
+    const { member, orderId } = await createMemberWithOrder();
+    const device = await renderApp({ member, path: `/orders/${orderId}` });
     await press('Cancel order');
 
     await retryWithoutResponse(device, {

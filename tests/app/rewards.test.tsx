@@ -8,6 +8,7 @@ import { PAGE_SIZE } from '@/services/paging';
 
 import {
   createDevice,
+  createMemberWithOrder,
   createTemporaryPrize,
   fillField,
   fillShippingAddress,
@@ -33,19 +34,6 @@ import {
   writeDocument,
 } from '../support/backend';
 import { callFunction } from '../support/backendCallables';
-
-/** A member with 20 points left after ordering an 80-point prize. */
-async function createMemberWithOrder() {
-  const member = await createMember({ pointBalance: 100 });
-  const prize = await createTemporaryPrize({ cost: 80 });
-  const { result } = await callFunction(member, 'placeOrder', {
-    prizeId: prize.id,
-    expectedCost: prize.cost,
-    shippingAddress: SHIPPING_ADDRESS,
-    requestId: randomUUID(),
-  });
-  return { member, prize, orderId: String(result?.orderId) };
-}
 
 /** Opens the filled exchange form of an 80-point prize, as a member with 200 points. */
 async function openExchange() {

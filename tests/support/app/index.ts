@@ -4,5 +4,5 @@ export { chooseDate } from './datePicker';
 export { createDevice } from './device';
 export * from './flows';
 export * from './interactions';
-export { createTemporaryPrize } from './prizes';
+export { createMemberWithOrder, createTemporaryPrize } from './prizes';
 export { renderApp, restartApp } from './renderApp';

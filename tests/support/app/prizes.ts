@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { PROJECT_ID, TEST_PORTS } from '../../../dev/emulatorConfig';
-import { createPrize, EMULATOR_HOST } from '../backend';
+import { createMember, createPrize, EMULATOR_HOST, SHIPPING_ADDRESS } from '../backend';
+import { callFunction } from '../backendCallables';
 
 const DOCUMENTS_URL = `http://${EMULATOR_HOST}:${TEST_PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
 
@@ -10,6 +13,19 @@ export async function createTemporaryPrize(overrides?: Parameters<typeof createP
   const prize = await createPrize(overrides);
   prizeIds.push(prize.id);
   return prize;
+}
+
+/** A member with 20 points left after ordering an 80-point prize. */
+export async function createMemberWithOrder() {
+  const member = await createMember({ pointBalance: 100 });
+  const prize = await createTemporaryPrize({ cost: 80 });
+  const { result } = await callFunction(member, 'placeOrder', {
+    prizeId: prize.id,
+    expectedCost: prize.cost,
+    shippingAddress: SHIPPING_ADDRESS,
+    requestId: randomUUID(),
+  });
+  return { member, prize, orderId: String(result?.orderId) };
 }
 
 async function deletePrize(prizeId: string): Promise<void> {
