@@ -32,6 +32,7 @@ describe('an event line', () => {
     ['くすり   シロップ', { type: 'medicine', note: 'シロップ' }],
     ['離乳食   10倍がゆ', { type: 'solids', note: '10倍がゆ' }],
     ['予防接種   ロタ（2回目）', { type: 'vaccination', note: 'ロタ（2回目）' }],
+    ['できた   寝返り', { type: 'milestone', note: '寝返り' }],
     ['さんぽ   公園まで', { type: 'note', note: 'さんぽ 公園まで' }],
     ['お風呂上がり', { type: 'note', note: 'お風呂上がり' }],
     ['constructor', { type: 'note', note: 'constructor' }],

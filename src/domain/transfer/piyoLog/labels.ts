@@ -80,6 +80,7 @@ const LABEL_FORMATS = new Map<string, LabelFormat>([
   ['くすり', createTypeFormat('medicine')],
   ['離乳食', createTypeFormat('solids')],
   ['予防接種', createTypeFormat('vaccination')],
+  ['できた', createTypeFormat('milestone')],
 ]);
 
 export function isKnownLabel(label: string): boolean {
