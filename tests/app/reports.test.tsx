@@ -184,6 +184,12 @@ describe('Report', () => {
     );
   });
 
+  it('names the type of an imported medicine that has no other text', async () => {
+    const device = await openApp('/report', [{ type: 'medicine', startAt: parseTime('09:00', 2) }]);
+
+    expect(await printReport(device)).toMatch(/Medicines.*9:00.*>Medicine</s);
+  });
+
   it('prints the last weight, even from before the period', async () => {
     const device = await openApp('/report', [NIGHT, createWeight(60, 9.1)]);
 

@@ -25,8 +25,10 @@ function renderFigure({ type, label, value, details }: Figure): Markup {
 
 function renderEntryCells(entry: LogEntry, text: DocumentText, hasTypeCell: boolean): Markup {
   const { title, value, detail } = text.describeEntry(entry);
+  // An import can create an entry that has only its type.
+  const hasText = hasTypeCell || value || detail || entry.note;
   return markup`${hasTypeCell && markup`<td class="type">${title}</td>`}
-<td><p class="${entry.reaction === 'symptoms' && 'symptoms'}">${value && markup`<b>${value}</b>&ensp;`}${detail}</p>${entry.note && markup`<p class="note">${entry.note}</p>`}</td>`;
+<td><p class="${entry.reaction === 'symptoms' && 'symptoms'}">${value && markup`<b>${value}</b>&ensp;`}${hasText ? detail : title}</p>${entry.note && markup`<p class="note">${entry.note}</p>`}</td>`;
 }
 
 function renderList(heading: string, rows: Markup[]): Markup {
